@@ -15,15 +15,18 @@ export interface DirectoryEntry {
   isDownloaded: boolean;
 }
 
-export type DirectoryAccessErrorCode =
-  | 'accessRevoked'
-  | 'notFound'
-  | 'alreadyExists'
-  | 'contentMismatch'
-  | 'notDownloaded'
-  | 'permissionDenied'
-  | 'storageFull'
-  | 'ioFailure';
+export const DIRECTORY_ACCESS_ERROR_CODES = [
+  'accessRevoked',
+  'notFound',
+  'alreadyExists',
+  'contentMismatch',
+  'notDownloaded',
+  'permissionDenied',
+  'storageFull',
+  'ioFailure',
+] as const;
+
+export type DirectoryAccessErrorCode = (typeof DIRECTORY_ACCESS_ERROR_CODES)[number];
 
 export class DirectoryAccessError extends Error {
   constructor(

@@ -23,7 +23,9 @@ export interface HttpResponse {
 
 export type FileTransferRequest = Omit<HttpRequest, 'body'>;
 
-export type TransportFailure = 'unreachable' | 'timeout' | 'certificate' | 'aborted';
+export const TRANSPORT_FAILURES = ['unreachable', 'timeout', 'certificate', 'aborted'] as const;
+
+export type TransportFailure = (typeof TRANSPORT_FAILURES)[number];
 
 /** No complete response arrived. The server may or may not have applied the request. */
 export class HttpTransportError extends Error {
@@ -37,17 +39,16 @@ export class HttpTransportError extends Error {
 }
 
 /**
- * HTTP without cookies or a cache. Every method resolves for any status, and rejects with
- * `HttpTransportError` when no complete response arrives.
+ * HTTP without cookies, a cache or automatic redirects. Every method resolves for any status, 3xx
+ * included, and rejects with `HttpTransportError` when no complete response arrives.
  */
 export interface HttpClient {
-  /** Does not follow redirects: a 3xx response is returned with its `location` header. */
   sendRequest(request: HttpRequest): Promise<HttpResponse>;
   /**
    * Streams a 2xx body to `destinationPath`, which is left untouched otherwise. The response has
-   * an empty body. The caller resolves redirects first.
+   * an empty body.
    */
   downloadFile(request: FileTransferRequest, destinationPath: SandboxPath): Promise<HttpResponse>;
-  /** Streams `sourcePath` as the request body. The caller resolves redirects first. */
+  /** Streams `sourcePath` as the request body. */
   uploadFile(request: FileTransferRequest, sourcePath: SandboxPath): Promise<HttpResponse>;
 }

@@ -11,7 +11,8 @@ export interface SystemUi {
   openUrl(url: string): Promise<void>;
   openAppSettings(): Promise<void>;
   previewFile(path: SandboxPath): Promise<void>;
-  shareFiles(paths: readonly SandboxPath[]): Promise<void>;
+  /** Opens the share sheet for a file or a directory. */
+  shareEntry(path: SandboxPath): Promise<void>;
   pickPhoto(): Promise<PickedFile | null>;
   pickFile(): Promise<PickedFile | null>;
   /** Sets the appearance of the keyboard, pickers and other system views. */

@@ -1,7 +1,7 @@
 import type { KeyValueStore } from '@/platform/keyValueStore';
 
 export class InMemoryKeyValueStore implements KeyValueStore {
-  readonly items = new Map<string, string>();
+  constructor(readonly items = new Map<string, string>()) {}
 
   async getItem(key: string) {
     return this.items.get(key) ?? null;

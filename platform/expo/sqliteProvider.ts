@@ -1,0 +1,41 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+
+import { GalpiSystem } from '@/modules/galpi-system';
+
+import type { SqliteProvider } from '../sqlite';
+
+// expo-sqlite's default directory.
+const DATABASE_DIRECTORY_NAME = 'SQLite';
+
+/** Keeps copies of the user's notes, and the sandbox files that they refer to, out of backups. */
+async function excludeDataFromBackup() {
+  for (const name of [DATABASE_DIRECTORY_NAME, 'data']) {
+    const directory = new Directory(Paths.document, name);
+    directory.create({ idempotent: true });
+    await GalpiSystem.excludeFromBackup(directory.uri);
+  }
+}
+
+export const sqliteProvider: SqliteProvider = {
+  async openDatabase(databaseName) {
+    await excludeDataFromBackup();
+    const database = await openDatabaseAsync(databaseName);
+    return {
+      runScript: (sql) => database.execAsync(sql),
+      async runStatement(sql, parameters = []) {
+        const { changes, lastInsertRowId } = await database.runAsync(sql, [...parameters]);
+        return { changeCount: changes, lastInsertRowId };
+      },
+      selectRows: (sql, parameters = []) => database.getAllAsync(sql, [...parameters]),
+      close: () => database.closeAsync(),
+    };
+  },
+
+  async deleteDatabase(databaseName) {
+    // deleteDatabaseAsync rejects when the file is missing.
+    if (new File(Paths.document, DATABASE_DIRECTORY_NAME, databaseName).exists) {
+      await deleteDatabaseAsync(databaseName);
+    }
+  },
+};
