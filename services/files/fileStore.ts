@@ -4,6 +4,9 @@ import type { SqlExecutor } from '@/platform/sqlite';
 /** Larger notes are listed, fetched on open, and not indexed. */
 export const MAX_INDEXED_NOTE_BYTES = 5 * 1024 * 1024;
 
+/** Larger notes are refused on open. */
+export const MAX_NOTE_BYTES = 20 * 1024 * 1024;
+
 export type EntryKind = 'directory' | 'note' | 'attachment';
 
 export interface VaultEntry {

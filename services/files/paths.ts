@@ -4,6 +4,7 @@
 const NOTE_EXTENSION_PATTERN = /\.md$/i;
 
 export const TRASH_DIRECTORY_PATH = '.trash';
+export const OBSIDIAN_DIRECTORY_PATH = '.obsidian';
 
 export function joinPath(...segments: string[]): string {
   return segments.filter((segment) => segment !== '').join('/');
@@ -44,6 +45,15 @@ export function isHiddenPath(path: string): boolean {
 
 export function isDescendantPath(path: string, directoryPath: string): boolean {
   return directoryPath === '' ? path !== '' : path.startsWith(`${directoryPath}/`);
+}
+
+export function isTrashedPath(path: string): boolean {
+  return isDescendantPath(path, TRASH_DIRECTORY_PATH);
+}
+
+/** Where `path`, which is `oldPath` or below it, is after `oldPath` moves to `newPath`. */
+export function rebasePath(path: string, oldPath: string, newPath: string): string {
+  return newPath + path.slice(oldPath.length);
 }
 
 /** Two paths collide on a case-insensitive source exactly when their keys are equal. */

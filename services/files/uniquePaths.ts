@@ -1,0 +1,32 @@
+import dayjs from 'dayjs';
+
+import type { FileTree } from './fileStore';
+import { getBaseName, getParentPath, joinPath, splitExtension } from './paths';
+
+function appendToStem(path: string, suffix: string): string {
+  const { stem, extension } = splitExtension(getBaseName(path));
+  return joinPath(getParentPath(path), `${stem}${suffix}${extension}`);
+}
+
+/** `a.md`, `a 2.md`, `a 3.md` and so on. A directory name has no extension. */
+export function getNumberedPath(path: string, ordinal: number, isDirectory = false): string {
+  if (ordinal === 1) return path;
+  return isDirectory ? `${path} ${ordinal}` : appendToStem(path, ` ${ordinal}`);
+}
+
+/** `a (conflict 2027-01-09).md`, `a (conflict 2027-01-09) 2.md` and so on. */
+export function getConflictPath(path: string, ordinal: number): string {
+  const conflictPath = appendToStem(path, ` (conflict ${dayjs().format('YYYY-MM-DD')})`);
+  return getNumberedPath(conflictPath, ordinal);
+}
+
+/** Returns the first of `getCandidatePath(1)`, `getCandidatePath(2)`, ... that is not in use. */
+export async function findAvailablePath(
+  files: Pick<FileTree, 'findEntry'>,
+  getCandidatePath: (ordinal: number) => string,
+): Promise<string> {
+  for (let ordinal = 1; ; ordinal++) {
+    const path = getCandidatePath(ordinal);
+    if (!(await files.findEntry(path))) return path;
+  }
+}
