@@ -1,0 +1,22 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { View } from 'react-native';
+
+import type { ColorName } from '@/constants/colors';
+import { iconSizes } from '@/constants/spacing';
+import { useTheme } from '@/hooks/useTheme';
+
+interface IconProps {
+  icon: LucideIcon;
+  size?: number;
+  color?: ColorName;
+}
+
+/** A decorative icon. The control that contains it carries the label. */
+export function Icon({ icon: Glyph, size = iconSizes.lg, color = 'text' }: IconProps) {
+  const { colors } = useTheme();
+  return (
+    <View aria-hidden>
+      <Glyph size={size} color={colors[color]} />
+    </View>
+  );
+}

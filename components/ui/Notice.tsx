@@ -1,0 +1,62 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { applyOpacity, NOTICE_FILL_OPACITY, type Tone } from '@/constants/colors';
+import { iconSizes, radii, spacing } from '@/constants/spacing';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useTheme } from '@/hooks/useTheme';
+
+import type { Action } from './action';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { TextButton } from './TextButton';
+import { TONE_ICONS } from './toneIcons';
+
+interface NoticeProps {
+  message: string;
+  tone?: Tone;
+  icon?: LucideIcon;
+  action?: Action;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Notice({ message, tone = 'accent', icon, action, style }: NoticeProps) {
+  const toneColor = useTheme().colors[tone];
+  const isLargeText = useIsLargeText();
+  useAnnouncement(tone === 'error' ? message : null);
+
+  return (
+    <View
+      role={tone === 'error' ? 'alert' : 'status'}
+      style={[
+        styles.notice,
+        isLargeText && styles.stacked,
+        {
+          backgroundColor: applyOpacity(toneColor, NOTICE_FILL_OPACITY),
+          borderColor: applyOpacity(toneColor, 0.2),
+        },
+        style,
+      ]}
+    >
+      <Icon icon={icon ?? TONE_ICONS[tone]} size={iconSizes.md} color={tone} />
+      <Text variant="label" color={tone} style={!isLargeText && styles.message}>
+        {message}
+      </Text>
+      {action && <TextButton label={action.label} color="text" onPress={action.onPress} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: 14,
+    borderRadius: radii.control,
+    borderWidth: 1,
+  },
+  stacked: { flexDirection: 'column', alignItems: 'flex-start' },
+  message: { flex: 1 },
+});

@@ -1,0 +1,115 @@
+import { useLayoutEffect, useRef, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import ReanimatedSwipeable, {
+  type SwipeableMethods,
+} from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import { iconSizes, spacing } from '@/constants/spacing';
+import { BAR_MAX_FONT_SCALE } from '@/constants/typography';
+import { createThemedStyles } from '@/hooks/useTheme';
+
+import type { Action } from './action';
+import { Icon } from './Icon';
+import { Pressable } from './Pressable';
+import { Text } from './Text';
+
+const ACTION_WIDTH = 64;
+
+/** At most one row in the app is open. */
+const openRow: { current: SwipeableMethods | null } = { current: null };
+
+function registerOpenRow(row: SwipeableMethods | null): void {
+  if (openRow.current !== row) openRow.current?.close();
+  openRow.current = row;
+}
+
+interface SwipeRowProps {
+  actions: readonly Action[];
+  /** The identity of the row's item. The row closes when a list recycles it for another. */
+  itemKey?: string | number;
+  children: ReactNode;
+}
+
+export function SwipeRow({ actions, itemKey, children }: SwipeRowProps) {
+  const styles = useStyles();
+  const swipeableRef = useRef<SwipeableMethods>(null);
+  // The buttons mount on the first drag, so that scrolling renders none of them.
+  const [revealedItem, setRevealedItem] = useState<{ key: typeof itemKey } | null>(null);
+  if (revealedItem && (revealedItem.key !== itemKey || actions.length === 0)) setRevealedItem(null);
+  const isRevealed = revealedItem !== null;
+
+  useLayoutEffect(() => {
+    if (!isRevealed) return;
+    const swipeable = swipeableRef.current;
+    return () => swipeable?.reset();
+  }, [isRevealed]);
+
+  function revealActions() {
+    registerOpenRow(swipeableRef.current);
+    setRevealedItem({ key: itemKey });
+  }
+
+  function renderAction({ label, icon, isDestructive, onPress }: Action, row: SwipeableMethods) {
+    const color = isDestructive ? 'onAccent' : 'text';
+    return (
+      <Pressable
+        key={label}
+        aria-label={label}
+        pressedScale={1}
+        style={[styles.action, isDestructive && styles.destructiveAction]}
+        onPress={() => {
+          row.close();
+          onPress();
+        }}
+      >
+        {icon && <Icon icon={icon} size={iconSizes.md} color={color} />}
+        <Text
+          variant="tabLabel"
+          color={color}
+          numberOfLines={2}
+          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+          style={styles.label}
+        >
+          {label}
+        </Text>
+      </Pressable>
+    );
+  }
+
+  return (
+    <ReanimatedSwipeable
+      ref={swipeableRef}
+      enabled={actions.length > 0}
+      overshootRight={false}
+      rightThreshold={ACTION_WIDTH / 2}
+      childrenContainerStyle={styles.content}
+      onSwipeableOpenStartDrag={revealActions}
+      onSwipeableWillOpen={revealActions}
+      onSwipeableClose={() => setRevealedItem(null)}
+      renderRightActions={(_progress, _translation, row) => (
+        <View style={[styles.actions, { width: actions.length * ACTION_WIDTH }]}>
+          {isRevealed && actions.map((action) => renderAction(action, row))}
+        </View>
+      )}
+    >
+      <View style={isRevealed && styles.inertContent}>{children}</View>
+    </ReanimatedSwipeable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  content: { backgroundColor: colors.card },
+  inertContent: { pointerEvents: 'none' },
+  actions: { flexDirection: 'row' },
+  action: {
+    width: ACTION_WIDTH,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    backgroundColor: colors.mutedFill,
+    borderLeftWidth: 1,
+    borderColor: colors.divider,
+  },
+  destructiveAction: { backgroundColor: colors.error },
+  label: { textAlign: 'center' },
+}));

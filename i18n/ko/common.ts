@@ -1,0 +1,37 @@
+import type { common as english } from '../en/common';
+import type { Translation } from '../translation';
+
+export const common: Translation<typeof english> = {
+  appName: '갈피',
+  back: '뒤로',
+  cancel: '취소',
+  close: '닫기',
+  done: '완료',
+  save: '저장',
+  delete: '삭제',
+  rename: '이름 변경',
+  undo: '실행 취소',
+  retry: '다시 시도',
+  loading: '불러오는 중',
+  clearText: '입력 지우기',
+  showPassword: '비밀번호 보기',
+  hidePassword: '비밀번호 숨기기',
+  actionFailed: '처리하지 못했어요. 다시 시도해 주세요.',
+  loadFailedTitle: '불러오지 못했어요',
+  loadFailedMessage: '노트는 그대로 남아 있어요.',
+  crashTitle: '문제가 생겼어요',
+  crashMessage: '화면을 표시하지 못했어요. 노트와 수정한 내용은 그대로 있어요.',
+  today: '오늘',
+  yesterday: '어제',
+  justNow: '방금',
+  minutesAgo_other: '{{count}}분 전',
+  hoursAgo_other: '{{count}}시간 전',
+  dateTime: '{{date}} {{time}}',
+  tabs: { Files: '파일', Search: '검색', Recent: '최근', Settings: '설정' },
+  notePane: {
+    emptyTitle: '열린 노트가 없어요',
+    emptyMessage: '목록에서 노트를 고르거나 이름으로 찾아보세요.',
+    hideSidebar: '사이드바 가리기',
+    showSidebar: '사이드바 보기',
+  },
+};

@@ -1,0 +1,7 @@
+export type Language = 'en' | 'ko';
+
+/** Returns the first supported language among BCP 47 `languageTags`, or English. */
+export function resolveLanguage(languageTags: readonly string[]): Language {
+  const languageCodes = languageTags.map((tag) => tag.toLowerCase().split('-')[0]);
+  return languageCodes.find((code) => code === 'en' || code === 'ko') ?? 'en';
+}
