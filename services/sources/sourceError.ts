@@ -27,3 +27,16 @@ export class SourceError extends Error {
     this.name = 'SourceError';
   }
 }
+
+const SOURCE_WIDE_CODES: readonly SourceErrorCode[] = [
+  'unauthorized',
+  'unreachable',
+  'certificate',
+  'rootMissing',
+  'throttled',
+];
+
+/** True for a `SourceError` that affects one path, so that work on other paths can continue. */
+export function isPathError(error: unknown): error is SourceError {
+  return error instanceof SourceError && !SOURCE_WIDE_CODES.includes(error.code);
+}

@@ -1,0 +1,84 @@
+import pLimit from 'p-limit';
+
+import {
+  getBaseName,
+  isDescendantPath,
+  isHiddenPath,
+  isNotePath,
+  TRASH_DIRECTORY_PATH,
+} from '@/services/files/paths';
+
+import { isPathError, SourceError } from './sourceError';
+import type { ListingOptions, SourceEntry, SourceListing } from './vaultSource';
+
+const SETTINGS_DIRECTORY_PATH = '.obsidian';
+const SYNCED_HIDDEN_PATHS = [TRASH_DIRECTORY_PATH, SETTINGS_DIRECTORY_PATH];
+
+interface WalkOptions extends ListingOptions {
+  concurrency: number;
+  listDirectory(directoryPath: string): Promise<SourceEntry[]>;
+}
+
+/** Plugins and themes below `.obsidian` can hold thousands of files that the app never reads. */
+export function shouldEnterDirectory(path: string): boolean {
+  if (SYNCED_HIDDEN_PATHS.includes(path)) return true;
+  return !getBaseName(path).startsWith('.') && !isDescendantPath(path, SETTINGS_DIRECTORY_PATH);
+}
+
+export function countNotes(entries: SourceEntry[]): number {
+  return entries.filter(
+    ({ path, isDirectory }) => !isDirectory && isNotePath(path) && !isHiddenPath(path),
+  ).length;
+}
+
+/** Implements `VaultSource.listTree` for a source that lists one directory at a time. */
+export async function walkTree(options: WalkOptions): Promise<SourceListing> {
+  const limit = pLimit(options.concurrency);
+  const listing: SourceListing = { entries: [], unreadablePaths: [] };
+  let noteCount = 0;
+
+  async function readDirectory(directoryPath: string): Promise<string[]> {
+    if (options.signal?.aborted) throw new SourceError('unreachable', 'Listing was aborted');
+    const children = await options.listDirectory(directoryPath);
+    for (const child of children) listing.entries.push(child);
+    noteCount += countNotes(children);
+    options.onProgress?.(noteCount);
+    return children
+      .filter(({ path, isDirectory }) => isDirectory && shouldEnterDirectory(path))
+      .map(({ path }) => path);
+  }
+
+  async function visitDirectory(directoryPath: string, isOptional = false): Promise<void> {
+    try {
+      const childPaths = await limit(readDirectory, directoryPath);
+      await Promise.all(childPaths.map((path) => visitDirectory(path)));
+    } catch (error) {
+      if (!isPathError(error)) throw error;
+      if (!isOptional || error.code !== 'notFound') listing.unreadablePaths.push(directoryPath);
+      return;
+    }
+    if (isOptional) listing.entries.push(createDirectoryEntry(directoryPath));
+  }
+
+  try {
+    const topLevelPaths = await readDirectory('').catch(rethrowRootError);
+    // nginx omits hidden names from a listing, but serves them when asked directly.
+    const unlistedPaths = SYNCED_HIDDEN_PATHS.filter((path) => !topLevelPaths.includes(path));
+    await Promise.all([
+      ...topLevelPaths.map((path) => visitDirectory(path)),
+      ...unlistedPaths.map((path) => visitDirectory(path, true)),
+    ]);
+    return listing;
+  } finally {
+    limit.clearQueue();
+  }
+}
+
+export function rethrowRootError(error: unknown): never {
+  const isMissing = error instanceof SourceError && error.code === 'notFound';
+  throw isMissing ? new SourceError('rootMissing', error.message) : error;
+}
+
+function createDirectoryEntry(path: string): SourceEntry {
+  return { path, isDirectory: true, sizeBytes: 0, modifiedAt: 0, validator: null };
+}

@@ -1,0 +1,109 @@
+import { MAX_CONNECTIONS_PER_HOST } from '@/platform/http';
+import type { Sandbox, SandboxPath } from '@/platform/sandbox';
+import { createStatusError } from '@/services/sources/httpProtocol';
+import { isCaseOnlyRename, renameCaseOnly } from '@/services/sources/renameCaseOnly';
+import { SourceError } from '@/services/sources/sourceError';
+import type { ListingOptions, VaultSource } from '@/services/sources/vaultSource';
+import { walkTree } from '@/services/sources/walkTree';
+
+import { writeFileIfUnchanged } from './conditionalWrite';
+import { retryWhileLocked } from './locking';
+import { getOperationStatus, moveResource } from './moveResource';
+import { assertParentExists, getProperties, listChildren } from './propfind';
+import { getTemporaryPath } from './temporaryPath';
+import { WebDavClient, type WebDavClientDependencies } from './webDavClient';
+
+interface WebDavSourceDependencies extends WebDavClientDependencies {
+  sandbox: Pick<Sandbox, 'hashFile'>;
+}
+
+export class WebDavSource implements VaultSource {
+  readonly maxConcurrency = MAX_CONNECTIONS_PER_HOST;
+  private readonly client: WebDavClient;
+
+  constructor(private readonly dependencies: WebDavSourceDependencies) {
+    this.client = new WebDavClient(dependencies);
+  }
+
+  listTree(options: ListingOptions = {}) {
+    return walkTree({
+      ...options,
+      concurrency: this.maxConcurrency,
+      listDirectory: (directoryPath) => listChildren(this.client, directoryPath, options.signal),
+    });
+  }
+
+  listDirectory(directoryPath: string) {
+    return listChildren(this.client, directoryPath);
+  }
+
+  async getEntry(path: string) {
+    return (await getProperties(this.client, path))?.entry ?? null;
+  }
+
+  readFile(path: string, signal?: AbortSignal) {
+    return this.client.readFile(path, signal);
+  }
+
+  writeFile(path: string, bytes: Uint8Array, expectedBytes: Uint8Array | null) {
+    return writeFileIfUnchanged(this.client, { path, bytes, expectedBytes });
+  }
+
+  downloadFile(path: string, destinationPath: SandboxPath, signal?: AbortSignal) {
+    return this.client.downloadFile(path, destinationPath, signal);
+  }
+
+  /** Uploads to a staging file: a long PUT outlasts a lock, and rclone keeps an interrupted one. */
+  async uploadFile(path: string, sourcePath: SandboxPath, signal?: AbortSignal) {
+    await assertParentExists(this.client, path);
+    if (await this.getEntry(path)) throw new SourceError('alreadyExists', `"${path}" exists`);
+
+    const contentHash = await this.dependencies.sandbox.hashFile(sourcePath);
+    const stagingPath = getTemporaryPath(path, contentHash);
+    try {
+      await this.client.uploadFile(stagingPath, sourcePath, signal);
+      await this.moveEntry(stagingPath, path, false);
+    } catch (error) {
+      // If this fails too, the next attempt replaces the staging file.
+      await this.client.sendRequest('DELETE', stagingPath).catch(() => undefined);
+      throw error;
+    }
+
+    const entry = await this.getEntry(path);
+    if (!entry) throw new SourceError('invalidResponse', `"${path}" is absent after its upload`);
+    return entry;
+  }
+
+  async createDirectory(path: string) {
+    const url = this.client.getUrl(path, true);
+    const { status } = await retryWhileLocked(() =>
+      this.client.sendRequest('MKCOL', path, { url }),
+    );
+    if (status === 201) return;
+
+    const entry = await this.getEntry(path);
+    if (entry?.isDirectory) return;
+    if (entry) throw new SourceError('alreadyExists', `"${path}" is a file, expected a directory`);
+    await assertParentExists(this.client, path);
+    throw createStatusError(`MKCOL "${path}"`, status);
+  }
+
+  moveEntry(sourcePath: string, destinationPath: string, isDirectory: boolean) {
+    const moveEntry = (fromPath: string, toPath: string) =>
+      moveResource(this.client, { sourcePath: fromPath, destinationPath: toPath, isDirectory });
+    if (!isCaseOnlyRename(sourcePath, destinationPath)) {
+      return moveEntry(sourcePath, destinationPath);
+    }
+    const listDirectory = (directoryPath: string) => this.listDirectory(directoryPath);
+    return renameCaseOnly({ sourcePath, destinationPath, listDirectory, moveEntry });
+  }
+
+  async deleteEntry(path: string, isDirectory: boolean) {
+    const url = this.client.getUrl(path, isDirectory);
+    const response = await retryWhileLocked(() => this.client.sendRequest('DELETE', path, { url }));
+    const status = await getOperationStatus(response);
+    if (status >= 300 && status !== 404) throw createStatusError(`DELETE "${path}"`, status);
+  }
+
+  async close() {}
+}
