@@ -1,0 +1,72 @@
+import { ViewPlugin, type EditorView, type ViewUpdate } from '@codemirror/view';
+
+import { getLabel } from '@/editor/host/appearance';
+import { postToHost } from '@/editor/host/bridge';
+import { createElement } from '@/editor/widgets/dom';
+
+import { stampField } from './stampState';
+
+interface LabelLayout {
+  stampId: string;
+  text: string;
+  accessibleName: string;
+  isSeekable: boolean;
+  centerYPx: number;
+}
+
+function measureLabels(view: EditorView): LabelLayout[] {
+  const { stamps, isSeekable } = view.state.field(stampField);
+  const originY = view.scrollDOM.getBoundingClientRect().top;
+  return stamps
+    .filter(({ position }) => position >= view.viewport.from && position <= view.viewport.to)
+    .flatMap(({ id, label, position }) => {
+      // Of the lines that one widget replaces, only the first shows its time.
+      const rect = view.lineBlockAt(position).from === position && view.coordsAtPos(position);
+      if (!rect) return [];
+      return {
+        stampId: id,
+        text: label,
+        accessibleName: `${getLabel(view.state, 'playFrom')} ${label}`,
+        isSeekable,
+        centerYPx: Math.round((rect.top + rect.bottom) / 2 - originY),
+      };
+    });
+}
+
+function createLabel(layout: LabelLayout): HTMLButtonElement {
+  const attributes = { class: 'stamp', value: layout.stampId, 'aria-label': layout.accessibleName };
+  const button = createElement('button', attributes, [layout.text]);
+  button.style.top = `${layout.centerYPx}px`;
+  button.disabled = !layout.isSeekable;
+  // Seeking leaves the focus, and with it the keyboard, where it is.
+  button.addEventListener('mousedown', (event) => event.preventDefault());
+  button.addEventListener('click', () => postToHost({ type: 'seekStamp', stampId: button.value }));
+  return button;
+}
+
+/** Draws the times outside the editable DOM, where they cannot disturb the line being typed. */
+export const stampLabels = ViewPlugin.define((view) => {
+  const container = view.scrollDOM.appendChild(createElement('div', { class: 'stamps' }));
+  let buttons: HTMLButtonElement[] = [];
+  let drawnJson = '';
+
+  const drawLabels = (layouts: LabelLayout[]) => {
+    const json = JSON.stringify(layouts);
+    if (json !== drawnJson) {
+      drawnJson = json;
+      buttons = layouts.map(createLabel);
+      container.replaceChildren(...buttons);
+    }
+    const { playingStampId } = view.state.field(stampField);
+    for (const button of buttons) button.ariaCurrent = String(button.value === playingStampId);
+  };
+
+  return {
+    update(update: ViewUpdate) {
+      if (update.state.field(stampField).stamps.length > 0 || buttons.length > 0) {
+        view.requestMeasure({ key: container, read: measureLabels, write: drawLabels });
+      }
+    },
+    destroy: () => container.remove(),
+  };
+});

@@ -1,0 +1,45 @@
+.properties {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 6px;
+  align-items: center;
+  padding: 2px 0 0.6rem;
+  color: var(--secondaryText);
+  font-size: 0.77rem;
+  line-height: 1.4;
+  white-space: normal;
+  user-select: none;
+}
+
+.properties-toggle {
+  margin: -8px 0;
+  padding: 13px 4px 13px 0;
+  color: var(--markup);
+  font-weight: 500;
+}
+
+.properties .chip,
+.properties .tag {
+  max-width: 100%;
+  padding: 0.32em 0.85em;
+  border: 1px solid transparent;
+  border-radius: 1.1em;
+  font-size: inherit;
+  line-height: inherit;
+}
+
+.properties .chip {
+  border-color: var(--border);
+  color: var(--text);
+}
+
+.chip-text {
+  display: -webkit-box;
+  overflow: hidden;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 3;
+}
+
+.chip-name {
+  color: var(--markup);
+}
