@@ -15,3 +15,16 @@ export async function recordConflict(
     [copy.id, originalEntryId, Date.now(), baseBytes],
   );
 }
+
+/** The original of a conflict is a location, so it stays when two entries exchange theirs. */
+export async function swapConflictOriginals(
+  transaction: SqlExecutor,
+  firstEntryId: number,
+  secondEntryId: number,
+) {
+  await transaction.runStatement(
+    `UPDATE conflicts SET original_entry_id = CASE original_entry_id WHEN ?1 THEN ?2 ELSE ?1 END
+     WHERE original_entry_id IN (?1, ?2)`,
+    [firstEntryId, secondEntryId],
+  );
+}

@@ -125,3 +125,19 @@ export async function writeContent(
     [entryId, bytes],
   );
 }
+
+/** Skips entries that are deleted or already have content, and returns the ids of the others. */
+export async function insertContents(
+  transaction: SqlExecutor,
+  contents: readonly { entryId: number | null; bytes: Uint8Array }[],
+): Promise<number[]> {
+  const rows = await transaction.selectRows<{ entryId: number }>(
+    `WITH downloads (entry_id, bytes) AS (VALUES ${contents.map(() => `(?, ${BLOB_PARAMETER})`).join()})
+     INSERT INTO contents (entry_id, bytes)
+     SELECT entry_id, bytes FROM downloads
+     WHERE EXISTS (SELECT 1 FROM entries WHERE id = downloads.entry_id)
+     ON CONFLICT DO NOTHING RETURNING entry_id AS entryId`,
+    contents.flatMap(({ entryId, bytes }) => [entryId, bytes]),
+  );
+  return rows.map(({ entryId }) => entryId);
+}

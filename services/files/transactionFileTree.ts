@@ -1,6 +1,6 @@
 import type { Sandbox, SandboxPath } from '@/platform/sandbox';
 import type { SqlExecutor } from '@/platform/sqlite';
-import { recordConflict } from '@/services/conflicts/conflictTable';
+import { recordConflict, swapConflictOriginals } from '@/services/conflicts/conflictTable';
 import {
   recordVersionBeforeEdit,
   recordVersions,
@@ -192,6 +192,7 @@ export class TransactionFileTree extends FileReader implements FileTree {
       { id: second.id, path: first.path, isDirectory: false },
     ]);
     await swapRecords(this.executor, first.id, second.id);
+    await swapConflictOriginals(this.executor, first.id, second.id);
     this.reportChanges([first.id, second.id]);
   }
 

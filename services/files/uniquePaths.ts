@@ -20,6 +20,11 @@ export function getConflictPath(path: string, ordinal: number): string {
   return getNumberedPath(conflictPath, ordinal);
 }
 
+/** The name that an entry has between the two steps of a move. */
+export function getTemporaryPath(path: string, uniqueNumber: number): string {
+  return appendToStem(path, ` (moving ${uniqueNumber})`);
+}
+
 /** Returns the first of `getCandidatePath(1)`, `getCandidatePath(2)`, ... that is not in use. */
 export async function findAvailablePath(
   files: Pick<FileTree, 'findEntry'>,

@@ -57,6 +57,17 @@ export async function recordInterruptedUpload(
   );
 }
 
+export async function transferVersions(
+  transaction: SqlExecutor,
+  oldEntryId: number,
+  newEntryId: number,
+) {
+  await transaction.runStatement('UPDATE versions SET entry_id = ? WHERE entry_id = ?', [
+    newEntryId,
+    oldEntryId,
+  ]);
+}
+
 /** Over the size limit, versions of existing notes go before the last text of a deleted one. */
 export async function pruneVersions(executor: SqlExecutor) {
   await executor.runStatement(

@@ -18,12 +18,17 @@ export interface SyncFailure {
   path: string;
   operation: 'list' | 'download' | 'upload';
   code: SyncErrorCode;
+  /** The technical message, for diagnosis. */
+  detail?: string;
 }
 
 export interface MassDeletion {
   /** The files that are missing at the source. */
   paths: readonly string[];
 }
+
+/** `keep` uploads the missing notes again. */
+export type MassDeletionChoice = 'delete' | 'keep';
 
 export interface SyncStatus {
   state: SyncState;
@@ -40,6 +45,8 @@ export interface SyncStatus {
   lastSyncAt: number | null;
   /** Why the latest sync stopped as a whole. */
   errorCode: SyncErrorCode | null;
+  /** The technical message of that error, for diagnosis. */
+  errorDetail?: string;
   failures: readonly SyncFailure[];
   /** While set, sync is paused until `resolveMassDeletion` is called or the files return. */
   massDeletion: MassDeletion | null;

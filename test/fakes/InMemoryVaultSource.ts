@@ -23,16 +23,24 @@ interface StoredItem {
   path: string;
   /** Null for a directory. */
   bytes: Uint8Array | null;
-  version: number;
+  modifiedAt: number;
+}
+
+interface StorageOptions {
+  hasItemIds?: boolean;
+  isCaseInsensitive?: boolean;
+  omitsValidators?: boolean;
 }
 
 /** The server side. Several sources can share one, as several devices do. */
 export class InMemoryStorage {
   /** Keyed by path, or by path key when `isCaseInsensitive`. */
   readonly items = new Map<string, StoredItem>();
+  /** Every content that was ever written. Each write has its own time. */
+  readonly bytesByModifiedAt = new Map<number, Uint8Array | null>();
   writeCount = 0;
 
-  constructor(readonly options: { hasItemIds?: boolean; isCaseInsensitive?: boolean } = {}) {}
+  constructor(readonly options: StorageOptions = {}) {}
 }
 
 const FIRST_MODIFIED_AT = Date.UTC(2027, 0, 1);
@@ -53,6 +61,12 @@ export class InMemoryVaultSource implements VaultSource {
       if (!this.findItem(directoryPath)) this.storeItem(directoryPath, null);
     }
     this.storeItem(path, encodeText(text));
+  }
+
+  /** Leaves `fraction` of a file, as an interrupted upload does on some servers. */
+  truncateFile(path: string, fraction: number) {
+    const bytes = this.findItem(path)?.bytes;
+    if (bytes) this.storeItem(path, bytes.slice(0, Math.floor(bytes.length * fraction)));
   }
 
   /** The text of every file, by path. */
@@ -164,7 +178,8 @@ export class InMemoryVaultSource implements VaultSource {
     const newPath = this.resolveNewPath(path);
     const version = ++this.storage.writeCount;
     const identity = this.findItem(path) ?? { itemId: `item-${version}`, path: newPath };
-    const item = { ...identity, bytes, version };
+    const item = { ...identity, bytes, modifiedAt: FIRST_MODIFIED_AT + version * 1000 };
+    this.storage.bytesByModifiedAt.set(item.modifiedAt, bytes);
     this.storage.items.set(this.getKey(path), item);
     return this.describeItem(item);
   }
@@ -177,13 +192,13 @@ export class InMemoryVaultSource implements VaultSource {
     return items;
   }
 
-  private describeItem({ itemId, path, bytes, version }: StoredItem): SourceEntry {
+  private describeItem({ itemId, path, bytes, modifiedAt }: StoredItem): SourceEntry {
     return {
       path,
       isDirectory: bytes === null,
       sizeBytes: bytes?.length ?? 0,
-      modifiedAt: FIRST_MODIFIED_AT + version * 1000,
-      validator: bytes && `v${version}`,
+      modifiedAt,
+      validator: bytes && !this.storage.options.omitsValidators ? `v${modifiedAt}` : null,
       ...(this.storage.options.hasItemIds && { itemId }),
     };
   }

@@ -1,0 +1,50 @@
+import type { SandboxPath } from '@/platform/sandbox';
+import type { SqlExecutor } from '@/platform/sqlite';
+import { readContent } from '@/services/files/entryTable';
+
+import type { TransferDependencies } from './syncContext';
+import { isUnconfirmedCreation, selectRecords, type SyncRecord } from './syncRecords';
+
+export interface PendingChange {
+  path: string;
+  type: 'create' | 'edit' | 'move' | 'delete';
+}
+
+function getChangeType(record: SyncRecord): PendingChange['type'] {
+  if (record.entryId === null) return 'delete';
+  if (record.sourcePath === null || isUnconfirmedCreation(record)) return 'create';
+  return record.isDirty ? 'edit' : 'move';
+}
+
+export async function countPendingChanges(executor: SqlExecutor): Promise<number> {
+  const [row] = await executor.selectRows<{ count: number }>(
+    'SELECT count(*) AS count FROM sync_records WHERE is_pending',
+  );
+  return row?.count ?? 0;
+}
+
+export async function listPendingChanges(executor: SqlExecutor): Promise<PendingChange[]> {
+  const records = await selectRecords(executor, 'is_pending ORDER BY coalesce(path, source_path)');
+  return records.map((record) => ({
+    path: record.path ?? record.sourcePath?.normalize('NFC') ?? '',
+    type: getChangeType(record),
+  }));
+}
+
+/** Copies each file that only this device has into one directory, under its vault path. */
+export async function exportPendingFiles({
+  cache,
+  database,
+  sandbox,
+}: TransferDependencies): Promise<SandboxPath> {
+  await sandbox.deleteEntry(cache.exportPath);
+  const records = await selectRecords(database, 'is_pending AND is_dirty');
+  for (const { entryId, path, stagedPath } of records) {
+    if (entryId === null) continue;
+    const destinationPath: SandboxPath = `${cache.exportPath}/${path}`;
+    const bytes = await readContent(database, entryId);
+    if (bytes) await sandbox.writeFile(destinationPath, bytes);
+    else if (stagedPath) await sandbox.copyFile(stagedPath, destinationPath);
+  }
+  return cache.exportPath;
+}

@@ -1,0 +1,186 @@
+import { getBaseName, getParentPath, getPathKey, joinPath } from '@/services/files/paths';
+import { getNumberedPath } from '@/services/files/uniquePaths';
+import type { SourceEntry } from '@/services/sources/vaultSource';
+
+import type { SyncRecord } from '../syncRecords';
+import type { ListingMatch } from './matchListing';
+
+export interface TreeNode {
+  /** Null for an entry that is new at the source. */
+  record: SyncRecord | null;
+  /** Null when the listing does not contain the entry. */
+  sourceEntry: SourceEntry | null;
+  /** Null directly below the root. */
+  parent: TreeNode | null;
+  name: string;
+  /** `parent` and `name` are a local change that is still to be sent. */
+  hasLocalLocation: boolean;
+  /** The local path after the merge. Null when the entry does not exist locally any more. */
+  path: string | null;
+}
+
+interface MergeInput {
+  records: readonly SyncRecord[];
+  entries: readonly SourceEntry[];
+  match: ListingMatch;
+  /** Create absent notes again instead of removing them. */
+  keepsAbsentFiles: boolean;
+}
+
+/**
+ * Merges the source's tree into the local one, without I/O. Each entry takes its parent and name
+ * from the source, unless a local creation or move is pending.
+ */
+export function mergeTrees(input: MergeInput): TreeNode[] {
+  const localNodes = createLocalNodes(input);
+  const nodes = [...localNodes, ...attachSourceEntries(localNodes, input)];
+  breakCycles(nodes);
+  assignPaths(selectRetainedNodes(nodes, input));
+  return nodes;
+}
+
+function createNode(record: SyncRecord | null): TreeNode {
+  return { record, sourceEntry: null, parent: null, name: '', hasLocalLocation: false, path: null };
+}
+
+function createLocalNodes({ records, match }: MergeInput): TreeNode[] {
+  const nodes = records.map(createNode);
+  const nodesByPath = new Map(nodes.map((node) => [node.record?.path, node]));
+  for (const node of nodes) {
+    const { record } = node;
+    if (!record?.path) continue;
+    node.parent = nodesByPath.get(getParentPath(record.path)) ?? null;
+    node.name = getBaseName(record.path);
+    node.hasLocalLocation =
+      record.sourcePath === null || record.isMoved || match.absentRecords.has(record);
+  }
+  return nodes;
+}
+
+function getLocationKey(parent: TreeNode | null, name: string, isDirectory: boolean): string {
+  return `${parent ? parent.record?.id : 'root'}/${isDirectory}/${getPathKey(name)}`;
+}
+
+function takeSourceLocation(node: TreeNode, parent: TreeNode | undefined, entry: SourceEntry) {
+  node.parent = parent ?? null;
+  node.name = getBaseName(entry.path).normalize('NFC');
+  node.hasLocalLocation = false;
+}
+
+/**
+ * Gives each listed entry a node, and returns the nodes that it had to create. An entry that both
+ * sides created at one location is one node: directories merge, and the content of files decides.
+ */
+function attachSourceEntries(localNodes: TreeNode[], { entries, match }: MergeInput): TreeNode[] {
+  const nodesByRecord = new Map(localNodes.map((node) => [node.record, node]));
+  const unsentNodes = new Map<string, TreeNode>();
+  for (const node of localNodes) {
+    if (node.record?.sourcePath !== null) continue;
+    unsentNodes.set(getLocationKey(node.parent, node.name, node.record.isDirectory), node);
+  }
+
+  function claimUnsentNode(parent: TreeNode | undefined, entry: SourceEntry) {
+    if (unsentNodes.size === 0) return undefined;
+    const key = getLocationKey(parent ?? null, getBaseName(entry.path), entry.isDirectory);
+    const node = unsentNodes.get(key);
+    unsentNodes.delete(key);
+    return node;
+  }
+
+  const nodesBySourcePath = new Map<string, TreeNode>();
+  const parentsFirst = [...entries].sort((left, right) => left.path.length - right.path.length);
+  for (const entry of parentsFirst) {
+    const parent = nodesBySourcePath.get(getParentPath(entry.path));
+    const record = match.recordsByEntry.get(entry);
+    const node =
+      (record ? nodesByRecord.get(record) : claimUnsentNode(parent, entry)) ?? createNode(null);
+    node.sourceEntry = entry;
+    if (!record || !node.hasLocalLocation) takeSourceLocation(node, parent, entry);
+    nodesBySourcePath.set(entry.path, node);
+  }
+  return [...nodesBySourcePath.values()].filter((node) => node.record === null);
+}
+
+function isOwnAncestor(node: TreeNode): boolean {
+  const ancestors = new Set<TreeNode>();
+  for (let next = node.parent; next && !ancestors.has(next); next = next.parent) {
+    ancestors.add(next);
+  }
+  return ancestors.has(node);
+}
+
+/** When A moved into B here and B moved into A at the source, the local move is dropped. */
+function breakCycles(nodes: readonly TreeNode[]) {
+  const node = nodes.find(
+    (item) => item.hasLocalLocation && item.sourceEntry && isOwnAncestor(item),
+  );
+  if (!node?.sourceEntry) return;
+  const parentPath = getParentPath(node.sourceEntry.path);
+  const parent = nodes.find(({ sourceEntry }) => sourceEntry?.path === parentPath);
+  takeSourceLocation(node, parent, node.sourceEntry);
+  breakCycles(nodes);
+}
+
+/** A directory that one side deleted stays while it has a retained descendant. */
+function selectRetainedNodes(nodes: readonly TreeNode[], input: MergeInput): Set<TreeNode> {
+  function isRetained({ record }: TreeNode): boolean {
+    if (!record) return true;
+    if (record.entryId === null) return false;
+    if (!input.match.absentRecords.has(record)) return true;
+    return record.isDirty || (input.keepsAbsentFiles && record.hasContent);
+  }
+
+  const retainedNodes = new Set(nodes.filter(isRetained));
+  // Iteration also visits the parents that it adds.
+  for (const { parent } of retainedNodes) if (parent) retainedNodes.add(parent);
+  return retainedNodes;
+}
+
+/**
+ * A local name yields to a name at the source that has the same key. Two names at the source can
+ * differ in letter case alone, but an NFC and NFD pair needs a second local name.
+ */
+function makeNamesUnique(siblings: readonly TreeNode[]) {
+  const names = new Set<string>();
+  const nameKeys = new Set<string>();
+  const collidingNodes: TreeNode[] = [];
+  const sourceNodes = siblings.filter((node) => !node.hasLocalLocation);
+  for (const node of [...sourceNodes, ...siblings.filter((item) => item.hasLocalLocation)]) {
+    const nameKey = getPathKey(node.name);
+    if (node.hasLocalLocation ? nameKeys.has(nameKey) : names.has(node.name)) {
+      collidingNodes.push(node);
+    }
+    names.add(node.name);
+    nameKeys.add(nameKey);
+  }
+
+  for (const node of collidingNodes) {
+    const { name } = node;
+    const isDirectory = (node.record ?? node.sourceEntry)?.isDirectory;
+    for (let ordinal = 2; nameKeys.has(getPathKey(node.name)); ordinal++) {
+      node.name = getNumberedPath(name, ordinal, isDirectory);
+    }
+    nameKeys.add(getPathKey(node.name));
+  }
+}
+
+function assignPaths(nodes: Iterable<TreeNode>) {
+  const childrenByParent = new Map<TreeNode | null, TreeNode[]>();
+  for (const node of nodes) {
+    const siblings = childrenByParent.get(node.parent) ?? [];
+    siblings.push(node);
+    childrenByParent.set(node.parent, siblings);
+  }
+
+  function assignChildPaths(parent: TreeNode | null, parentPath: string) {
+    const children = childrenByParent.get(parent);
+    if (!children) return;
+    makeNamesUnique(children);
+    for (const child of children) {
+      child.path = joinPath(parentPath, child.name);
+      assignChildPaths(child, child.path);
+    }
+  }
+
+  assignChildPaths(null, '');
+}

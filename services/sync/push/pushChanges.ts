@@ -1,0 +1,85 @@
+import { isolateFailure, runTasks, type SyncContext } from '../syncContext';
+import { getRecord, isStreamedUpload, selectRecords, type SyncRecord } from '../syncRecords';
+import { pushContent } from './pushContent';
+import { pushDeletion } from './pushDeletion';
+import { moveToTemporaryPath, pushLocation } from './pushLocation';
+import { pushStreamedFile } from './pushStreamedFile';
+import { findOccupant, type PushResult } from './targetPaths';
+
+/**
+ * Sends the pending changes that satisfy `isIncluded`. Their order is not stored: a change that
+ * depends on another one reports `blocked`, and is tried again in the next round.
+ */
+export async function pushChanges(
+  context: SyncContext,
+  isIncluded: (record: SyncRecord) => boolean,
+) {
+  const { database, failures, status } = context;
+  const pendingRecords = await selectRecords(database, 'is_pending ORDER BY length(path)');
+  let records = pendingRecords.filter(
+    (record) => isIncluded(record) && !failures.hasFailed(record),
+  );
+  if (records.length > 0) status.startPhase('uploading', records.length);
+
+  while (records.length > 0) {
+    const blockedRecords = await pushRound(context, records);
+    const isStalled = blockedRecords.length === records.length;
+    if (isStalled && !(await breakDeadlock(context, blockedRecords))) return;
+    records = blockedRecords.filter((record) => !failures.hasFailed(record));
+  }
+}
+
+/** Tries each record once, and returns those that are blocked. */
+async function pushRound(context: SyncContext, records: readonly SyncRecord[]) {
+  const blockedRecords: SyncRecord[] = [];
+  async function tryRecord(record: SyncRecord) {
+    const result = await isolateFailure(context, record, 'upload', () =>
+      pushRecord(context, record.id),
+    );
+    if (result === 'blocked') blockedRecords.push(record);
+    else context.status.advanceProgress(1);
+  }
+
+  const directories = records.filter((record) => record.isDirectory && record.path !== null);
+  const copies = records.filter((record) => record.copiedRecordId !== null);
+  const otherFiles = records.filter((record) => !record.isDirectory && !record.copiedRecordId);
+  const deletedDirectories = records
+    .filter((record) => record.isDirectory && record.path === null)
+    .sort((left, right) => (right.sourcePath?.length ?? 0) - (left.sourcePath?.length ?? 0));
+
+  // A directory operation changes the source paths of other records, so it runs alone.
+  await runTasks(context, directories, tryRecord, 1);
+  // A copy reads its original, which must not be moving at the time.
+  await runTasks(context, copies, tryRecord);
+  await runTasks(context, otherFiles, tryRecord);
+  await runTasks(context, deletedDirectories, tryRecord, 1);
+  return blockedRecords;
+}
+
+async function pushRecord(context: SyncContext, recordId: number): Promise<PushResult> {
+  const record = await getRecord(context.database, recordId);
+  if (!record) return 'done';
+  if (record.entryId === null) return pushDeletion(context, record);
+  // The next cycle reads the file first.
+  if (record.isStale && record.hasContent) return 'done';
+
+  if (record.isDirty) {
+    const result = isStreamedUpload(record)
+      ? await pushStreamedFile(context, record)
+      : await pushContent(context, recordId);
+    if (result === 'blocked') return result;
+  }
+  return pushLocation(context, recordId);
+}
+
+/** Returns false when the records only wait for changes that have failed. */
+async function breakDeadlock(context: SyncContext, blockedRecords: readonly SyncRecord[]) {
+  const blockedIds = new Set(blockedRecords.map(({ id }) => id));
+  for (const record of blockedRecords) {
+    const occupant = await findOccupant(context.database, record);
+    if (!occupant || !blockedIds.has(occupant.id)) continue;
+    await isolateFailure(context, occupant, 'upload', () => moveToTemporaryPath(context, occupant));
+    return true;
+  }
+  return false;
+}

@@ -1,0 +1,77 @@
+import type { SqlExecutor } from '@/platform/sqlite';
+import {
+  getBaseName,
+  getParentPath,
+  getPathKey,
+  isDescendantPath,
+  joinPath,
+} from '@/services/files/paths';
+
+import { setSourcePath } from '../recordUpdates';
+import { getRecord, selectRecords, type SyncRecord } from '../syncRecords';
+
+/** `blocked`: another pending change must be sent first. */
+export type PushResult = 'done' | 'blocked';
+
+/**
+ * Where the source must have the entry: under its local name, wherever the source now has its
+ * local parent. Null for a tombstone, and while that parent is not at the source.
+ */
+async function findTargetPath(executor: SqlExecutor, record: SyncRecord): Promise<string | null> {
+  if (record.path === null) return null;
+  const localName = getBaseName(record.path);
+  const sourceName = getBaseName(record.sourcePath ?? '');
+  const name = sourceName.normalize('NFC') === localName ? sourceName : localName;
+
+  const parentPath = getParentPath(record.path);
+  if (parentPath === '') return name;
+  const [parent] = await selectRecords(executor, 'path = ?', [parentPath]);
+  return parent?.sourcePath ? joinPath(parent.sourcePath, name) : null;
+}
+
+/** The entry that still has the target path of `record` at the source, but is about to leave. */
+export async function findOccupant(executor: SqlExecutor, record: SyncRecord) {
+  const targetPath = await findTargetPath(executor, record);
+  if (targetPath === null) return null;
+  const [occupant] = await selectRecords(
+    executor,
+    'is_pending AND source_path_key = ? AND records.id != ? AND (is_moved OR path IS NULL)',
+    [getPathKey(targetPath), record.id],
+  );
+  return occupant ?? null;
+}
+
+/** The target path of `record`, or null while another pending change blocks it. */
+export async function findReadyTargetPath(executor: SqlExecutor, record: SyncRecord) {
+  const targetPath = await findTargetPath(executor, record);
+  if (targetPath === null || targetPath === record.sourcePath) return targetPath;
+  if (record.sourcePath !== null && isDescendantPath(targetPath, record.sourcePath)) return null;
+  return (await findOccupant(executor, record)) ? null : targetPath;
+}
+
+/** Stores where the source has the entry. A move stays pending if the user has moved it again. */
+export async function recordLocation(
+  transaction: SqlExecutor,
+  recordId: number,
+  sourcePath: string,
+) {
+  const record = await getRecord(transaction, recordId);
+  if (!record) return;
+  await setSourcePath(transaction, record, sourcePath);
+  const targetPath = await findTargetPath(transaction, { ...record, sourcePath });
+  await transaction.runStatement('UPDATE sync_records SET is_moved = ? WHERE id = ?', [
+    Number(targetPath !== sourcePath),
+    recordId,
+  ]);
+}
+
+/**
+ * The path to upload a file to, or null while it is blocked. The path of a new file is stored
+ * before the request is sent, so that after a lost response the file is looked for there.
+ */
+export async function reserveSourcePath(transaction: SqlExecutor, record: SyncRecord) {
+  if (record.sourcePath !== null) return record.sourcePath;
+  const targetPath = await findReadyTargetPath(transaction, record);
+  if (targetPath !== null) await setSourcePath(transaction, record, targetPath);
+  return targetPath;
+}

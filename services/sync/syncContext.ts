@@ -1,0 +1,68 @@
+import type { Sandbox } from '@/platform/sandbox';
+import type { Database } from '@/services/database/database';
+import type { FileCache } from '@/services/downloads/fileCache';
+import type { DatabaseFileStore } from '@/services/files/databaseFileStore';
+import type { VaultSource } from '@/services/sources/vaultSource';
+
+import { type FailureLog, isFatalError } from './failureLog';
+import type { SyncRecord } from './syncRecords';
+import type { SyncFailure } from './syncStatus';
+import type { SyncStatusStore } from './syncStatusStore';
+
+/** The storage on both sides of a transfer. */
+export interface TransferDependencies {
+  database: Database;
+  files: DatabaseFileStore;
+  source: VaultSource;
+  sandbox: Sandbox;
+  cache: FileCache;
+}
+
+/** What the steps of one sync cycle share. */
+export interface SyncContext extends TransferDependencies {
+  signal: AbortSignal;
+  status: SyncStatusStore;
+  failures: FailureLog;
+  isNextCycleRequested(): boolean;
+}
+
+/**
+ * Runs `task` for each item, `concurrency` at a time. After an error or an abort it starts no more
+ * tasks, but waits for those that are running, so that no request outlives its cycle.
+ */
+export async function runTasks<Item>(
+  { signal, source }: SyncContext,
+  items: readonly Item[],
+  task: (item: Item) => Promise<void>,
+  concurrency = source.maxConcurrency,
+) {
+  const sharedIterator = items.values();
+  const errors: unknown[] = [];
+
+  async function runWorker() {
+    for (const item of sharedIterator) {
+      if (errors.length > 0 || signal.aborted) return;
+      await task(item).catch((error: unknown) => errors.push(error));
+    }
+  }
+
+  await Promise.all(Array.from({ length: concurrency }, runWorker));
+  if (errors.length > 0) throw errors[0];
+  if (signal.aborted) throw new Error('The sync cycle was aborted');
+}
+
+/** Logs an error that concerns only `record` and returns null, so that other files continue. */
+export async function isolateFailure<Result>(
+  { signal, failures }: SyncContext,
+  record: SyncRecord,
+  operation: SyncFailure['operation'],
+  task: () => Promise<Result>,
+): Promise<Result | null> {
+  try {
+    return await task();
+  } catch (error) {
+    if (signal.aborted || isFatalError(error)) throw error;
+    failures.addFailure(record, operation, error);
+    return null;
+  }
+}
