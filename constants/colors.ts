@@ -71,9 +71,9 @@ export const lightColors: Colors = {
   onAccent: WHITE,
   highlight: applyOpacity(ORANGE, 0.22),
 
-  error: '#C23527',
-  success: '#277837',
-  warning: '#915F0E',
+  error: '#B72E22',
+  success: '#237133',
+  warning: '#89590C',
 
   gradientStart: applyOpacity(ORANGE, 0.09),
   gradientEnd: applyOpacity(ORANGE, 0),

@@ -29,7 +29,7 @@ export type RootStackParams = {
   WebDavForm: { vaultId: string } | undefined;
   OneDrivePicker: { credentialKey: string };
 
-  // The routes below exist only while a vault is open.
+  // The routes below need an open vault.
   Indexing: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Note: NoteTarget;
@@ -55,7 +55,10 @@ type AppNavigation = CompositeNavigationProp<
   NativeStackNavigationProp<RootStackParams>
 >;
 
-/** `Directory` and `Trash` are reachable by name only from inside the Files tab. */
+/**
+ * `Directory` and `Trash` are reachable by name only from inside the Files tab. Outside a screen
+ * the stack helpers (`push`, `popTo`) are missing: dispatch `StackActions` there.
+ */
 export function useAppNavigation(): AppNavigation {
   return useNavigation<AppNavigation>();
 }

@@ -1,3 +1,4 @@
+import { StackActions } from '@react-navigation/native';
 import { useCallback } from 'react';
 
 import {
@@ -23,12 +24,12 @@ export function useOpenNote(): (target: NoteTarget, options?: OpenNoteOptions) =
   return useCallback(
     (target, { isFromLink = false } = {}) => {
       if (!isTwoPane) {
-        navigation.push('Note', target);
+        navigation.dispatch(StackActions.push('Note', target));
         return;
       }
       if (isFromLink) pushPaneTarget(target);
       else setPaneTargets([target]);
-      navigation.popTo('Tabs');
+      navigation.dispatch(StackActions.popTo('Tabs'));
     },
     [isTwoPane, navigation],
   );

@@ -1,3 +1,4 @@
+import { StackActions } from '@react-navigation/native';
 import { useCallback } from 'react';
 
 import { setSidebarHidden } from '@/store/useNotePaneStore';
@@ -14,7 +15,7 @@ export function useOpenSearch(): (query?: string) => void {
       if (query === undefined) updateSearch({ isFocusRequested: true });
       else resetSearch(query);
       setSidebarHidden(false);
-      navigation.popTo('Tabs', { screen: 'Search' });
+      navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Search' }));
     },
     [navigation],
   );

@@ -17,7 +17,7 @@ interface SegmentedControlProps<Value> {
   onChange(value: Value): void;
 }
 
-export function SegmentedControl<Value>({
+export function SegmentedControl<Value extends string | number>({
   label,
   options,
   value,

@@ -1,1 +1,44 @@
-export const search = {};
+import type { search as english } from '../en/search';
+import type { Translation } from '../translation';
+
+export const search: Translation<typeof english> = {
+  fieldLabel: '노트 검색',
+  titleOnly: '제목만',
+  exactPhrase: '정확한 구문',
+  sortTitle: '결과 정렬',
+  sortButton: '결과 정렬: {{sort}}',
+  sorts: { relevance: '관련도순', modified: '수정일순', title: '제목순', folder: '폴더순' },
+  sortDescriptions: {
+    relevance: '가장 잘 맞는 노트부터',
+    modified: '최근에 수정한 노트부터',
+    title: '가나다순으로',
+    folder: '같은 폴더의 노트끼리',
+  },
+  results: '검색 결과',
+  resultCount_other: '결과 {{count, number}}개',
+  transcript: '녹취록',
+  incomplete: '아직 읽지 못한 노트가 있어 일부 결과만 보여요.',
+  noResultsTitle: '찾는 노트가 없어요',
+  noResultsMessage: '맞춤법을 확인하거나 더 짧은 검색어로 찾아보세요.',
+  noResultsWithOptionsMessage: '‘제목만’이나 ‘정확한 구문’을 켜면 검색 범위가 좁아져요.',
+  clearOptions: '전체에서 검색',
+  failedTitle: '검색하지 못했어요',
+  recentSearches: '최근 검색어',
+  clearRecentSearches: '모두 지우기',
+  tags: '태그',
+  tagLabel_other: '#{{name}}, 노트 {{count, number}}개',
+  showMoreTags: '더 보기',
+  introTitle: '모든 노트에서 찾아보세요',
+  introMessage: '단어의 일부만 입력해도, 오프라인에서도 찾을 수 있어요.',
+  filterHint: 'tag:이름 또는 path:폴더를 붙이면 범위를 좁힐 수 있어요.',
+  quickOpen: {
+    title: '빠른 열기',
+    description: '제목이나 별칭으로 노트를 바로 열어요',
+    fieldLabel: '제목 또는 별칭',
+    aliasOf: '{{title}}의 별칭',
+    noMatches: '제목이나 별칭이 일치하는 노트가 없어요.',
+    noNotes: '이 보관함에는 아직 노트가 없어요.',
+    create: '‘{{name}}’ 노트 만들기',
+    searchText: '본문에서 ‘{{query}}’ 검색',
+  },
+};

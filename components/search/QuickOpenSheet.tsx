@@ -1,0 +1,120 @@
+import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
+import FileText from 'lucide-react-native/icons/file-text';
+import Plus from 'lucide-react-native/icons/plus';
+import Search from 'lucide-react-native/icons/search';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { getRowPosition } from '@/components/ui/CardRow';
+import { ErrorState } from '@/components/ui/ErrorState';
+import { HighlightedText } from '@/components/ui/HighlightedText';
+import { ListRow } from '@/components/ui/ListRow';
+import { SearchField } from '@/components/ui/SearchField';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { TextButton } from '@/components/ui/TextButton';
+import { spacing } from '@/constants/spacing';
+import { useQuickOpen } from '@/hooks/useQuickOpen';
+import { formatDirectoryPath } from '@/i18n/formatters';
+import { getParentPath } from '@/services/files/paths';
+import { MAX_QUERY_LENGTH } from '@/services/search/searchQuery';
+import { hideQuickOpen, useQuickOpenStore } from '@/store/useQuickOpenStore';
+
+function QuickOpenForm() {
+  const { t } = useTranslation();
+  const [text, setText] = useState('');
+  const query = text.trim();
+  const {
+    suggestionQuery,
+    canCreateNote,
+    openSuggestion,
+    openBestSuggestion,
+    createNote,
+    searchText,
+  } = useQuickOpen(query);
+  const suggestions = suggestionQuery.data;
+
+  return (
+    <>
+      <SearchField
+        autoFocus
+        enterKeyHint="go"
+        submitBehavior="submit"
+        label={t('search.quickOpen.fieldLabel')}
+        maxLength={MAX_QUERY_LENGTH}
+        value={text}
+        onChangeText={setText}
+        onSubmitEditing={openBestSuggestion}
+      />
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        {suggestionQuery.isError && <ErrorState onRetry={suggestionQuery.refetch} />}
+        <View>
+          {suggestions?.length === 0 && (
+            <Text variant="bodySmall" color="textSecondary" style={styles.emptyMessage}>
+              {t(query === '' ? 'search.quickOpen.noNotes' : 'search.quickOpen.noMatches')}
+            </Text>
+          )}
+          {suggestions?.map(({ entryId, path, title, alias, ranges }, index) => (
+            <ListRow
+              key={`${entryId}:${alias}`}
+              {...getRowPosition(index, suggestions.length)}
+              icon={alias === null ? FileText : CornerDownRight}
+              title={<HighlightedText text={alias ?? title} ranges={ranges} />}
+              subtitle={
+                alias === null
+                  ? formatDirectoryPath(getParentPath(path))
+                  : t('search.quickOpen.aliasOf', { title })
+              }
+              isSelected={index === 0}
+              onPress={() => openSuggestion(entryId)}
+            />
+          ))}
+        </View>
+        {query !== '' && (
+          <View>
+            <ListRow
+              isFirst
+              isLast={!canCreateNote}
+              icon={Search}
+              iconTone="accent"
+              title={t('search.quickOpen.searchText', { query })}
+              onPress={searchText}
+            />
+            {canCreateNote && (
+              <ListRow
+                isLast
+                icon={Plus}
+                iconTone="accent"
+                title={t('search.quickOpen.create', { name: query })}
+                onPress={createNote}
+              />
+            )}
+          </View>
+        )}
+      </ScrollView>
+    </>
+  );
+}
+
+export function QuickOpenSheet() {
+  const { t } = useTranslation();
+  const isVisible = useQuickOpenStore((quickOpen) => quickOpen.isVisible);
+  return (
+    <Sheet
+      isFullHeight
+      isScrollable={false}
+      isVisible={isVisible}
+      title={t('search.quickOpen.title')}
+      headerAction={<TextButton label={t('common.cancel')} onPress={hideQuickOpen} />}
+      onClose={hideQuickOpen}
+    >
+      <QuickOpenForm />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.cardGap },
+  emptyMessage: { paddingVertical: spacing.md, textAlign: 'center' },
+});

@@ -1,0 +1,43 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { CardRow, type RowPosition } from '@/components/ui/CardRow';
+import { IconTile } from '@/components/ui/IconTile';
+import { Text } from '@/components/ui/Text';
+import { spacing } from '@/constants/spacing';
+
+interface ControlRowProps extends RowPosition {
+  icon: LucideIcon;
+  title: string;
+  detail?: string;
+  children: ReactNode;
+}
+
+/** A setting whose control takes the full width below its title. */
+export function ControlRow({ icon, title, detail, children, ...position }: ControlRowProps) {
+  return (
+    <CardRow {...position}>
+      <View style={styles.row}>
+        <View style={styles.titleLine}>
+          <IconTile icon={icon} />
+          <Text variant="rowTitle" style={styles.title}>
+            {title}
+          </Text>
+          {detail ? (
+            <Text variant="caption" color="textTertiary">
+              {detail}
+            </Text>
+          ) : null}
+        </View>
+        {children}
+      </View>
+    </CardRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.md },
+  titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  title: { flex: 1 },
+});

@@ -1,0 +1,56 @@
+import { keepPreviousData } from '@tanstack/react-query';
+
+import { getPathKey } from '@/services/files/paths';
+import { hideQuickOpen } from '@/store/useQuickOpenStore';
+
+import { showFailureToast } from './toast';
+import { useCreateNote } from './useCreateNote';
+import { useOpenNote } from './useOpenNote';
+import { useOpenSearch } from './useOpenSearch';
+import { useVault } from './useVault';
+import { useVaultQuery } from './useVaultQuery';
+
+/** The suggestions for `query`, and the actions that close the quick open sheet. */
+export function useQuickOpen(query: string) {
+  const { links } = useVault();
+  const openNote = useOpenNote();
+  const openSearch = useOpenSearch();
+  const { createNamedNote } = useCreateNote();
+  const suggestionQuery = useVaultQuery(['quickOpen', query], () => links.suggestNotes(query), {
+    placeholderData: keepPreviousData,
+  });
+  const canCreateNote = !suggestionQuery.data?.some(
+    ({ title }) => getPathKey(title) === getPathKey(query),
+  );
+
+  function openSuggestion(entryId: number): void {
+    hideQuickOpen();
+    openNote({ entryId });
+  }
+
+  /** Queries again, because the rows on screen can be one keystroke behind. */
+  function openBestSuggestion(): void {
+    links
+      .suggestNotes(query)
+      .then(([best]) => best && openSuggestion(best.entryId), showFailureToast);
+  }
+
+  function createNote(): void {
+    hideQuickOpen();
+    void createNamedNote(query, '');
+  }
+
+  function searchText(): void {
+    hideQuickOpen();
+    openSearch(query);
+  }
+
+  return {
+    suggestionQuery,
+    canCreateNote,
+    openSuggestion,
+    openBestSuggestion,
+    createNote,
+    searchText,
+  };
+}
