@@ -21,7 +21,7 @@ const ALLOWED_IMPORTS = {
   components: ['hooks', 'store', 'services', 'platform', 'constants', 'i18n', 'editor'],
   hooks: ['store', 'services', 'platform', 'constants', 'i18n', 'editor'],
   store: ['services', 'platform', 'constants'],
-  services: ['platform'],
+  services: ['platform', 'editor'],
   platform: ['modules'],
   modules: ['platform'],
   editor: ['services', 'constants'],
@@ -46,7 +46,7 @@ const boundaryZones = [
     message: 'Use the DevicePlatform interface; only index.ts imports the iOS adapters.',
   },
   {
-    target: ['app', 'components', 'hooks'],
+    target: ['app', 'components', 'hooks', 'services'],
     from: 'editor',
     except: ['messages.ts', 'generated'],
     message: 'The host uses only the message types and the built page of the editor.',
@@ -121,7 +121,7 @@ module.exports = defineConfig([
         {
           patterns: [
             {
-              regex: '^(react($|-|/)|@react-|expo($|-|/)|@expo/|zustand|node:)',
+              regex: '^(react($|-|/)|@react-|expo($|-|/)|@expo/|zustand$|node:)',
               message: 'Services are plain TypeScript; use an interface from platform/.',
             },
           ],

@@ -1,0 +1,43 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { SyncNotice } from '@/components/sync/SyncNotice';
+import { Button } from '@/components/ui/Button';
+import { Screen } from '@/components/ui/Screen';
+import { IndexingCard } from '@/components/vaults/IndexingCard';
+import type { RootScreenProps } from '@/hooks/useAppNavigation';
+import { usePageContentStyle } from '@/hooks/usePageContentStyle';
+import { useSyncValue } from '@/hooks/useSyncStatus';
+import { useVault } from '@/hooks/useVault';
+
+export function IndexingScreen({ navigation }: RootScreenProps<'Indexing'>) {
+  const { t } = useTranslation();
+  const contentStyle = usePageContentStyle();
+  const vault = useVault();
+  const isFirstSyncComplete = useSyncValue(vault, (status) => status.lastSyncAt !== null);
+
+  useEffect(() => {
+    if (isFirstSyncComplete) navigation.replace('Tabs');
+  }, [isFirstSyncComplete, navigation]);
+
+  function cancelIndexing() {
+    vault.sync.cancel();
+    navigation.popTo('VaultList');
+  }
+
+  return (
+    <Screen hasGradient>
+      <ScrollView contentContainerStyle={[contentStyle, styles.content]}>
+        <IndexingCard />
+        <View>
+          <SyncNotice />
+          <Button label={t('vaults.indexing.browse')} onPress={() => navigation.replace('Tabs')} />
+        </View>
+        <Button label={t('common.cancel')} variant="outline" onPress={cancelIndexing} />
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ content: { justifyContent: 'center' } });

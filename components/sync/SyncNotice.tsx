@@ -1,0 +1,46 @@
+import GitCompare from 'lucide-react-native/icons/git-compare';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Notice } from '@/components/ui/Notice';
+import { spacing } from '@/constants/spacing';
+import { useConflictList } from '@/hooks/useConflictList';
+import { useSyncProblem } from '@/hooks/useSyncProblem';
+
+import { CONDITION_STYLES } from './conditionStyles';
+import { SyncStatusSheet } from './SyncStatusSheet';
+
+/** The most urgent sync problem or conflict, with its own bottom margin. Usually nothing. */
+export function SyncNotice() {
+  const { t } = useTranslation();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const showSheet = () => setIsSheetVisible(true);
+  const problem = useSyncProblem(showSheet);
+  const conflictCount = useConflictList().length;
+
+  return (
+    <>
+      {problem && (
+        <Notice
+          {...CONDITION_STYLES[problem.condition]}
+          message={problem.message}
+          action={problem.action}
+          style={styles.notice}
+        />
+      )}
+      {!problem && conflictCount > 0 && (
+        <Notice
+          tone="warning"
+          icon={GitCompare}
+          message={t('sync.notice.conflicts', { count: conflictCount })}
+          action={{ label: t('sync.notice.review'), onPress: showSheet }}
+          style={styles.notice}
+        />
+      )}
+      <SyncStatusSheet isVisible={isSheetVisible} onClose={() => setIsSheetVisible(false)} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ notice: { marginBottom: spacing.cardGap } });

@@ -1,0 +1,115 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import GitCompare from 'lucide-react-native/icons/git-compare';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { Sheet, type SheetControlProps } from '@/components/ui/Sheet';
+import { TextButton } from '@/components/ui/TextButton';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useConflictList } from '@/hooks/useConflictList';
+import { useReconnectVault } from '@/hooks/useReconnectVault';
+import { useSyncValue } from '@/hooks/useSyncStatus';
+import { useVault, useVaultRecord } from '@/hooks/useVault';
+import { useVaultQuery } from '@/hooks/useVaultQuery';
+
+import { MassDeletionChoice } from './MassDeletionChoice';
+import { PathList } from './PathList';
+import { SyncSummary } from './SyncSummary';
+
+export function SyncStatusSheet({ isVisible, onClose }: SheetControlProps) {
+  const { t } = useTranslation();
+  const vault = useVault();
+  const record = useVaultRecord();
+  const state = useSyncValue(vault, (status) => status.state);
+  const { reconnectVault } = useReconnectVault(record);
+  const isReconnectRequestedRef = useRef(false);
+
+  function requestReconnect() {
+    isReconnectRequestedRef.current = true;
+    onClose();
+  }
+
+  function handleDismissed() {
+    if (isReconnectRequestedRef.current) reconnectVault();
+    isReconnectRequestedRef.current = false;
+  }
+
+  const footer =
+    state === 'authError' ? (
+      <Button label={t(`sync.notice.reconnect.${record.source}`)} onPress={requestReconnect} />
+    ) : (
+      <Button
+        label={t('sync.syncNow')}
+        icon={RefreshCw}
+        variant="tinted"
+        isBusy={state === 'syncing' || state === 'indexing'}
+        onPress={() => void vault.sync.syncNow()}
+      />
+    );
+
+  return (
+    <Sheet
+      isVisible={isVisible}
+      title={t('sync.title')}
+      subtitle={`${record.name} · ${t(`vaults.source.${record.source}`)}`}
+      footer={footer}
+      onClose={onClose}
+      onDismissed={handleDismissed}
+    >
+      <SyncSummary />
+      <SyncDetails onNavigate={onClose} />
+    </Sheet>
+  );
+}
+
+function SyncDetails({ onNavigate }: { onNavigate(): void }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const vault = useVault();
+  const massDeletion = useSyncValue(vault, (status) => status.massDeletion);
+  const failures = useSyncValue(vault, (status) => status.failures);
+  const conflictCopies = useConflictList();
+  const pendingChanges = useVaultQuery(['pendingChanges'], ({ sync }) => sync.listPendingChanges());
+
+  function openConflict(entryId: number) {
+    onNavigate();
+    navigation.navigate('Conflict', { entryId });
+  }
+
+  return (
+    <>
+      {massDeletion && <MassDeletionChoice {...massDeletion} />}
+      <PathList
+        title={t('sync.sections.failures')}
+        items={failures}
+        getRowProps={({ code }) => ({
+          icon: CircleAlert,
+          iconTone: 'error',
+          subtitle: t(`sync.error.${code}`),
+          subtitleLineCount: 0,
+          trailing: (
+            <TextButton label={t('sync.retry')} onPress={() => void vault.sync.syncNow()} />
+          ),
+        })}
+      />
+      <PathList
+        title={t('sync.sections.conflicts')}
+        items={conflictCopies}
+        getRowProps={({ id }) => ({
+          icon: GitCompare,
+          iconTone: 'warning',
+          hasChevron: true,
+          onPress: () => openConflict(id),
+        })}
+      />
+      <PathList
+        title={t('sync.sections.pending')}
+        items={pendingChanges.data ?? []}
+        getRowProps={() => ({ icon: CloudUpload })}
+      />
+    </>
+  );
+}

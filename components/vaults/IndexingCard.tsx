@@ -1,0 +1,91 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { IconTile } from '@/components/ui/IconTile';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Text } from '@/components/ui/Text';
+import { radii, spacing } from '@/constants/spacing';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useSyncStatus } from '@/hooks/useSyncStatus';
+import { createThemedStyles } from '@/hooks/useTheme';
+import { useVaultRecord } from '@/hooks/useVault';
+
+import { SOURCE_ICONS } from './sourceIcons';
+
+export function IndexingCard() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { name, source } = useVaultRecord();
+  const { state, progress, foundNoteCount, readNoteCount } = useSyncStatus();
+
+  const isRunning = state === 'indexing' || state === 'ready';
+  const readFraction = foundNoteCount > 0 ? readNoteCount / foundNoteCount : 0;
+  const progressLabel =
+    progress?.phase === 'listing'
+      ? t('vaults.indexing.listing')
+      : t('vaults.indexing.percent', { percent: Math.floor(readFraction * 100) });
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.row}>
+        <IconTile isLarge icon={SOURCE_ICONS[source]} tone="accent" />
+        <View style={styles.vaultName}>
+          <Text variant="cardTitle" numberOfLines={2}>
+            {name}
+          </Text>
+          <Text variant="caption" color="textTertiary">
+            {t(`vaults.source.${source}`)}
+          </Text>
+        </View>
+      </View>
+      <View style={styles.group}>
+        <Text variant="sheetTitle" role="heading">
+          {t(isRunning ? 'vaults.indexing.title' : 'vaults.indexing.stoppedTitle')}
+        </Text>
+        <Text variant="bodySmall" color="textSecondary">
+          {t(isRunning ? 'vaults.indexing.message' : 'vaults.indexing.stoppedMessage')}
+        </Text>
+      </View>
+      <View style={styles.row}>
+        <Counter label={t('vaults.indexing.found')} count={foundNoteCount} />
+        <Counter label={t('vaults.indexing.read')} count={readNoteCount} />
+      </View>
+      <View style={styles.group}>
+        <ProgressBar progress={readFraction} label={t('vaults.indexing.title')} />
+        <Text variant="caption" color="textTertiary">
+          {progressLabel}
+        </Text>
+      </View>
+    </Card>
+  );
+}
+
+function Counter({ label, count }: { label: string; count: number }) {
+  const styles = useStyles();
+  const formattedCount = useFormatters().formatNumber(count);
+  return (
+    <View accessible aria-label={`${label}: ${formattedCount}`} style={styles.counter}>
+      <Text variant="largeTitle" numberOfLines={1} adjustsFontSizeToFit>
+        {formattedCount}
+      </Text>
+      <Text variant="label" color="textSecondary">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  card: { gap: spacing.screenMargin, padding: spacing.screenMargin, borderRadius: radii.panel },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  group: { gap: spacing.sm },
+  vaultName: { flex: 1 },
+  counter: {
+    flex: 1,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radii.control,
+    backgroundColor: colors.mutedFill,
+  },
+}));

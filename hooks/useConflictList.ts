@@ -1,0 +1,11 @@
+import type { VaultEntry } from '@/services/files/fileStore';
+
+import { useVaultQuery } from './useVaultQuery';
+
+/** The local copy of each unresolved conflict in the active vault. */
+export function useConflictList(): VaultEntry[] {
+  const { data = [] } = useVaultQuery(['conflictList'], ({ conflicts }) =>
+    conflicts.listConflicts(),
+  );
+  return data.map(({ copy }) => copy);
+}

@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next';
+
+import { showToast } from './toast';
+import { useAppNavigation } from './useAppNavigation';
+import { useAppServices } from './useAppServices';
+
+/** Returns a function that makes a vault active and replaces the stack with one of its screens. */
+export function useShowVault() {
+  const { t } = useTranslation();
+  const { vaults } = useAppServices();
+  const navigation = useAppNavigation();
+
+  return async function showVault(vaultId: string, routeName: 'Tabs' | 'Indexing' = 'Tabs') {
+    try {
+      await vaults.activateVault(vaultId);
+      navigation.reset({ index: 1, routes: [{ name: 'VaultList' }, { name: routeName }] });
+    } catch {
+      showToast({ message: t('vaults.openFailed'), tone: 'error' });
+    }
+  };
+}

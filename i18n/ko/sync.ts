@@ -1,0 +1,73 @@
+import type { sync as english } from '../en/sync';
+import type { Translation } from '../translation';
+
+export const sync: Translation<typeof english> = {
+  title: '동기화',
+  button: '동기화 상태: {{status}}',
+  syncNow: '지금 동기화',
+  retry: '다시 시도',
+  syncedAt: '{{time}} 동기화됨',
+  lastSyncedAt: '마지막 동기화: {{time}}',
+  pendingCount_other: '업로드 대기 {{count, number}}개',
+  downloadedCount_other: '파일 {{count, number}}개 받음',
+  remainingCount_other: '외 {{count, number}}개',
+  progress: {
+    downloading: '받는 중 {{current, number}}/{{total, number}}',
+    uploading: '올리는 중 {{current, number}}/{{total, number}}',
+  },
+  label: {
+    authError: '재연결 필요',
+    needsConfirmation: '확인 필요',
+    waitingForWifi: 'Wi-Fi 대기 중',
+    offline: '오프라인',
+    indexing: '읽는 중',
+    syncing: '동기화 중',
+    failed: '동기화 오류',
+    paused: '일시 정지',
+    uploadPending: '업로드 대기',
+    ready: '최신',
+  },
+  upToDate: '모두 최신 상태예요',
+  sections: { failures: '동기화하지 못한 항목', conflicts: '충돌', pending: '업로드 대기 중' },
+  notice: {
+    offline: '오프라인이에요. 수정한 내용은 기기에 저장했다가 연결되면 올려요.',
+    waitingForWifi: 'Wi-Fi에 연결되면 동기화해요. 수정한 내용은 기기에 저장돼요.',
+    authError: {
+      onedrive:
+        '계속 동기화하려면 OneDrive에 다시 로그인해 주세요. 수정한 내용은 기기에 남아 있어요.',
+      webdav: '계속 동기화하려면 비밀번호를 다시 입력해 주세요. 수정한 내용은 기기에 남아 있어요.',
+      local: '폴더에 접근할 수 없게 됐어요. 수정한 내용은 기기에 남아 있어요.',
+    },
+    reconnect: { onedrive: '로그인', webdav: '로그인', local: '폴더 선택' },
+    needsConfirmation: '보관함 폴더에서 많은 파일이 갑자기 사라져 동기화를 멈췄어요.',
+    failures_other: '항목 {{count, number}}개를 동기화하지 못했어요.',
+    conflicts_other: '노트 {{count, number}}개가 두 곳에서 수정됐어요. 두 버전 모두 보관했어요.',
+    paused: '아직 읽지 않은 노트가 있어요.',
+    review: '확인',
+  },
+  massDeletion: {
+    title_other: '파일 {{count, number}}개가 사라졌어요',
+    message:
+      '직접 삭제했다면 이 기기에서도 지우고, 아니라면 이 기기의 노트로 되살리세요. 드라이브 연결이 잠시 끊긴 것이라면 창을 닫고 나중에 다시 동기화하면 돼요.',
+    keep: '노트 되살리기',
+    delete: '이 기기에서도 지우기',
+  },
+  error: {
+    unauthorized: '다시 로그인해야 해요.',
+    unreachable: '연결이 끊겼어요.',
+    certificate: '이 기기가 서버 인증서를 신뢰하지 않아요.',
+    rootMissing: '보관함 폴더가 옮겨졌거나 삭제됐어요. 노트는 이 기기에 남아 있어요.',
+    throttled: '서비스가 요청을 잠시 제한했어요. 곧 이어서 동기화해요.',
+    notFound: '보관함 폴더에 더 이상 없어요.',
+    alreadyExists: '같은 이름의 항목이 이미 있어요.',
+    forbidden: '접근 권한이 없어요.',
+    locked: '다른 앱이나 사용자가 잠갔어요.',
+    quotaExceeded: '보관함의 저장 공간이 가득 찼어요. 공간을 비워 주세요.',
+    tooLarge: '서버가 받을 수 있는 크기를 넘었어요.',
+    invalidName: '서비스에서 쓸 수 없는 이름이에요. 이름을 바꿔 주세요.',
+    notDownloaded: '아직 iCloud에서 내려받지 못했어요.',
+    invalidResponse: '서버 응답이 온전하지 않아요.',
+    serverError: '서버에서 오류가 났어요.',
+    deviceError: '이 기기에 저장하지 못했어요. 저장 공간을 확인해 주세요.',
+  },
+};
