@@ -17,7 +17,6 @@ CREATE TABLE entries (
 );
 CREATE INDEX entries_by_path ON entries (path);
 CREATE INDEX entries_by_path_key ON entries (path_key);
-CREATE INDEX entries_by_name_key ON entries (name_key);
 CREATE INDEX entries_by_parent_path ON entries (parent_path, kind);
 
 CREATE TABLE contents (

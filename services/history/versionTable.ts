@@ -6,7 +6,8 @@ export type VersionReason =
 
 const EDIT_VERSION_INTERVAL_MS = 5 * 60 * 1000;
 const LARGE_REMOVAL_BYTES = 200;
-const MAX_VERSION_AGE_MS = 30 * 24 * 60 * 60 * 1000;
+export const MAX_VERSION_AGE_DAYS = 30;
+const MAX_VERSION_AGE_MS = MAX_VERSION_AGE_DAYS * 24 * 60 * 60 * 1000;
 const MAX_VERSIONS_PER_NOTE = 50;
 const MAX_HISTORY_BYTES = 100 * 1024 * 1024;
 

@@ -1,0 +1,197 @@
+import assert from 'node:assert/strict';
+
+import { Random } from '@/bench/support/random';
+import { SourceError } from '@/services/sources/sourceError';
+import type { WriteResult } from '@/services/sources/vaultSource';
+import { InMemoryStorage } from '@/test/fakes/InMemoryVaultSource';
+import type { SourceCall } from '@/test/sync/interceptSource';
+import { TestDevice } from '@/test/sync/TestDevice';
+
+import { assertConverged, readSourceFiles } from './convergence';
+import { SimulatedUser } from './SimulatedUser';
+import { TextLedger } from './TextLedger';
+
+const STEP_COUNT = 60;
+const SETTLING_ROUND_COUNT = 4;
+const INITIAL_PATHS = [
+  'a.md',
+  'b.md',
+  'd/a.md',
+  'd/e/c.md',
+  'd/x.png',
+  '자료/회의.md'.normalize('NFD'),
+];
+
+function isCompletedUpload({ method }: SourceCall, result: unknown): boolean {
+  return (
+    method === 'uploadFile' ||
+    (method === 'writeFile' && (result as WriteResult).status === 'written')
+  );
+}
+
+/** Two devices share one source through a network that fails. Everything follows from the seed. */
+export class Simulation {
+  readonly trace: string[] = [];
+  readonly eventCounts = new Map<string, number>();
+  private readonly random: Random;
+  private readonly ledger = new TextLedger();
+  private readonly storage: InMemoryStorage;
+  private readonly maxConcurrency: number;
+  private readonly users: SimulatedUser[] = [];
+  /** With one active user, a fault must not cause a conflict or undo a change either. */
+  private activeUsers: SimulatedUser[] = [];
+  private faultRate = 0;
+  private isInterleaving = false;
+
+  constructor(seed: number) {
+    this.random = new Random(seed);
+    this.maxConcurrency = this.random.pickItem([1, 4]);
+    this.storage = new InMemoryStorage({
+      hasItemIds: this.occursWith(0.4),
+      isCaseInsensitive: this.occursWith(0.5),
+      omitsValidators: this.occursWith(0.15),
+    });
+  }
+
+  /** Rejects when a text is lost or the devices do not converge. */
+  async run() {
+    try {
+      await this.startDevices();
+      await this.runSteps();
+      await this.verifyOutcome();
+    } finally {
+      for (const { device } of this.users) await device.dispose();
+    }
+  }
+
+  private async startDevices() {
+    this.trace.push(JSON.stringify({ ...this.storage.options, concurrency: this.maxConcurrency }));
+    for (const isFirst of [true, false]) {
+      const device = await TestDevice.launch(this.storage, this.maxConcurrency);
+      for (const path of isFirst ? INITIAL_PATHS : []) {
+        const text = this.ledger.createLine() + this.ledger.createLine();
+        device.remote.setText(path, text);
+        this.ledger.recordSave(text);
+      }
+      const user = new SimulatedUser(device, this.random, this.ledger);
+      this.users.push(user);
+      // The second device makes its first sync under faults.
+      if (isFirst) await device.sync.syncNow();
+      this.connectDevice(user, device);
+    }
+    this.activeUsers = this.users.slice(0, this.occursWith(0.2) ? 1 : 2);
+  }
+
+  private async runSteps() {
+    this.faultRate = this.random.pickItem([0, 0.02, 0.08]);
+    for (let step = 0; step < STEP_COUNT; step++) {
+      const user = this.random.pickItem(this.users);
+      const fraction = this.random.nextFraction();
+      if (fraction < 0.6) await this.performUserAction();
+      else if (fraction < 0.9) await this.syncDevice(user);
+      else if (fraction < 0.97) this.changeNetwork(user);
+      else await this.restartDevice(user);
+    }
+    this.faultRate = 0;
+  }
+
+  private async verifyOutcome() {
+    const soleDevice = this.activeUsers.length === 1 ? this.activeUsers[0]?.device : undefined;
+    const expectedTexts = await soleDevice?.getTexts();
+    const devices = this.users.map(({ device }) => device);
+    for (const device of devices) {
+      device.interceptor = null;
+      device.network.setConnectionType('unmetered');
+    }
+    for (let round = 0; round < SETTLING_ROUND_COUNT; round++) {
+      for (const { sync } of devices) await sync.resolveMassDeletion('delete');
+    }
+
+    const sourceTexts = readSourceFiles(this.storage).map(({ text }) => text);
+    const missingTokens = this.ledger.findMissingTokens(sourceTexts);
+    assert(missingTokens.length === 0, `The source lacks ${missingTokens.join()}`);
+    for (const device of devices) await assertConverged(device);
+    assert.deepEqual(await soleDevice?.getTexts(), expectedTexts);
+  }
+
+  private occursWith(probability: number): boolean {
+    return this.random.nextFraction() < probability;
+  }
+
+  private logEvent(user: SimulatedUser, name: string, detail = '') {
+    this.trace.push(`device ${this.users.indexOf(user)}: ${name} ${detail}`.trim());
+    this.eventCounts.set(name, (this.eventCounts.get(name) ?? 0) + 1);
+  }
+
+  private connectDevice(user: SimulatedUser, device: TestDevice) {
+    user.device = device;
+    device.interceptor = (call, send) => this.interceptCall(user, call, send);
+  }
+
+  private async performUserAction() {
+    const user = this.random.pickItem(this.activeUsers);
+    this.logEvent(user, 'user action', await user.performAction());
+  }
+
+  private async syncDevice(user: SimulatedUser) {
+    const { device } = user;
+    const { sync } = device;
+    this.logEvent(user, 'sync');
+    if (sync.getStatus().massDeletion) await sync.resolveMassDeletion('delete');
+    else await (this.occursWith(0.6) ? sync.syncNow() : sync.requestUpload());
+
+    const { errorCode, failures } = sync.getStatus();
+    const codes = [errorCode, ...failures.map(({ code }) => code)];
+    const wasKilled = user.device !== device;
+    assert(wasKilled || !codes.includes('deviceError'), JSON.stringify(sync.getStatus()));
+  }
+
+  private changeNetwork(user: SimulatedUser) {
+    const isOffline = this.occursWith(0.4);
+    this.logEvent(user, isOffline ? 'offline' : 'online');
+    user.device.network.setConnectionType(isOffline ? 'none' : 'unmetered');
+  }
+
+  private async restartDevice(user: SimulatedUser) {
+    this.logEvent(user, 'restart');
+    this.connectDevice(user, await user.device.relaunch());
+  }
+
+  private async interceptCall<Result>(
+    user: SimulatedUser,
+    call: SourceCall,
+    send: () => Promise<Result>,
+  ): Promise<Result> {
+    // No source can delete conditionally, so the other device never runs between the check that
+    // precedes a deletion and the deletion itself. See "Limits" in docs/sync.md.
+    const otherUser = this.users.find((candidate) => candidate !== user);
+    if (otherUser && this.maxConcurrency === 1 && call.method !== 'deleteEntry') {
+      await this.interleave(0.08, () => this.syncDevice(otherUser));
+    }
+    this.logEvent(user, 'request', `${call.method} ${call.path}`);
+    if (this.occursWith(this.faultRate)) throw this.createFault(user, 'lost request');
+
+    const result = await send();
+    if (isCompletedUpload(call, result) && this.occursWith(this.faultRate)) {
+      user.device.remote.truncateFile(call.path, this.random.nextFraction());
+      throw this.createFault(user, 'truncated upload');
+    }
+    await this.interleave(0.08, () => this.performUserAction());
+    await this.interleave(this.faultRate, () => this.restartDevice(user));
+    if (this.occursWith(this.faultRate * 2)) throw this.createFault(user, 'lost response');
+    return result;
+  }
+
+  /** Runs `task` while a request is in flight. Such tasks do not nest. */
+  private async interleave(probability: number, task: () => Promise<void>) {
+    if (this.isInterleaving || !this.occursWith(probability)) return;
+    this.isInterleaving = true;
+    await task().finally(() => (this.isInterleaving = false));
+  }
+
+  private createFault(user: SimulatedUser, name: string): SourceError {
+    const code = this.random.pickItem(['unreachable', 'serverError'] as const);
+    this.logEvent(user, name, code);
+    return new SourceError(code, `Simulated ${name}`);
+  }
+}
