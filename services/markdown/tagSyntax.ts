@@ -4,7 +4,7 @@ import type { TextRange } from './textRange';
 // U+200D is allowed because it joins emoji.
 const TAG_NAME_PATTERN =
   /[^\s\0-,.:-@[-^`{-\u00bf\u2000-\u200c\u200e-\u206f\u2e00-\u2e7f\u3001-\u3003\u3008-\u3011\uff01-\uff0f\uff1a-\uff1f]*/y;
-const MAX_TAG_LENGTH = 200;
+const MAX_TAG_LENGTH = 190;
 
 /** `from` is the offset of the `#`; `name` excludes it. */
 export interface TagMatch extends TextRange {

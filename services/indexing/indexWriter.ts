@@ -1,0 +1,86 @@
+import type { SqlExecutor } from '@/platform/sqlite';
+
+import type { IndexChange, NoteRecord, NoteTokens } from './noteRecords';
+
+const NOTE_TABLES = ['indexed_notes', 'note_names', 'note_links', 'note_tags', 'replaced_contents'];
+
+interface TokenRow {
+  entryId: number;
+  tokens: NoteTokens;
+}
+
+/** Uses a fixed number of statements, however many notes have changed. */
+export async function writeIndexChanges(transaction: SqlExecutor, changes: readonly IndexChange[]) {
+  const deletedRows = changes.flatMap(({ entryId, deletedTokens }) =>
+    deletedTokens ? { entryId, tokens: deletedTokens } : [],
+  );
+  const records = changes.flatMap(({ record }) => record ?? []);
+  if (deletedRows.length > 0) await deleteNotes(transaction, deletedRows);
+  if (records.length > 0) await insertNotes(transaction, records);
+}
+
+async function deleteNotes(transaction: SqlExecutor, rows: readonly TokenRow[]) {
+  await insertTokens(transaction, 'deleted_tokens', ['body', 'title', 'aliases', 'names'], rows);
+  const deletedIds = '(SELECT docid FROM deleted_tokens)';
+  await transaction.runScript(`
+    DELETE FROM text_search WHERE docid IN ${deletedIds};
+    DELETE FROM name_search WHERE docid IN ${deletedIds};
+    ${NOTE_TABLES.map((table) => `DELETE FROM ${table} WHERE entry_id IN ${deletedIds};`).join('')}
+    DELETE FROM deleted_tokens;`);
+}
+
+async function insertNotes(transaction: SqlExecutor, records: readonly NoteRecord[]) {
+  await insertTokens(transaction, 'text_search', ['body', 'title', 'aliases'], records);
+  await insertTokens(transaction, 'name_search', ['names'], records);
+  await insertRows(
+    transaction,
+    'indexed_notes (entry_id, size_bytes, sort_key, title, preview)',
+    records.map((note) => [note.entryId, note.sizeBytes, note.sortKey, note.title, note.preview]),
+  );
+  await insertRows(
+    transaction,
+    'note_names (entry_id, match_key, alias, alias_key)',
+    records.flatMap(({ entryId, names }) =>
+      names.map((name) => [entryId, name.matchKey, name.alias, name.aliasKey]),
+    ),
+  );
+  await insertRows(
+    transaction,
+    'note_links (entry_id, byte_offset, link_count, link_name, link_path)',
+    records.flatMap(({ entryId, links }) =>
+      links.map((link) => [entryId, link.byteOffset, link.linkCount, link.linkName, link.linkPath]),
+    ),
+  );
+  await insertRows(
+    transaction,
+    'note_tags (entry_id, tag_key, name)',
+    records.flatMap(({ entryId, tags }) => tags.map((tag) => [entryId, tag.tagKey, tag.name])),
+  );
+}
+
+async function insertTokens(
+  transaction: SqlExecutor,
+  table: string,
+  columns: readonly (keyof NoteTokens)[],
+  rows: readonly TokenRow[],
+) {
+  // Numbers bind as doubles, which FTS rejects as a docid.
+  const placeholders = `(CAST(? AS INTEGER)${', ?'.repeat(columns.length)})`;
+  await transaction.runStatement(
+    `INSERT INTO ${table} (docid, ${columns.join()}) VALUES ${rows.map(() => placeholders).join()}`,
+    rows.flatMap(({ entryId, tokens }) => [entryId, ...columns.map((column) => tokens[column])]),
+  );
+}
+
+async function insertRows(
+  transaction: SqlExecutor,
+  tableWithColumns: string,
+  rows: readonly (string | number | null)[][],
+) {
+  const values = rows[0]?.map((_, columnIndex) => `value ->> ${columnIndex}`);
+  if (!values) return;
+  await transaction.runStatement(
+    `INSERT INTO ${tableWithColumns} SELECT ${values.join()} FROM json_each(?)`,
+    [JSON.stringify(rows)],
+  );
+}
