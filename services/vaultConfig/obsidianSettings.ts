@@ -18,7 +18,6 @@ const appSchema = z
     newLinkFormat: ignoreInvalid(z.enum(['shortest', 'relative', 'absolute'])),
     useMarkdownLinks: booleanSchema,
     userIgnoreFilters: ignoreInvalid(z.array(z.string())),
-    showUnsupportedFiles: booleanSchema,
     useTab: booleanSchema,
     tabSize: ignoreInvalid(z.int().min(1).max(8)),
   })
@@ -29,7 +28,6 @@ const appSchema = z
     linkFormat: file.newLinkFormat,
     usesMarkdownLinks: file.useMarkdownLinks,
     excludedPathPrefixes: file.userIgnoreFilters,
-    showsAllFileTypes: file.showUnsupportedFiles,
     indentsWithTab: file.useTab,
     tabSize: file.tabSize,
   }));

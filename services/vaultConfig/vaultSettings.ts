@@ -10,7 +10,6 @@ export interface VaultSettings {
   linkFormat: 'shortest' | 'relative' | 'absolute';
   usesMarkdownLinks: boolean;
   excludedPathPrefixes: readonly string[];
-  showsAllFileTypes: boolean;
   indentsWithTab: boolean;
   tabSize: number;
   dailyNoteDirectoryPath: string;
@@ -31,7 +30,6 @@ export const DEFAULT_VAULT_SETTINGS: VaultSettings = {
   linkFormat: 'shortest',
   usesMarkdownLinks: false,
   excludedPathPrefixes: [],
-  showsAllFileTypes: false,
   indentsWithTab: true,
   tabSize: 4,
   dailyNoteDirectoryPath: '',
@@ -51,10 +49,13 @@ export function normalizeSettingPath(typedPath: string): string {
   return joinPath(...segments.filter((segment) => segment !== '.' && segment !== '..'));
 }
 
+export function isRelativeLocation(attachmentLocation: string): boolean {
+  return attachmentLocation === '.' || attachmentLocation.startsWith('./');
+}
+
 export function getAttachmentDirectoryPath(settings: VaultSettings, notePath: string): string {
   const { attachmentLocation } = settings;
-  const isRelative = attachmentLocation === '.' || attachmentLocation.startsWith('./');
-  const basePath = isRelative ? getParentPath(notePath) : '';
+  const basePath = isRelativeLocation(attachmentLocation) ? getParentPath(notePath) : '';
   return joinPath(basePath, normalizeSettingPath(attachmentLocation));
 }
 

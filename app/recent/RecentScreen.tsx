@@ -1,0 +1,61 @@
+import Clock from 'lucide-react-native/icons/clock';
+import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
+
+import { createRecentItems } from '@/components/files/recentItems';
+import { RecentRow } from '@/components/files/RecentRow';
+import { SyncableList } from '@/components/files/SyncableList';
+import { SyncNotice } from '@/components/sync/SyncNotice';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ErrorState } from '@/components/ui/ErrorState';
+import { LoadingState } from '@/components/ui/LoadingState';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenTitle } from '@/components/ui/ScreenTitle';
+import { VaultHeader } from '@/components/vaults/VaultHeader';
+import { useCreateNote } from '@/hooks/useCreateNote';
+import { useVaultQuery } from '@/hooks/useVaultQuery';
+
+const MAX_RECENT_NOTE_COUNT = 100;
+
+export function RecentScreen() {
+  const { t } = useTranslation();
+  const { createUntitledNote } = useCreateNote();
+  const query = useVaultQuery(['recentItems'], async ({ recents }) =>
+    createRecentItems(
+      await recents.listPinnedNotes(),
+      await recents.listRecentNotes(MAX_RECENT_NOTE_COUNT),
+    ),
+  );
+
+  function renderEmptyList() {
+    if (query.isError) return <ErrorState onRetry={query.refetch} />;
+    if (query.isPending) return <LoadingState />;
+    return (
+      <EmptyState
+        icon={Clock}
+        title={t('files.recent.emptyTitle')}
+        message={t('files.recent.emptyMessage')}
+        action={{ label: t('files.empty.action'), icon: Plus, onPress: () => createUntitledNote() }}
+      />
+    );
+  }
+
+  return (
+    <Screen hasGradient>
+      <VaultHeader />
+      <SyncableList
+        data={query.data ?? []}
+        keyExtractor={({ entry }) => String(entry.id)}
+        getItemType={({ isFirst }) => (isFirst ? 'rowWithHeading' : 'row')}
+        renderItem={({ item }) => <RecentRow item={item} />}
+        ListHeaderComponent={
+          <>
+            <ScreenTitle title={t('common.tabs.Recent')} />
+            <SyncNotice />
+          </>
+        }
+        ListEmptyComponent={renderEmptyList()}
+      />
+    </Screen>
+  );
+}

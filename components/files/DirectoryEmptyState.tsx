@@ -1,0 +1,58 @@
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import FolderX from 'lucide-react-native/icons/folder-x';
+import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ErrorState } from '@/components/ui/ErrorState';
+import { LoadingState } from '@/components/ui/LoadingState';
+import { spacing } from '@/constants/spacing';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useCreateNote } from '@/hooks/useCreateNote';
+import { useDirectoryListing } from '@/hooks/useDirectoryListing';
+import { useSyncValue } from '@/hooks/useSyncStatus';
+import { useVault } from '@/hooks/useVault';
+
+/** Explains why `directoryPath` has no rows. */
+export function DirectoryEmptyState({ directoryPath }: { directoryPath: string }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const listing = useDirectoryListing(directoryPath);
+  const isFirstListing = useSyncValue(
+    useVault(),
+    ({ state, progress }) => state === 'indexing' && progress?.phase === 'listing',
+  );
+  const { createUntitledNote } = useCreateNote();
+  const isRoot = directoryPath === '';
+
+  if (listing.isError) return <ErrorState onRetry={listing.refetch} />;
+  if (listing.isPending) return <LoadingState />;
+  if (listing.data === null) {
+    return (
+      <EmptyState
+        icon={FolderX}
+        title={t('files.empty.missingTitle')}
+        message={t('files.empty.missingMessage')}
+        action={{ label: t('files.empty.missingAction'), onPress: navigation.popToTop }}
+      />
+    );
+  }
+  if (isFirstListing) return <LoadingState message={t('files.empty.listing')} />;
+
+  return (
+    <EmptyState
+      icon={FolderOpen}
+      title={t(isRoot ? 'files.empty.rootTitle' : 'files.empty.directoryTitle')}
+      message={t(isRoot ? 'files.empty.rootMessage' : 'files.empty.directoryMessage')}
+      action={{
+        label: t('files.empty.action'),
+        icon: Plus,
+        onPress: () => createUntitledNote(directoryPath),
+      }}
+      style={styles.card}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ card: { marginBottom: spacing.cardGap } });

@@ -1,0 +1,53 @@
+import { useTranslation } from 'react-i18next';
+
+import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useNotePreview } from '@/hooks/useNotePreview';
+import { usePaneEntryId } from '@/hooks/useOpenNote';
+import { useSyncValue } from '@/hooks/useSyncStatus';
+import { useVault } from '@/hooks/useVault';
+import type { ListedEntry } from '@/services/browsing/vaultBrowser';
+import { getDisplayName } from '@/services/fileOperations/entryNames';
+import { getBaseName, getParentPath } from '@/services/files/paths';
+
+import { formatEntrySummary, getEntryStatus, getEntryTile } from './entryAppearance';
+
+interface EntryRowProps extends Partial<ListRowProps> {
+  entry: ListedEntry;
+  /** The entries whose previews load in the same query as this one's. */
+  pageEntryIds: readonly number[];
+  /** For lists that mix directories. */
+  showsParentName?: boolean;
+}
+
+/** A note, attachment or directory, with its preview, size, counts or sync status. */
+export function EntryRow({
+  entry,
+  pageEntryIds,
+  showsParentName,
+  isSelected,
+  ...rowProps
+}: EntryRowProps) {
+  const { t } = useTranslation();
+  const formatters = useFormatters();
+  const paneEntryId = usePaneEntryId();
+  const preview = useNotePreview(entry, pageEntryIds);
+  const hasSyncFailure = useSyncValue(useVault(), ({ failures }) =>
+    failures.some(({ path }) => path === entry.path),
+  );
+
+  const summary = formatEntrySummary(t, formatters, entry, preview);
+  const parentName = showsParentName ? getBaseName(getParentPath(entry.path)) : '';
+
+  return (
+    <ListRow
+      itemKey={entry.id}
+      title={getDisplayName(entry)}
+      subtitle={parentName ? `${parentName} · ${summary}` : summary}
+      isSelected={isSelected ?? entry.id === paneEntryId}
+      {...getEntryTile(entry)}
+      {...getEntryStatus(t, entry, hasSyncFailure)}
+      {...rowProps}
+    />
+  );
+}

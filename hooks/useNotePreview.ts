@@ -1,0 +1,14 @@
+import type { VaultEntry } from '@/services/files/fileStore';
+
+import { useVaultQuery } from './useVaultQuery';
+
+/**
+ * The one-line preview of `entry`. Rows that pass the same `pageEntryIds` share one query, so a
+ * long list reads only the pages that are on screen.
+ */
+export function useNotePreview(entry: VaultEntry, pageEntryIds: readonly number[]) {
+  const previews = useVaultQuery(['previews', pageEntryIds.join()], (vault) =>
+    vault.index.getPreviews(pageEntryIds),
+  );
+  return previews.data?.get(entry.id);
+}

@@ -1,0 +1,143 @@
+import { encodeText } from '@/services/files/bytes';
+import type { FileStore, FileTree, VaultEntry } from '@/services/files/fileStore';
+import { getBaseName, getParentPath, joinPath } from '@/services/files/paths';
+import { findAvailablePath, getNumberedPath } from '@/services/files/uniquePaths';
+import type { Links } from '@/services/links/links';
+import { isExplicitlyRelative, resolveRelativePath } from '@/services/links/relativePaths';
+
+import { findAvailableDestination } from './destinations';
+import { InvalidNameError, parseEntryName, splitEntryName } from './entryNames';
+import type { FileTaskQueue } from './fileTaskQueue';
+import { copyWithAssets, updateAssetsLinks } from './noteAssets';
+import { chooseDestinations, planMoveTasks } from './planMoves';
+
+const NOTE_EXTENSION = '.md';
+
+interface FileOperationsDependencies {
+  files: FileStore;
+  fileTasks: FileTaskQueue;
+  links: Pick<Links, 'planLinkUpdates'>;
+  flushOpenNotes(): Promise<void>;
+}
+
+async function requireEntry(files: FileTree, entryId: number): Promise<VaultEntry> {
+  const entry = await files.getEntry(entryId);
+  if (!entry) throw new Error(`No entry has entryId ${entryId}`);
+  return entry;
+}
+
+/**
+ * Creates, renames, copies and moves entries without overwriting any. A note's assets directory
+ * follows the note. Methods that take a typed name reject with `InvalidNameError`; the `resolve`
+ * methods make the same checks and change nothing.
+ */
+export class FileOperations {
+  constructor(private readonly dependencies: FileOperationsDependencies) {}
+
+  resolveNewNotePath(directoryPath: string, typedName: string): Promise<string> {
+    return this.resolveNewPath(directoryPath, typedName, NOTE_EXTENSION);
+  }
+
+  resolveNewDirectoryPath(parentPath: string, typedName: string): Promise<string> {
+    return this.resolveNewPath(parentPath, typedName, '');
+  }
+
+  async resolveRenamedPath(entry: VaultEntry, typedName: string): Promise<string> {
+    const { stem, extension } = splitEntryName(entry);
+    if (typedName === stem) return entry.path;
+
+    const path = joinPath(getParentPath(entry.path), parseEntryName(typedName, extension));
+    const availablePath = await findAvailableDestination(this.dependencies.files, entry, path);
+    if (availablePath !== path) throw new InvalidNameError('collision', typedName);
+    return path;
+  }
+
+  /** Creates the missing directories of `directoryPath` too. */
+  async createNote(directoryPath: string, typedName: string, text = ''): Promise<VaultEntry> {
+    const path = await this.resolveNewNotePath(directoryPath, typedName);
+    return this.dependencies.files.createFile(path, encodeText(text));
+  }
+
+  /**
+   * Creates the note that an unresolved link in `sourceDirectoryPath` names. A link without a
+   * directory creates it in `defaultDirectoryPath`.
+   */
+  async createLinkedNote(
+    linkPath: string,
+    sourceDirectoryPath: string,
+    defaultDirectoryPath: string,
+  ) {
+    if (!linkPath.includes('/')) return this.createNote(defaultDirectoryPath, linkPath);
+    const basePath = isExplicitlyRelative(linkPath) ? sourceDirectoryPath : '';
+    const path = resolveRelativePath(basePath, linkPath);
+    if (path === null) throw new InvalidNameError('leadingPeriod', linkPath);
+    return this.createNote(getParentPath(path), getBaseName(path));
+  }
+
+  /** Creates an empty note, and numbers `defaultName` when that is in use. */
+  async createUntitledNote(directoryPath: string, defaultName: string): Promise<VaultEntry> {
+    const parentPath = await this.resolveDirectoryPath(directoryPath);
+    const preferredPath = joinPath(parentPath, parseEntryName(defaultName, NOTE_EXTENSION));
+    return this.dependencies.files.runTransaction(async (files) => {
+      const path = await findAvailablePath(files, (ordinal) =>
+        getNumberedPath(preferredPath, ordinal),
+      );
+      return files.createFile(path, new Uint8Array());
+    });
+  }
+
+  async createDirectory(parentPath: string, typedName: string): Promise<VaultEntry> {
+    const path = await this.resolveNewDirectoryPath(parentPath, typedName);
+    return this.dependencies.files.createDirectory(path);
+  }
+
+  /** Links that the rename breaks are offered through `FileTaskQueue.getLinkUpdateOffer`. */
+  renameEntry(entryId: number, typedName: string): Promise<void> {
+    const { files, fileTasks, links } = this.dependencies;
+    return fileTasks.runTasks(async () => {
+      const entry = await requireEntry(files, entryId);
+      const destinationPath = await this.resolveRenamedPath(entry, typedName);
+      if (destinationPath === entry.path) return [];
+      return planMoveTasks(files, links, [{ entry, destinationPath }]);
+    });
+  }
+
+  /** An entry whose name is in use in `directoryPath` gets a numeric suffix. */
+  async moveEntries(entryIds: readonly number[], directoryPath: string): Promise<VaultEntry[]> {
+    const { files, fileTasks, links } = this.dependencies;
+    await fileTasks.runTasks(async () => {
+      const entries = await files.getEntries(entryIds);
+      return planMoveTasks(files, links, await chooseDestinations(files, entries, directoryPath));
+    });
+    return files.getEntries(entryIds);
+  }
+
+  /** Creates a numbered copy beside the entry. */
+  async copyEntry(entryId: number): Promise<VaultEntry> {
+    await this.dependencies.flushOpenNotes();
+    return this.dependencies.files.runTransaction(async (files) => {
+      const entry = await requireEntry(files, entryId);
+      const isOriginalPath = (path: string) => path === entry.path;
+      const copyPath = await findAvailableDestination(files, entry, entry.path, isOriginalPath);
+      const copy = await copyWithAssets(files, entry, copyPath);
+      await updateAssetsLinks(files, copy, entry.path);
+      return copy;
+    });
+  }
+
+  private async resolveNewPath(directoryPath: string, typedName: string, extension: string) {
+    const name = parseEntryName(typedName, extension);
+    const path = joinPath(await this.resolveDirectoryPath(directoryPath), name);
+    if (await this.dependencies.files.findEntry(path))
+      throw new InvalidNameError('collision', name);
+    return path;
+  }
+
+  /** Existing directories keep their spelling, whatever it is. Missing ones need a valid name. */
+  private async resolveDirectoryPath(directoryPath: string): Promise<string> {
+    if (directoryPath === '') return '';
+    const entry = await this.dependencies.files.findEntry(directoryPath);
+    if (entry?.kind === 'directory') return entry.path;
+    return this.resolveNewDirectoryPath(getParentPath(directoryPath), getBaseName(directoryPath));
+  }
+}

@@ -1,0 +1,152 @@
+import { Mutex } from 'async-mutex';
+
+import type { SqlExecutor } from '@/platform/sqlite';
+import type { FileStore } from '@/services/files/fileStore';
+import type { LinkUpdate } from '@/services/links/linkUpdates';
+import { waitForTimeout } from '@/services/sources/waitForTimeout';
+import type { VaultEvents } from '@/services/vaults/vaultEvents';
+
+import { executeFileTask, type FileTask } from './fileTasks';
+
+/** Bounds the time for which one transaction keeps reads and autosave waiting. */
+const TASKS_PER_TRANSACTION = 20;
+
+interface FileTaskQueueDependencies {
+  database: SqlExecutor;
+  files: FileStore;
+  events: VaultEvents;
+  /** Commits unsaved editor text, so that tasks act on the latest content. */
+  flushOpenNotes(): Promise<void>;
+}
+
+export interface FileTaskProgress {
+  type: FileTask['type'];
+  completedCount: number;
+  totalCount: number;
+}
+
+/**
+ * Runs file tasks in batches. A task leaves the queue in the transaction that applies it, so after
+ * a restart `resumeTasks` runs each remaining task exactly once. `updateLinks` tasks change notes
+ * that the user did not select, so they stay queued until they are confirmed or discarded.
+ */
+export class FileTaskQueue {
+  private readonly mutex = new Mutex();
+  private progress: FileTaskProgress | null = null;
+  private isStopped = false;
+
+  constructor(private readonly dependencies: FileTaskQueueDependencies) {}
+
+  /** Calls `planTasks` after all earlier tasks have run, then runs the tasks that it returns. */
+  runTasks(planTasks: () => Promise<FileTask[]>): Promise<void> {
+    return this.updateQueue(async () => {
+      await this.dependencies.flushOpenNotes();
+      await this.dependencies.database.runStatement(
+        `INSERT INTO file_tasks (json, is_confirmed)
+         SELECT value, value ->> 'type' != 'updateLinks' FROM json_each(?)`,
+        [JSON.stringify(await planTasks())],
+      );
+    });
+  }
+
+  resumeTasks(): Promise<void> {
+    return this.mutex.runExclusive(() => this.drainQueue());
+  }
+
+  /** Null when no link update is waiting, or the moves that it belongs to have not finished. */
+  async getLinkUpdateOffer(): Promise<{ linkCount: number; noteCount: number } | null> {
+    if ((await this.countConfirmedTasks()) > 0) return null;
+    const rows = await this.dependencies.database.selectRows<{ json: string }>(
+      'SELECT json FROM file_tasks WHERE NOT is_confirmed',
+    );
+    if (rows.length === 0) return null;
+
+    const replacements = rows.flatMap((row) => (JSON.parse(row.json) as LinkUpdate).replacements);
+    const linkCount = replacements.reduce((sum, replacement) => sum + replacement.linkCount, 0);
+    return { linkCount, noteCount: rows.length };
+  }
+
+  confirmLinkUpdates(): Promise<void> {
+    const { database } = this.dependencies;
+    return this.updateQueue(() => database.runScript('UPDATE file_tasks SET is_confirmed = 1'));
+  }
+
+  discardLinkUpdates(): Promise<void> {
+    const { database } = this.dependencies;
+    return this.updateQueue(() =>
+      database.runScript('DELETE FROM file_tasks WHERE NOT is_confirmed'),
+    );
+  }
+
+  /** Null unless the running tasks need more than one batch. */
+  getProgress(): FileTaskProgress | null {
+    return this.progress;
+  }
+
+  /** Resolves after the current batch. The remaining tasks stay queued. */
+  async stop(): Promise<void> {
+    this.isStopped = true;
+    await this.mutex.waitForUnlock();
+  }
+
+  private updateQueue(changeRows: () => Promise<void>): Promise<void> {
+    return this.mutex.runExclusive(async () => {
+      await changeRows();
+      this.dependencies.events.emit('metadataChanged');
+      try {
+        await this.drainQueue();
+      } catch (error) {
+        // The caller reports the failure. A task that stayed queued would block all later ones.
+        await this.dependencies.database.runScript('DELETE FROM file_tasks');
+        throw error;
+      }
+    });
+  }
+
+  private async drainQueue(): Promise<void> {
+    const totalCount = await this.countConfirmedTasks();
+    if (totalCount === 0) return;
+
+    try {
+      await this.runBatches(totalCount);
+    } finally {
+      this.progress = null;
+      this.dependencies.events.emit('metadataChanged');
+    }
+  }
+
+  private async runBatches(totalCount: number): Promise<void> {
+    let completedCount = 0;
+    while (!this.isStopped) {
+      const tasks = await this.runBatch();
+      completedCount += tasks.length;
+      if (!tasks[0] || completedCount === totalCount) return;
+
+      this.progress = { type: tasks[0].type, completedCount, totalCount };
+      await waitForTimeout(0);
+    }
+  }
+
+  private async runBatch(): Promise<FileTask[]> {
+    await this.dependencies.flushOpenNotes();
+    return this.dependencies.files.runTransaction(async (files, transaction) => {
+      const batchCondition = `is_confirmed ORDER BY id LIMIT ${TASKS_PER_TRANSACTION}`;
+      const rows = await transaction.selectRows<{ json: string }>(
+        `SELECT json FROM file_tasks WHERE ${batchCondition}`,
+      );
+      const tasks = rows.map((row) => JSON.parse(row.json) as FileTask);
+      for (const task of tasks) await executeFileTask(files, task);
+      await transaction.runScript(
+        `DELETE FROM file_tasks WHERE id IN (SELECT id FROM file_tasks WHERE ${batchCondition})`,
+      );
+      return tasks;
+    });
+  }
+
+  private async countConfirmedTasks(): Promise<number> {
+    const [row] = await this.dependencies.database.selectRows<{ taskCount: number }>(
+      'SELECT count(*) AS taskCount FROM file_tasks WHERE is_confirmed',
+    );
+    return row?.taskCount ?? 0;
+  }
+}
