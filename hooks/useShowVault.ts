@@ -1,3 +1,4 @@
+import { CommonActions } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { showToast } from './toast';
@@ -13,7 +14,8 @@ export function useShowVault() {
   return async function showVault(vaultId: string, routeName: 'Tabs' | 'Indexing' = 'Tabs') {
     try {
       await vaults.activateVault(vaultId);
-      navigation.reset({ index: 1, routes: [{ name: 'VaultList' }, { name: routeName }] });
+      const routes = [{ name: 'VaultList' }, { name: routeName }];
+      navigation.dispatch(CommonActions.reset({ index: 1, routes }));
     } catch {
       showToast({ message: t('vaults.openFailed'), tone: 'error' });
     }

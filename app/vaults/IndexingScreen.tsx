@@ -10,16 +10,22 @@ import type { RootScreenProps } from '@/hooks/useAppNavigation';
 import { usePageContentStyle } from '@/hooks/usePageContentStyle';
 import { useSyncValue } from '@/hooks/useSyncStatus';
 import { useVault } from '@/hooks/useVault';
+import { useVaultQuery } from '@/hooks/useVaultQuery';
 
 export function IndexingScreen({ navigation }: RootScreenProps<'Indexing'>) {
   const { t } = useTranslation();
   const contentStyle = usePageContentStyle();
   const vault = useVault();
   const isFirstSyncComplete = useSyncValue(vault, (status) => status.lastSyncAt !== null);
+  // The search index lags behind a fast source.
+  const indexBacklog = useVaultQuery(['indexBacklog'], ({ index }) => index.getPendingCount(), {
+    enabled: isFirstSyncComplete,
+  });
+  const isComplete = indexBacklog.data === 0;
 
   useEffect(() => {
-    if (isFirstSyncComplete) navigation.replace('Tabs');
-  }, [isFirstSyncComplete, navigation]);
+    if (isComplete) navigation.replace('Tabs');
+  }, [isComplete, navigation]);
 
   function cancelIndexing() {
     vault.sync.cancel();

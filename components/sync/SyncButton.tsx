@@ -1,7 +1,6 @@
-import type { LucideIcon } from 'lucide-react-native';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { forwardRef, useEffect } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import Animated, {
   Easing,
   useAnimatedStyle,
@@ -11,36 +10,53 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { IconButton } from '@/components/ui/IconButton';
+import { radii } from '@/constants/spacing';
 import { useSyncValue } from '@/hooks/useSyncStatus';
+import { createThemedStyles } from '@/hooks/useTheme';
 import { useVault } from '@/hooks/useVault';
 import { getVaultCondition } from '@/services/vaults/vaultCondition';
 
 import { CONDITION_STYLES } from './conditionStyles';
 
-const ROTATION_TIMING = { duration: 1400, easing: Easing.linear };
+const ROTATION_TIMING = { duration: 1200, easing: Easing.linear };
 
 export function SyncButton({ onPress }: { onPress(): void }) {
   const { t } = useTranslation();
   const condition = useSyncValue(useVault(), getVaultCondition);
   const { icon, tone } = CONDITION_STYLES[condition];
   return (
-    <IconButton
-      icon={condition === 'syncing' || condition === 'indexing' ? RotatingSyncIcon : icon}
-      label={t('sync.button', { status: t(`sync.label.${condition}`) })}
-      variant="muted"
-      color={condition === 'ready' ? 'text' : tone}
-      onPress={onPress}
-    />
+    <View>
+      <IconButton
+        icon={icon}
+        label={t('sync.button', { status: t(`sync.label.${condition}`) })}
+        variant="muted"
+        color={condition === 'ready' ? 'text' : tone}
+        onPress={onPress}
+      />
+      {(condition === 'syncing' || condition === 'indexing') && <ActivityRing />}
+    </View>
   );
 }
 
-const RotatingSyncIcon: LucideIcon = forwardRef(function RotatingSyncIcon(props, ref) {
+function ActivityRing() {
+  const styles = useStyles();
   const degrees = useSharedValue(0);
-  const style = useAnimatedStyle(() => ({ transform: [{ rotate: `${degrees.get()}deg` }] }));
+  const rotation = useAnimatedStyle(() => ({ transform: [{ rotate: `${degrees.get()}deg` }] }));
   useEffect(() => degrees.set(withRepeat(withTiming(360, ROTATION_TIMING), -1)), [degrees]);
-  return (
-    <Animated.View style={style}>
-      <RefreshCw ref={ref} {...props} />
-    </Animated.View>
-  );
-});
+  return <Animated.View style={[styles.ring, rotation]} />;
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  ring: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    left: 0,
+    pointerEvents: 'none',
+    borderRadius: radii.pill,
+    borderWidth: 2,
+    borderColor: colors.transparent,
+    borderTopColor: colors.accent,
+  },
+}));

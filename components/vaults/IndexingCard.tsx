@@ -10,8 +10,17 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { useVaultRecord } from '@/hooks/useVault';
+import { useVaultQuery } from '@/hooks/useVaultQuery';
 
 import { SOURCE_ICONS } from './sourceIcons';
+
+function useIndexedNoteCount(): number {
+  const { data = 0 } = useVaultQuery(['indexedNoteCount'], async ({ index, sync }) => {
+    const pendingCount = await index.getPendingCount();
+    return Math.max(0, sync.getStatus().readNoteCount - pendingCount);
+  });
+  return data;
+}
 
 export function IndexingCard() {
   const { t } = useTranslation();
@@ -20,11 +29,14 @@ export function IndexingCard() {
   const { state, progress, foundNoteCount, readNoteCount } = useSyncStatus();
 
   const isRunning = state === 'indexing' || state === 'ready';
-  const readFraction = foundNoteCount > 0 ? readNoteCount / foundNoteCount : 0;
+  const indexedCount = useIndexedNoteCount();
+  // Reading a note and indexing it each count for half.
+  const completedFraction =
+    foundNoteCount > 0 ? (readNoteCount + indexedCount) / (2 * foundNoteCount) : 0;
   const progressLabel =
     progress?.phase === 'listing'
       ? t('vaults.indexing.listing')
-      : t('vaults.indexing.percent', { percent: Math.floor(readFraction * 100) });
+      : t('vaults.indexing.percent', { percent: Math.floor(completedFraction * 100) });
 
   return (
     <Card style={styles.card}>
@@ -52,7 +64,7 @@ export function IndexingCard() {
         <Counter label={t('vaults.indexing.read')} count={readNoteCount} />
       </View>
       <View style={styles.group}>
-        <ProgressBar progress={readFraction} label={t('vaults.indexing.title')} />
+        <ProgressBar progress={completedFraction} label={t('vaults.indexing.title')} />
         <Text variant="caption" color="textTertiary">
           {progressLabel}
         </Text>

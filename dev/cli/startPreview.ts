@@ -1,0 +1,4 @@
+import { parseDevOptions } from './options';
+import { startPreview } from './preview';
+
+startPreview(parseDevOptions());

@@ -1,0 +1,4 @@
+import { parseDevOptions } from './options';
+import { startDevServer } from './server';
+
+void startDevServer(parseDevOptions());

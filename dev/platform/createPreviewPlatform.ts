@@ -1,0 +1,55 @@
+import { expo as appConfig } from '@/app.json';
+import type { DevicePlatform } from '@/platform/devicePlatform';
+import type { HttpRequest } from '@/platform/http';
+import { createBufferedHttpClient } from '@/test/fakes/createBufferedHttpClient';
+import { createRequestSender } from '@/test/fakes/createRequestSender';
+import { InMemoryKeyValueStore } from '@/test/fakes/InMemoryKeyValueStore';
+
+import { createBrowserAudioEngine } from '../audio/browserAudioEngine';
+import { createSampleSpeechRecognizer } from '../audio/sampleSpeechRecognizer';
+import { MICROSOFT_TEST_CLIENT_ID } from '../testLogins';
+import { lifecycle, networkMonitor } from './browserEvents';
+import { BrowserSandbox } from './BrowserSandbox';
+import { IframeHost } from './IframeHost';
+import { KeyCommandHost } from './KeyCommandHost';
+import { PersistentMap } from './PersistentMap';
+import { createSampleSources } from './sampleSources';
+import { createSqliteProvider } from './sqliteProvider';
+import { createSystemUi } from './systemUi';
+
+export async function createPreviewPlatform(): Promise<DevicePlatform> {
+  const sandbox = new BrowserSandbox(await PersistentMap.load('sandbox'));
+  const { graph, directoryAccess } = await createSampleSources(sandbox);
+  const sendBrowserRequest = createRequestSender((url, init) => fetch(url, init));
+
+  function sendRequest(request: HttpRequest) {
+    graph.isOffline = !navigator.onLine;
+    return graph.isGraphUrl(request.url) ? graph.sendRequest(request) : sendBrowserRequest(request);
+  }
+
+  // Lets a developer's console or an end-to-end test act as another device or revoke access.
+  Object.assign(window, { previewFakes: { graph, directoryAccess, sandbox } });
+
+  return {
+    appVersion: appConfig.version,
+    microsoftClientId: MICROSOFT_TEST_CLIENT_ID,
+    getPreferredLanguages: () => [...navigator.languages],
+    createUuid: () => crypto.randomUUID(),
+    sqlite: await createSqliteProvider(),
+    sandbox,
+    preferences: new InMemoryKeyValueStore(await PersistentMap.load('preferences')),
+    keychain: new InMemoryKeyValueStore(await PersistentMap.load('keychain')),
+    directoryAccess,
+    http: createBufferedHttpClient(sendRequest, sandbox),
+    network: networkMonitor,
+    authBrowser: graph.authBrowser,
+    audio: createBrowserAudioEngine(sandbox),
+    speech: createSampleSpeechRecognizer(),
+    lifecycle,
+    systemUi: createSystemUi(sandbox),
+    // A browser has no haptic engine.
+    haptics: { playSelection: () => undefined, playImpact: () => undefined },
+    WebViewHost: IframeHost,
+    KeyCommandHost,
+  };
+}
