@@ -1,0 +1,33 @@
+import type { VaultEntry } from '@/services/files/fileStore';
+
+import type { StoredSidecar } from './sidecar';
+
+/** An audio file, and the files beside it that share its name. */
+export interface Recording {
+  audio: VaultEntry;
+  startedAt: number;
+  /** Null when the file is missing, damaged or of an unknown version. */
+  sidecar: StoredSidecar | null;
+  transcript: VaultEntry | null;
+  /** False when the note only embeds the audio, which is outside its assets directory. */
+  isOwnedByNote: boolean;
+}
+
+export interface PlaybackTarget {
+  audioId: number;
+  offsetMs: number;
+}
+
+/** The item that is current at `positionMs`: the first of those that started most recently. */
+export function findCurrentItem<Item extends { offsetMs: number }>(
+  items: readonly Item[],
+  positionMs: number,
+): Item | undefined {
+  let currentItem: Item | undefined;
+  for (const item of items) {
+    if (item.offsetMs <= positionMs && item.offsetMs > (currentItem?.offsetMs ?? -1)) {
+      currentItem = item;
+    }
+  }
+  return currentItem;
+}
