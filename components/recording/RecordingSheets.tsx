@@ -1,0 +1,16 @@
+import type { NoteRecording } from '@/hooks/useNoteRecording';
+
+import { RecordingListSheet } from './RecordingListSheet';
+import { TranscriptSheet } from './TranscriptSheet';
+
+export function RecordingSheets({ recording: noteRecording }: { recording: NoteRecording }) {
+  const { selectedRecording } = noteRecording;
+  return (
+    <>
+      <RecordingListSheet noteRecording={noteRecording} />
+      {selectedRecording && (
+        <TranscriptSheet noteRecording={noteRecording} recording={selectedRecording} />
+      )}
+    </>
+  );
+}

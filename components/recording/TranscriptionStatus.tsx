@@ -1,0 +1,80 @@
+import Captions from 'lucide-react-native/icons/captions';
+import CaptionsOff from 'lucide-react-native/icons/captions-off';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Notice } from '@/components/ui/Notice';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Text } from '@/components/ui/Text';
+import { spacing } from '@/constants/spacing';
+import { showFailureToast } from '@/hooks/toast';
+import { useAppServices } from '@/hooks/useAppServices';
+import type { LabeledJob } from '@/hooks/useTranscriptionJob';
+
+interface TranscriptionStatusProps {
+  job: LabeledJob | null;
+  /** An earlier transcript stays readable while a job replaces it, and after that job fails. */
+  hasTranscript: boolean;
+  onTranscribe(): void;
+}
+
+export function TranscriptionStatus({
+  job,
+  hasTranscript,
+  onTranscribe,
+}: TranscriptionStatusProps) {
+  const { t } = useTranslation();
+  const { systemUi } = useAppServices().platform;
+
+  if (!job) {
+    return hasTranscript ? null : (
+      <EmptyState
+        icon={Captions}
+        title={t('recording.transcript.noneTitle')}
+        message={t('recording.transcript.noneMessage')}
+        action={{ label: t('recording.transcript.transcribe'), onPress: onTranscribe }}
+      />
+    );
+  }
+
+  if (!job.failure) {
+    return (
+      <Card style={styles.progressCard}>
+        <Text variant="cardTitle">{job.statusLabel}</Text>
+        <ProgressBar progress={job.progress} label={t('recording.transcript.title')} />
+        <Text variant="bodySmall" color="textSecondary">
+          {t('recording.transcript.progressMessage')}
+        </Text>
+      </Card>
+    );
+  }
+
+  const message = t(`recording.transcript.failures.${job.failure}`);
+  const retryAction = { label: t('recording.transcript.retry'), onPress: onTranscribe };
+  if (hasTranscript) return <Notice tone="warning" message={message} action={retryAction} />;
+
+  return (
+    <>
+      <EmptyState
+        icon={CaptionsOff}
+        title={job.statusLabel}
+        message={message}
+        action={retryAction}
+      />
+      {job.failure === 'permissionDenied' && (
+        <Button
+          variant="tinted"
+          label={t('recording.openSettings')}
+          onPress={() => systemUi.openAppSettings().catch(showFailureToast)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  progressCard: { gap: spacing.md, padding: spacing.screenMargin },
+});

@@ -1,0 +1,25 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getNoteTitle } from '@/services/files/paths';
+
+import { showToast } from './toast';
+import { useActiveVault } from './useVault';
+
+/** Announces, once, a recording of the active vault that was recovered at launch. */
+export function useRecoveredRecordingToast(): void {
+  const { t } = useTranslation();
+  const store = useActiveVault()?.recordings.store;
+
+  useEffect(() => {
+    if (!store) return;
+    const announceRecovery = () => {
+      const notePath = store.getState().recoveredNotePath;
+      if (notePath === null) return;
+      store.setState({ recoveredNotePath: null });
+      showToast({ message: t('recording.recovered', { title: getNoteTitle(notePath) }) });
+    };
+    announceRecovery();
+    return store.subscribe(announceRecovery);
+  }, [store, t]);
+}

@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+
+import { showFailureToast, showToast } from './toast';
+import { useAppServices } from './useAppServices';
+import { useVault } from './useVault';
+import { useVaultQuery } from './useVaultQuery';
+
+/** The oldest recording that could not be saved in the vault, with the ways to resolve it. */
+export function useUnsavedCapture() {
+  const { t } = useTranslation();
+  const { systemUi } = useAppServices().platform;
+  const { captures } = useVault().recordings;
+  const { data: [capture] = [] } = useVaultQuery(['failedCaptures'], (vault) =>
+    vault.recordings.captures.listFailedCaptures(),
+  );
+  if (!capture) return null;
+
+  return {
+    capture,
+    async retrySave() {
+      const result = await captures.saveCapture(capture.id);
+      if (result === 'saveFailed') showFailureToast();
+      else showToast({ message: t(`recording.${result}`) });
+    },
+    exportAudio: () => systemUi.shareFiles([capture.capturePath]).catch(showFailureToast),
+    discardAudio: () => captures.discardCapture(capture),
+  };
+}
