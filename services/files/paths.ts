@@ -43,6 +43,10 @@ export function isHiddenPath(path: string): boolean {
   return path.startsWith('.') || path.includes('/.');
 }
 
+export function isVisibleNotePath(path: string): boolean {
+  return isNotePath(path) && !isHiddenPath(path);
+}
+
 export function isDescendantPath(path: string, directoryPath: string): boolean {
   return directoryPath === '' ? path !== '' : path.startsWith(`${directoryPath}/`);
 }

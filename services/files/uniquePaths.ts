@@ -21,7 +21,7 @@ export function getConflictPath(path: string, ordinal: number): string {
 }
 
 /** The name that an entry has between the two steps of a move. */
-export function getTemporaryPath(path: string, uniqueNumber: number): string {
+export function getIntermediatePath(path: string, uniqueNumber: number): string {
   return appendToStem(path, ` (moving ${uniqueNumber})`);
 }
 

@@ -5,6 +5,10 @@ import type { SyncErrorCode, SyncFailure } from './syncStatus';
 
 const OUTDATED_LISTING_CODES: readonly SyncErrorCode[] = ['notFound', 'alreadyExists'];
 
+export function createAbsenceError(sourcePath: string | null): SourceError {
+  return new SourceError('notFound', `"${sourcePath}" does not exist at the source`);
+}
+
 export function getErrorCode(error: unknown): SyncErrorCode {
   return error instanceof SourceError ? error.code : 'deviceError';
 }

@@ -1,13 +1,14 @@
 import type { SqlExecutor } from '@/platform/sqlite';
 import { insertContents } from '@/services/files/entryTable';
 import { MAX_NOTE_BYTES } from '@/services/files/fileStore';
+import { isVisibleNotePath } from '@/services/files/paths';
 import type { TransactionFileTree } from '@/services/files/transactionFileTree';
 import { SourceError } from '@/services/sources/sourceError';
 
+import { createAbsenceError } from '../failureLog';
 import { isolateFailure, runTasks, type SyncContext } from '../syncContext';
 import { selectRecords, type SyncRecord } from '../syncRecords';
 import { type Download, DownloadBuffer } from './downloadBuffer';
-import { isVisibleNotePath } from './pullListing';
 import { reconcileContent } from './reconcileContent';
 
 /** Reads the stale files that have local content. Sending any change depends on their state. */
@@ -35,7 +36,7 @@ function selectStaleRecords({ database }: SyncContext, condition: string) {
 }
 
 function countNotes(records: readonly SyncRecord[]): number {
-  return records.filter(({ sourcePath }) => isVisibleNotePath(sourcePath)).length;
+  return records.filter(({ sourcePath }) => sourcePath && isVisibleNotePath(sourcePath)).length;
 }
 
 async function downloadRecords(
@@ -70,7 +71,7 @@ async function readSourceFile({ source, signal }: SyncContext, record: SyncRecor
     );
   }
   const bytes = sourcePath === null ? null : await source.readFile(sourcePath, signal);
-  if (!bytes) throw new SourceError('notFound', `"${sourcePath}" does not exist at the source`);
+  if (!bytes) throw createAbsenceError(sourcePath);
   return bytes;
 }
 

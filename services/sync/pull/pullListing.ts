@@ -1,5 +1,5 @@
 import type { SqlExecutor } from '@/platform/sqlite';
-import { getParentPath, isHiddenPath, isNotePath } from '@/services/files/paths';
+import { getParentPath, isVisibleNotePath } from '@/services/files/paths';
 import type { SourceEntry, SourceListing } from '@/services/sources/vaultSource';
 
 import { setSourcePath } from '../recordUpdates';
@@ -10,10 +10,6 @@ import { applyMerge } from './applyMerge';
 import { matchListing } from './matchListing';
 import { mergeTrees } from './mergeTrees';
 import { isRecordCurrent } from './sourceState';
-
-export function isVisibleNotePath(path: string | null): boolean {
-  return path !== null && isNotePath(path) && !isHiddenPath(path);
-}
 
 /** Brings the local tree up to date with the source, and marks the files to download as stale. */
 export async function pullListing(context: SyncContext, decision: MassDeletionDecision | null) {

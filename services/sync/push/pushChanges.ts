@@ -2,7 +2,7 @@ import { isolateFailure, runTasks, type SyncContext } from '../syncContext';
 import { getRecord, isStreamedUpload, selectRecords, type SyncRecord } from '../syncRecords';
 import { pushContent } from './pushContent';
 import { pushDeletion } from './pushDeletion';
-import { moveToTemporaryPath, pushLocation } from './pushLocation';
+import { moveToIntermediatePath, pushLocation } from './pushLocation';
 import { pushStreamedFile } from './pushStreamedFile';
 import { findOccupant, type PushResult } from './targetPaths';
 
@@ -78,7 +78,9 @@ async function breakDeadlock(context: SyncContext, blockedRecords: readonly Sync
   for (const record of blockedRecords) {
     const occupant = await findOccupant(context.database, record);
     if (!occupant || !blockedIds.has(occupant.id)) continue;
-    await isolateFailure(context, occupant, 'upload', () => moveToTemporaryPath(context, occupant));
+    await isolateFailure(context, occupant, 'upload', () =>
+      moveToIntermediatePath(context, occupant),
+    );
     return true;
   }
   return false;

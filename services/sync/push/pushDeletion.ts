@@ -3,6 +3,7 @@ import { getDescendantCondition } from '@/services/files/entryTable';
 import { getBaseName, isHiddenPath, TRASH_DIRECTORY_PATH } from '@/services/files/paths';
 import { SourceError } from '@/services/sources/sourceError';
 
+import { createAbsenceError } from '../failureLog';
 import { deleteRecords } from '../recordUpdates';
 import type { SyncContext } from '../syncContext';
 import { isSameVersion, readSnapshots, selectRecords, type SyncRecord } from '../syncRecords';
@@ -38,22 +39,22 @@ async function isDirectoryDeletable({ source }: SyncContext, sourcePath: string)
   return (await source.listDirectory(sourcePath)).length === 0;
 }
 
+/** An absent file throws and keeps its tombstone, because a listing may find that it has moved. */
 async function isFileUnchanged(context: SyncContext, record: SyncRecord, sourcePath: string) {
   const { database, signal, source } = context;
   const { baseBytes, sentBytes } = await readSnapshots(database, record.id);
   if (baseBytes || sentBytes) {
     const bytes = await source.readFile(sourcePath, signal);
-    if (!bytes) return false;
-    return (
-      areBytesEqual(bytes, baseBytes) || (sentBytes !== null && hasBytePrefix(sentBytes, bytes))
-    );
+    if (!bytes) throw createAbsenceError(sourcePath);
+    const isOwnUpload = sentBytes !== null && hasBytePrefix(sentBytes, bytes);
+    return isOwnUpload || areBytesEqual(bytes, baseBytes);
   }
+
+  const entry = await source.getEntry(sourcePath);
+  if (!entry) throw createAbsenceError(sourcePath);
   if (record.stagedPath) {
-    const comparison = await compareStagedFile(context, record.id, sourcePath, record.stagedPath);
-    return comparison === 'equal' || comparison === 'truncated';
+    return (await compareStagedFile(context, record.id, entry, record.stagedPath)) !== 'different';
   }
   // A new file that was never sent has nothing of its own at the source.
-  if (record.isDirty) return false;
-  const entry = await source.getEntry(sourcePath);
-  return entry !== null && !entry.isDirectory && isSameVersion(record, entry);
+  return !record.isDirty && !entry.isDirectory && isSameVersion(record, entry);
 }

@@ -1,4 +1,4 @@
-import { getTemporaryPath } from '@/services/files/uniquePaths';
+import { getIntermediatePath } from '@/services/files/uniquePaths';
 
 import type { SyncContext } from '../syncContext';
 import { getRecord, type SyncRecord } from '../syncRecords';
@@ -18,9 +18,9 @@ export async function pushLocation(context: SyncContext, recordId: number): Prom
 }
 
 /** Frees the source path of `record`, which breaks a cycle such as two swapped names. */
-export async function moveToTemporaryPath(context: SyncContext, record: SyncRecord) {
+export async function moveToIntermediatePath(context: SyncContext, record: SyncRecord) {
   if (record.sourcePath === null) return;
-  await sendLocation(context, record, getTemporaryPath(record.sourcePath, record.id));
+  await sendLocation(context, record, getIntermediatePath(record.sourcePath, record.id));
 }
 
 async function sendLocation(context: SyncContext, record: SyncRecord, destinationPath: string) {

@@ -58,11 +58,11 @@ async function stageCopy(context: SyncContext, record: SyncRecord): Promise<Sand
 /** Returns the entry if an earlier attempt succeeded, and null if the path is free to upload to. */
 async function recoverUpload(context: SyncContext, upload: Upload): Promise<SourceEntry | null> {
   const { recordId, sourcePath, stagedPath } = upload;
-  switch (await compareStagedFile(context, recordId, sourcePath, stagedPath)) {
-    case 'absent':
-      return null;
+  const entry = await context.source.getEntry(sourcePath);
+  if (!entry) return null;
+  switch (await compareStagedFile(context, recordId, entry, stagedPath)) {
     case 'equal':
-      return context.source.getEntry(sourcePath);
+      return entry;
     case 'truncated':
       await context.source.deleteEntry(sourcePath, false);
       return null;

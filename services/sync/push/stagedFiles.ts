@@ -1,5 +1,6 @@
 import type { Sandbox, SandboxFile, SandboxPath } from '@/platform/sandbox';
 import { areBytesEqual } from '@/services/files/bytes';
+import type { SourceEntry } from '@/services/sources/vaultSource';
 
 import type { SyncContext } from '../syncContext';
 
@@ -21,20 +22,18 @@ async function isFilePrefix(sandbox: Sandbox, prefix: SandboxFile, path: Sandbox
   return true;
 }
 
-/** Finds out what became of an upload of `stagedPath` to `sourcePath` that got no response. */
+/** Finds out whether `entry` is the result of an upload of `stagedPath` that got no response. */
 export async function compareStagedFile(
   { files, sandbox, signal, source }: SyncContext,
   recordId: number,
-  sourcePath: string,
+  entry: SourceEntry,
   stagedPath: SandboxPath,
-): Promise<'absent' | 'equal' | 'truncated' | 'different'> {
-  const entry = await source.getEntry(sourcePath);
-  if (!entry) return 'absent';
+): Promise<'equal' | 'truncated' | 'different'> {
   const staged = await requireSandboxFile(sandbox, stagedPath);
   if (entry.isDirectory || entry.sizeBytes > staged.sizeBytes) return 'different';
 
   const downloadPath: SandboxPath = `${files.stagingPath}/comparison-${recordId}`;
-  await source.downloadFile(sourcePath, downloadPath, signal);
+  await source.downloadFile(entry.path, downloadPath, signal);
   const download = await requireSandboxFile(sandbox, downloadPath);
   if (download.sizeBytes < staged.sizeBytes) {
     return (await isFilePrefix(sandbox, download, stagedPath)) ? 'truncated' : 'different';
