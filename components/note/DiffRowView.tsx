@@ -1,0 +1,87 @@
+import UnfoldVertical from 'lucide-react-native/icons/unfold-vertical';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { Pressable } from '@/components/ui/Pressable';
+import { Text } from '@/components/ui/Text';
+import { applyOpacity, NOTICE_FILL_OPACITY } from '@/constants/colors';
+import { iconSizes, layout, radii, spacing } from '@/constants/spacing';
+import { createThemedStyles } from '@/hooks/useTheme';
+import { truncateEnd } from '@/services/markdown/plainText';
+import type { DiffRow, DiffSide } from '@/services/notes/diffRows';
+
+/** iOS draws nothing for a text view beyond the maximum texture height. */
+const MAX_SHOWN_LINE_LENGTH = 5000;
+const SIDE_BAR_WIDTH = 3;
+const SIDE_COLORS = { mine: 'accent', theirs: 'success' } as const;
+
+interface DiffRowViewProps {
+  row: DiffRow;
+  sideLabels?: Record<DiffSide, string>;
+  onExpand(blockIndex: number): void;
+}
+
+export function DiffRowView({ row, sideLabels, onExpand }: DiffRowViewProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+
+  if (row.type === 'collapsed') {
+    return (
+      <Pressable onPress={() => onExpand(row.blockIndex)} style={styles.collapsed}>
+        <Icon icon={UnfoldVertical} size={iconSizes.sm} color="textSecondary" />
+        <Text variant="label" color="textSecondary" style={styles.collapsedLabel}>
+          {t('note.preview.unchangedLines', { count: row.lineCount })}
+        </Text>
+      </Pressable>
+    );
+  }
+  return (
+    <View style={[styles.line, row.side && styles[row.side]]}>
+      {row.type === 'label' ? (
+        <Text role="heading" variant="badge" color={SIDE_COLORS[row.side]} style={styles.label}>
+          {sideLabels?.[row.side]}
+        </Text>
+      ) : (
+        <Text
+          selectable
+          variant="snippet"
+          color={row.side || !sideLabels ? 'text' : 'textSecondary'}
+        >
+          {truncateEnd(row.text, MAX_SHOWN_LINE_LENGTH) || ' '}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  line: {
+    paddingVertical: 3,
+    paddingLeft: spacing.lg - SIDE_BAR_WIDTH,
+    paddingRight: spacing.lg,
+    borderLeftWidth: SIDE_BAR_WIDTH,
+    borderColor: colors.transparent,
+  },
+  mine: {
+    borderColor: colors.accent,
+    backgroundColor: applyOpacity(colors.accent, NOTICE_FILL_OPACITY),
+  },
+  theirs: {
+    borderColor: colors.success,
+    backgroundColor: applyOpacity(colors.success, NOTICE_FILL_OPACITY),
+  },
+  label: { paddingTop: spacing.xs },
+  collapsed: {
+    minHeight: layout.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginHorizontal: spacing.md,
+    marginVertical: spacing.xs,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.tile,
+    backgroundColor: colors.mutedFill,
+  },
+  collapsedLabel: { flex: 1 },
+}));

@@ -1,0 +1,83 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { RecordingBanner } from '@/components/recording/RecordingBanner';
+import { RecordingSheets } from '@/components/recording/RecordingSheets';
+import { useEditorConnection } from '@/hooks/note/useEditorConnection';
+import { useInitialTarget } from '@/hooks/note/useInitialTarget';
+import { useNoteSession } from '@/hooks/note/useNoteSession';
+import { useNoteRecording } from '@/hooks/useNoteRecording';
+import type { NoteSession } from '@/services/notes/noteSession';
+import { MAX_PLAIN_TEXT_LENGTH } from '@/services/notes/plainTextInput';
+import type { NoteTarget } from '@/store/useNotePaneStore';
+import { useSettingsStore } from '@/store/useSettingsStore';
+
+import { EditorHeader } from './EditorHeader';
+import { LiveEditor } from './LiveEditor';
+import { NoteFooter } from './NoteFooter';
+import { NoteNotice } from './NoteNotice';
+import { SourceEditor } from './SourceEditor';
+import { UnopenedNote } from './UnopenedNote';
+
+interface NoteViewProps {
+  /** Read once. Give the view a new key to show another target. */
+  target: NoteTarget;
+  /** The back or sidebar buttons. */
+  leading: ReactNode;
+  /** False while another screen covers the note. */
+  isActive: boolean;
+  onClose(): void;
+}
+
+function OpenNote({ session, target, ...viewProps }: NoteViewProps & { session: NoteSession }) {
+  const editor = useEditorConnection(session);
+  const recording = useNoteRecording(session, target.playback);
+  const prefersSourceMode = useSettingsStore((settings) => settings.isSourceMode);
+  const isSourceMode = prefersSourceMode && session.document.length <= MAX_PLAIN_TEXT_LENGTH;
+  useInitialTarget(editor, target);
+
+  return (
+    <>
+      <EditorHeader
+        editor={editor}
+        recording={recording}
+        isSourceMode={isSourceMode}
+        {...viewProps}
+      />
+      <RecordingBanner session={session} />
+      <NoteNotice session={session} />
+      {isSourceMode ? (
+        <SourceEditor session={session} autoFocus={target.startEditing} />
+      ) : (
+        <LiveEditor editor={editor} recording={recording} isActive={viewProps.isActive} />
+      )}
+      <NoteFooter editor={editor} recording={recording} />
+      <RecordingSheets recording={recording} />
+    </>
+  );
+}
+
+/** One note with its header. It fills a parent that reaches the bottom of the window. */
+export function NoteView(props: NoteViewProps) {
+  const { entryId } = props.target;
+  const { top, left, right } = useSafeAreaInsets();
+  const { session, failure, retryOpen } = useNoteSession(entryId);
+
+  return (
+    <View style={[styles.container, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
+      {session ? (
+        <OpenNote session={session} {...props} />
+      ) : (
+        <UnopenedNote
+          entryId={entryId}
+          leading={props.leading}
+          failure={failure}
+          onRetry={retryOpen}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ container: { flex: 1 } });

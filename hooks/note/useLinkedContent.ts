@@ -1,0 +1,75 @@
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+
+import type { EditorLink, EmbedContent } from '@/editor/messages';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useVault } from '@/hooks/useVault';
+import { getBaseName } from '@/services/files/paths';
+import type { EditorConnection } from '@/services/notes/editorConnection';
+import type { OpenVault } from '@/services/vaults/openVault';
+
+import { usePageMessage } from './usePageMessage';
+
+/** A first sync reports changes many times a second. */
+const REFRESH_DELAY_MS = 300;
+
+async function checkLinks(vault: OpenVault, notePath: string, links: readonly EditorLink[]) {
+  const resolvedLinks = new Set<EditorLink>();
+  for (const sourcePath of new Set(links.map((link) => link.sourcePath))) {
+    const group = links.filter((link) => link.sourcePath === sourcePath);
+    const linkPaths = group.map((link) => link.path);
+    const targets = await vault.links.resolveLinks(sourcePath ?? notePath, linkPaths);
+    for (const link of group) if (targets.has(link.path)) resolvedLinks.add(link);
+  }
+  return links.map((link) => resolvedLinks.has(link));
+}
+
+function useLinkRefresh(editor: EditorConnection, isActive: boolean): void {
+  const { events } = useVault();
+  useEffect(() => {
+    if (!isActive) return;
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    function refreshLinks() {
+      timer = undefined;
+      editor.postMessage({ type: 'refreshLinks' });
+    }
+    function scheduleRefresh() {
+      timer ??= setTimeout(refreshLinks, REFRESH_DELAY_MS);
+    }
+
+    refreshLinks();
+    events.on('*', scheduleRefresh);
+    return () => {
+      events.off('*', scheduleRefresh);
+      clearTimeout(timer);
+    };
+  }, [editor, events, isActive]);
+}
+
+/** Tells the page which links resolve, and supplies its images and embeds. */
+export function useLinkedContent(editor: EditorConnection, isActive: boolean): void {
+  const vault = useVault();
+  const { formatBytes } = useFormatters();
+  const notePath = useStore(editor.session.store, ({ entry }) => entry.path);
+
+  async function loadEmbed(link: EditorLink): Promise<EmbedContent> {
+    const embed = await vault.attachments.loadEmbed(link.sourcePath ?? notePath, link);
+    if (!('entry' in embed)) return embed;
+    const { path, sizeBytes } = embed.entry;
+    return { kind: embed.kind, name: getBaseName(path), detail: formatBytes(sizeBytes) };
+  }
+
+  usePageMessage(editor, 'resolveLinks', async ({ requestId, links }) => {
+    // A failed lookup must not present existing notes as missing.
+    const isResolved = await checkLinks(vault, notePath, links).catch(() => links.map(() => true));
+    editor.postMessage({ type: 'linksResolved', requestId, isResolved });
+  });
+  usePageMessage(editor, 'loadEmbed', async ({ requestId, link }) => {
+    const { pageKey } = editor.store.getState();
+    const content = await loadEmbed(link);
+    // A restarted page counts its requests from the beginning again.
+    if (editor.store.getState().pageKey !== pageKey) return;
+    editor.postMessage({ type: 'embedLoaded', requestId, content });
+  });
+  useLinkRefresh(editor, isActive);
+}

@@ -1,0 +1,46 @@
+import { useMutation } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import { showFailureToast } from '@/hooks/toast';
+import { useVault } from '@/hooks/useVault';
+import { useVaultQuery } from '@/hooks/useVaultQuery';
+import { compareLines } from '@/services/conflicts/lineDiff';
+import { decodeText } from '@/services/files/bytes';
+import type { NoteVersion } from '@/services/history/versionHistory';
+import type { OpenVault } from '@/services/vaults/openVault';
+
+async function readTexts({ history, files }: OpenVault, version: NoteVersion) {
+  const versionBytes = await history.readVersion(version.id);
+  if (!versionBytes) throw new Error(`Version ${version.id} has expired`);
+  const current = await files.readFile(version.entryId);
+  return {
+    versionText: decodeText(versionBytes),
+    currentText: current && decodeText(current.bytes),
+  };
+}
+
+/** `versionText` is null when it is not UTF-8. `blocks` is null without a note to compare with. */
+export function useVersionPreview(version: NoteVersion) {
+  const query = useVaultQuery(['versionTexts', version.id], (vault) => readTexts(vault, version));
+  const versionText = query.data?.versionText ?? null;
+  const currentText = query.data?.currentText ?? null;
+  const blocks = useMemo(
+    () =>
+      versionText === null || currentText === null ? null : compareLines(versionText, currentText),
+    [versionText, currentText],
+  );
+  return { query, versionText, blocks };
+}
+
+export function useRestoreVersion(onRestored: () => void) {
+  const { history, notes } = useVault();
+  return useMutation({
+    async mutationFn(versionId: number) {
+      // Unsaved text must be stored before the restore moves it into the history.
+      await notes.flushAll();
+      return history.restoreVersion(versionId);
+    },
+    onSuccess: onRestored,
+    onError: showFailureToast,
+  });
+}
