@@ -1,6 +1,6 @@
 import { encodeText } from '@/services/files/bytes';
 import type { FileStore, FileTree, VaultEntry } from '@/services/files/fileStore';
-import { getBaseName, getParentPath, joinPath } from '@/services/files/paths';
+import { getBaseName, getParentPath, isHiddenPath, joinPath } from '@/services/files/paths';
 import { findAvailablePath, getNumberedPath } from '@/services/files/uniquePaths';
 import type { Links } from '@/services/links/links';
 import { isExplicitlyRelative, resolveRelativePath } from '@/services/links/relativePaths';
@@ -133,11 +133,11 @@ export class FileOperations {
     return path;
   }
 
-  /** Existing directories keep their spelling, whatever it is. Missing ones need a valid name. */
+  /** A visible directory keeps its spelling, whatever it is. Any other needs a valid name. */
   private async resolveDirectoryPath(directoryPath: string): Promise<string> {
     if (directoryPath === '') return '';
     const entry = await this.dependencies.files.findEntry(directoryPath);
-    if (entry?.kind === 'directory') return entry.path;
+    if (entry?.kind === 'directory' && !isHiddenPath(entry.path)) return entry.path;
     return this.resolveNewDirectoryPath(getParentPath(directoryPath), getBaseName(directoryPath));
   }
 }
