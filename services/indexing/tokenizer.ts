@@ -99,10 +99,9 @@ function tokenizeChunk(input: Uint8Array, chunkFrom: number) {
     const nextLead = input[nextFrom] ?? 0;
     let to = nextFrom + (SEQUENCE_LENGTH[nextLead] ?? 1);
 
-    if (lead > SPACE_BYTE) {
-      const key = lead < 0x80 ? lead : decodeCodePoint(input, from, nextFrom);
-      if (countHit(key)) shortTerms.push({ key, from, to: nextFrom });
-    }
+    const codePoint = lead < 0x80 ? lead : decodeCodePoint(input, from, nextFrom);
+    if (countHit(codePoint)) shortTerms.push({ key: codePoint, from, to: nextFrom });
+
     if (IS_COMMON[lead] && IS_COMMON[nextLead]) {
       const key = LETTER_PAIR_KEY_OFFSET + (lead << 7) + nextLead;
       const isLetterPair = lead !== SPACE_BYTE && nextLead !== SPACE_BYTE;

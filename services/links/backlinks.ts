@@ -21,6 +21,8 @@ import { type IndexedLink, selectCandidates, selectLinks } from './linkTables';
 const LENGTH_BEFORE_LINK = 24;
 const LENGTH_AFTER_LINK = 48;
 const LINK_PLACEHOLDER = '\uFFFC';
+// Includes the quotes that enclose a link in front matter.
+const QUOTED_PLACEHOLDER_PATTERN = /"\uFFFC"|'\uFFFC'|\uFFFC/;
 
 export interface Backlink {
   entryId: number;
@@ -104,7 +106,7 @@ function createLinkSnippet(textBefore: string, textAfter: string): string {
 
   const label = stripMarkdown(getLinkLabel(line, element.link));
   const context = line.slice(0, element.from) + LINK_PLACEHOLDER + line.slice(element.to);
-  const [before = '', after = ''] = stripMarkdown(context).split(LINK_PLACEHOLDER);
+  const [before = '', after = ''] = stripMarkdown(context).split(QUOTED_PLACEHOLDER_PATTERN);
   return [
     escapeMarkdown(truncateStart(before, LENGTH_BEFORE_LINK)),
     `[${escapeMarkdown(label)}](#)`,

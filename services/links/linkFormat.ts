@@ -3,7 +3,7 @@ import { encodeLinkDestination } from '@/services/markdown/linkTarget';
 import type { VaultSettings } from '@/services/vaultConfig/vaultSettings';
 
 import type { LinkResolver } from './linkResolver';
-import { getRelativePath } from './relativePaths';
+import { getRelativePath, isExplicitlyRelative } from './relativePaths';
 
 const WIKI_LINK_DELIMITER_PATTERN = /[#|]|\[\[|\]\]|\]$/;
 
@@ -16,8 +16,8 @@ export interface NewLink {
 }
 
 export interface LinkPathStyle {
-  /** `rooted` is `absolute` with a leading slash. */
-  format: VaultSettings['linkFormat'] | 'rooted';
+  /** `rooted` is `absolute` with a leading `/`; `dotted` is `relative` with a leading `./`. */
+  format: VaultSettings['linkFormat'] | 'rooted' | 'dotted';
   hasNoteExtension: boolean;
 }
 
@@ -37,6 +37,7 @@ export function createLinkPath(
   const preferredPaths = {
     shortest: resolver.hasUniqueName(targetPath) ? [name] : [],
     relative: [relative, `./${relative}`],
+    dotted: [isExplicitlyRelative(relative) ? relative : `./${relative}`],
     absolute: [],
     rooted: [`/${absolute}`],
   }[style.format];

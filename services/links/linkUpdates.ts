@@ -91,6 +91,7 @@ function detectStyle({ linkPath, sourcePath }: IndexedLink, target: ResolvedLink
   const hasNoteExtension = isNotePath(linkPath);
   if (!linkPath.includes('/')) return { format: 'shortest', hasNoteExtension };
   if (linkPath.startsWith('/')) return { format: 'rooted', hasNoteExtension };
+  if (linkPath.startsWith('./')) return { format: 'dotted', hasNoteExtension };
 
   const sourceDirectoryPath = getParentPath(sourcePath);
   const isBelowSource =

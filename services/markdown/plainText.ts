@@ -25,7 +25,7 @@ const INLINE_MARKUP_PATTERN = new RegExp(
     .join('|'),
   'g',
 );
-const COMMENT_PATTERN = /%%[^]*?%%|^%%[^]*|<!--[^]*?(?:-->|$(?![^]))/gm;
+const COMMENT_OR_MATH_PATTERN = /\$\$[^]*?\$\$|%%[^]*?%%|^%%[^]*|<!--[^]*?(?:-->|$(?![^]))/gm;
 
 /** Reduces a short piece of Markdown to one line of the text that a reader sees. */
 export function stripMarkdown(markdown: string): string {
@@ -43,7 +43,7 @@ export function createPreview(text: string, title: string): string {
   // The leading line break keeps a rule at the start of the body from opening front matter.
   const source = `\n${text.slice(bodyOffset, bodyOffset + PREVIEW_SOURCE_LENGTH)}`
     .normalize('NFC')
-    .replace(COMMENT_PATTERN, '');
+    .replace(COMMENT_OR_MATH_PATTERN, '');
 
   let preview = '';
   for (const block of listBlocks(source)) {
@@ -57,7 +57,7 @@ export function createPreview(text: string, title: string): string {
 }
 
 export function escapeMarkdown(text: string): string {
-  return text.replace(/[\\`*_~=[\]<>|^]/g, '\\$&');
+  return text.replace(/[!-/:-@[-`{-~]/g, '\\$&');
 }
 
 export function collapseWhiteSpace(text: string): string {

@@ -1,0 +1,86 @@
+import { createTestVault } from '@/test/support/createTestVault';
+
+async function planReplacements(
+  textsByPath: Record<string, string>,
+  sourcePath: string,
+  destinationPath: string,
+) {
+  const { links } = await createTestVault(textsByPath);
+  const updates = await links.planLinkUpdates([{ sourcePath, destinationPath }]);
+  return updates.flatMap((update) => update.replacements);
+}
+
+test.each([
+  ['[[old]]', 'New'],
+  ['[[Old.md]]', 'New.md'],
+  ['[[a/b/Old]]', 'a/b/New'],
+  ['[x](/a/b/Old.md)', '/a/b/New.md'],
+  ['[x](b/Old.md)', 'b/New.md'],
+  ['[x](./b/Old.md)', './b/New.md'],
+])('a rename keeps the style of %s', async (text, expectedPath) => {
+  const texts = { 'a/b/Old.md': '', 'a/1.md': text };
+
+  expect(await planReplacements(texts, 'a/b/Old.md', 'a/b/New.md')).toMatchObject([
+    { newPath: expectedPath },
+  ]);
+});
+
+test('counts every occurrence of a link', async () => {
+  const texts = { 'Old.md': '', '1.md': '[[Old]] ![[Old#A]] `[[Old]]` [[Older]]' };
+
+  expect(await planReplacements(texts, 'Old.md', 'New.md')).toEqual([
+    { oldPath: 'Old', newPath: 'New', linkCount: 2 },
+  ]);
+});
+
+test.each([
+  ['a title after a move', '[[Old]]', 'b/Old.md'],
+  ['a title after a case-only rename', '[[Old]]', 'a/OLD.md'],
+  ['an alias', '[[별명]]', 'a/New.md'],
+  ['another note of the same title', '[[other/Old]]', 'a/New.md'],
+  ['a note that moves to the trash', '[[a/Old]]', '.trash/Old.md'],
+])('leaves a link to %s', async (_, text, destinationPath) => {
+  const texts = { 'a/Old.md': '---\naliases: 별명\n---\n[[#A]]', 'other/Old.md': '', '1.md': text };
+
+  expect(await planReplacements(texts, 'a/Old.md', destinationPath)).toEqual([]);
+});
+
+test('writes a path when the new title is not unique', async () => {
+  const texts = { 'a/Old.md': '', 'b/New.md': '', '1.md': '[[Old]]' };
+
+  expect(await planReplacements(texts, 'a/Old.md', 'a/New.md')).toMatchObject([
+    { newPath: 'a/New' },
+  ]);
+});
+
+test('keeps the target of a link that the renamed note would capture', async () => {
+  const texts = { 'Old.md': '', 'a/todo.md': '', '1.md': '[[todo]]' };
+
+  expect(await planReplacements(texts, 'Old.md', 'todo.md')).toMatchObject([
+    { oldPath: 'todo', newPath: 'a/todo' },
+  ]);
+});
+
+test('updates the relative links of a moved note', async () => {
+  const texts = { 'a/1.md': '![](../images/a.png)', 'images/a.png': '' };
+
+  expect(await planReplacements(texts, 'a/1.md', 'b/c/1.md')).toMatchObject([
+    { newPath: '../../images/a.png' },
+  ]);
+});
+
+test('updates links into a moved directory, but not those within it', async () => {
+  const texts = { '📁/1.md': '[[./2]]', '📁/2.md': '', '3.md': '[[📁/2]]' };
+
+  expect(await planReplacements(texts, '📁', 'b')).toMatchObject([
+    { oldPath: '📁/2', newPath: 'b/2' },
+  ]);
+});
+
+test('writes the title when a wiki link cannot express the new directory', async () => {
+  const texts = { 'a/Note.md': '', '1.md': '[[a/Note]]' };
+
+  expect(await planReplacements(texts, 'a/Note.md', 'C#/Note.md')).toMatchObject([
+    { newPath: 'Note' },
+  ]);
+});
