@@ -19,6 +19,7 @@ export const durationsMs = {
   sheetEnter: 260,
   sheetExit: 220,
   tabIndicator: 260,
+  toggle: 180,
   progress: 200,
   toast: 4000,
 } as const;

@@ -64,6 +64,11 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
               role="tab"
               aria-label={label}
               aria-selected={isSelected}
+              // iOS has no trait for the tab role, so VoiceOver would not announce it.
+              accessibilityHint={t('common.tabHint', {
+                position: index + 1,
+                total: state.routes.length,
+              })}
               accessibilityShowsLargeContentViewer
               accessibilityLargeContentTitle={label}
               pressedScale={0.92}

@@ -1,14 +1,12 @@
-import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
-import FileText from 'lucide-react-native/icons/file-text';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { NoteSuggestionRow } from '@/components/note/NoteSuggestionRow';
 import { getRowPosition } from '@/components/ui/CardRow';
 import { ErrorState } from '@/components/ui/ErrorState';
-import { HighlightedText } from '@/components/ui/HighlightedText';
 import { ListRow } from '@/components/ui/ListRow';
 import { SearchField } from '@/components/ui/SearchField';
 import { Sheet } from '@/components/ui/Sheet';
@@ -16,8 +14,6 @@ import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { spacing } from '@/constants/spacing';
 import { useQuickOpen } from '@/hooks/useQuickOpen';
-import { formatDirectoryPath } from '@/i18n/formatters';
-import { getParentPath } from '@/services/files/paths';
 import { MAX_QUERY_LENGTH } from '@/services/search/searchQuery';
 import { hideQuickOpen, useQuickOpenStore } from '@/store/useQuickOpenStore';
 
@@ -55,19 +51,13 @@ function QuickOpenForm() {
               {t(query === '' ? 'search.quickOpen.noNotes' : 'search.quickOpen.noMatches')}
             </Text>
           )}
-          {suggestions?.map(({ entryId, path, title, alias, ranges }, index) => (
-            <ListRow
-              key={`${entryId}:${alias}`}
+          {suggestions?.map((suggestion, index) => (
+            <NoteSuggestionRow
+              key={`${suggestion.entryId}:${suggestion.alias}`}
               {...getRowPosition(index, suggestions.length)}
-              icon={alias === null ? FileText : CornerDownRight}
-              title={<HighlightedText text={alias ?? title} ranges={ranges} />}
-              subtitle={
-                alias === null
-                  ? formatDirectoryPath(getParentPath(path))
-                  : t('search.quickOpen.aliasOf', { title })
-              }
+              suggestion={suggestion}
               isSelected={index === 0}
-              onPress={() => openSuggestion(entryId)}
+              onPress={() => openSuggestion(suggestion.entryId)}
             />
           ))}
         </View>

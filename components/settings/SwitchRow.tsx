@@ -1,39 +1,67 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, Switch, View } from 'react-native';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-import { useTheme } from '@/hooks/useTheme';
+import { radii } from '@/constants/spacing';
+import { durationsMs } from '@/constants/theme';
+import { useAppServices } from '@/hooks/useAppServices';
+import { createThemedStyles } from '@/hooks/useTheme';
 
 import { SettingsRow, type SettingsRowProps } from './SettingsRow';
+
+const THUMB_SIZE = 27;
+const THUMB_TRAVEL = 20;
+
+function SwitchIndicator({ isOn }: { isOn: boolean }) {
+  const styles = useStyles();
+  const thumbStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: durationsMs.toggle }) },
+    ],
+  }));
+  return (
+    <View style={[styles.track, isOn && styles.activeTrack]}>
+      <Animated.View style={[styles.thumb, thumbStyle]} />
+    </View>
+  );
+}
 
 interface SwitchRowProps extends SettingsRowProps {
   value: boolean;
   onChange(value: boolean): void;
 }
 
-/** The whole row is the switch for VoiceOver, and toggles on a tap. */
+/** The whole row is one switch, for touch and for VoiceOver. */
 export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { haptics } = useAppServices().platform;
+
+  function toggleValue() {
+    haptics.playSelection();
+    onChange(!value);
+  }
+
   if (rowProps.isLocked)
     return <SettingsRow {...rowProps} subtitle={t(value ? 'settings.on' : 'settings.off')} />;
-
   return (
     <SettingsRow
       {...rowProps}
       role="switch"
       aria-checked={value}
-      onPress={() => onChange(!value)}
-      trailing={
-        <View aria-hidden style={styles.indicator}>
-          <Switch
-            value={value}
-            thumbColor={colors.switchThumb}
-            trackColor={{ false: colors.controlOutline, true: colors.accentFill }}
-          />
-        </View>
-      }
+      trailing={<SwitchIndicator isOn={value} />}
+      onPress={toggleValue}
     />
   );
 }
 
-const styles = StyleSheet.create({ indicator: { pointerEvents: 'none' } });
+const useStyles = createThemedStyles(({ colors }) => ({
+  track: { padding: 2, borderRadius: radii.pill, backgroundColor: colors.controlOutline },
+  activeTrack: { backgroundColor: colors.accentFill },
+  thumb: {
+    width: THUMB_SIZE,
+    height: THUMB_SIZE,
+    marginRight: THUMB_TRAVEL,
+    borderRadius: radii.pill,
+    backgroundColor: colors.switchThumb,
+  },
+}));

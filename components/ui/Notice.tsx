@@ -24,6 +24,8 @@ interface NoticeProps {
 export function Notice({ message, tone = 'accent', icon, action, style }: NoticeProps) {
   const toneColor = useTheme().colors[tone];
   const isLargeText = useIsLargeText();
+  // A paragraph in the accent color would read as an error.
+  const isInformational = tone === 'accent';
   useAnnouncement(tone === 'error' ? message : null);
 
   return (
@@ -40,10 +42,20 @@ export function Notice({ message, tone = 'accent', icon, action, style }: Notice
       ]}
     >
       <Icon icon={icon ?? TONE_ICONS[tone]} size={iconSizes.md} color={tone} />
-      <Text variant="label" color={tone} style={!isLargeText && styles.message}>
+      <Text
+        variant="label"
+        color={isInformational ? 'textSecondary' : tone}
+        style={!isLargeText && styles.message}
+      >
         {message}
       </Text>
-      {action && <TextButton label={action.label} color="text" onPress={action.onPress} />}
+      {action && (
+        <TextButton
+          label={action.label}
+          color={isInformational ? 'accent' : 'text'}
+          onPress={action.onPress}
+        />
+      )}
     </View>
   );
 }

@@ -29,6 +29,7 @@ export const common = {
   hoursAgo_one: '{{count}} hour ago',
   hoursAgo_other: '{{count}} hours ago',
   dateTime: '{{date}}, {{time}}',
+  tabHint: 'Tab, {{position}} of {{total}}',
   tabs: { Files: 'Files', Search: 'Search', Recent: 'Recent', Settings: 'Settings' },
   notePane: {
     emptyTitle: 'No note open',

@@ -8,7 +8,7 @@ export const settings = {
     title: 'Sync',
     syncNow: 'Sync now',
     wifiOnly: 'Sync on Wi-Fi only',
-    wifiOnlyDescription: 'On mobile data, edits wait on this device.',
+    wifiOnlyDescription: 'Edits wait on this device',
   },
   appearance: {
     title: 'Appearance',
@@ -25,7 +25,7 @@ export const settings = {
     smallerText: 'Smaller text',
     largerText: 'Larger text',
     sourceMode: 'Plain text editor',
-    sourceModeDescription: 'No live formatting. Best with VoiceOver.',
+    sourceModeDescription: 'Works best with VoiceOver',
     noteSettingsDescription: 'New notes, daily notes and templates',
     deletedNotes: 'Recover deleted notes',
     deletedNotesDescription: 'From versions kept on this device',
@@ -93,8 +93,8 @@ export const settings = {
   vault: {
     title: 'This vault',
     reconnect: 'Reconnect',
-    signOutDescription: 'Notes and edits stay on this device.',
-    disconnectDescription: 'Your files stay where they are stored.',
+    signOutDescription: 'Notes and edits stay on this device',
+    disconnectDescription: 'Your files stay where they are stored',
   },
   notes: {
     title: 'Folders and links',
@@ -130,7 +130,7 @@ export const settings = {
     markdownLinks: 'Use Markdown links',
     markdownLinksDescription: '[Title](Title.md) instead of [[Title]]',
     indentsWithTab: 'Indent with tabs',
-    indentsWithTabDescription: 'When off, lists indent with spaces.',
+    indentsWithTabDescription: 'When off, lists indent with spaces',
     dailyNotes: 'Daily notes',
     dailyNoteDirectory: 'Daily note folder',
     dailyNoteFormat: 'Daily note name',

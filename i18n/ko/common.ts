@@ -30,6 +30,7 @@ export const common: Translation<typeof english> = {
   minutesAgo_other: '{{count}}분 전',
   hoursAgo_other: '{{count}}시간 전',
   dateTime: '{{date}} {{time}}',
+  tabHint: '탭, 총 {{total}}개 중 {{position}}번째',
   tabs: { Files: '파일', Search: '검색', Recent: '최근', Settings: '설정' },
   notePane: {
     emptyTitle: '열린 노트가 없어요',

@@ -11,7 +11,7 @@ export const settings: Translation<typeof english> = {
     title: '동기화',
     syncNow: '지금 동기화',
     wifiOnly: 'Wi-Fi에서만 동기화',
-    wifiOnlyDescription: '셀룰러에서는 수정 내용을 기기에 보관해요.',
+    wifiOnlyDescription: '셀룰러에서는 기기에만 저장해요',
   },
   appearance: { title: '화면', theme: '테마', light: '라이트', dark: '다크', language: '언어' },
   editor: {
@@ -22,7 +22,7 @@ export const settings: Translation<typeof english> = {
     smallerText: '글자 작게',
     largerText: '글자 크게',
     sourceMode: '일반 텍스트 편집기',
-    sourceModeDescription: '서식 없이 편집해요. VoiceOver에 알맞아요.',
+    sourceModeDescription: 'VoiceOver로 편집할 때 좋아요',
     noteSettingsDescription: '새 노트, 데일리 노트, 템플릿',
     deletedNotes: '삭제된 노트 복구',
     deletedNotesDescription: '이 기기에 남아 있는 버전에서 되살려요',
@@ -88,8 +88,8 @@ export const settings: Translation<typeof english> = {
   vault: {
     title: '이 보관함',
     reconnect: '다시 연결',
-    signOutDescription: '노트와 수정 내용은 이 기기에 남아요.',
-    disconnectDescription: '원본 파일은 그대로 남아요.',
+    signOutDescription: '노트와 수정 내용은 이 기기에 남아요',
+    disconnectDescription: '원본 파일은 그대로 남아요',
   },
   notes: {
     title: '폴더와 링크',
@@ -121,7 +121,7 @@ export const settings: Translation<typeof english> = {
     markdownLinks: '마크다운 링크 사용',
     markdownLinksDescription: '[[제목]] 대신 [제목](제목.md)',
     indentsWithTab: '탭으로 들여쓰기',
-    indentsWithTabDescription: '끄면 공백으로 들여 써요.',
+    indentsWithTabDescription: '끄면 공백으로 들여 써요',
     dailyNotes: '데일리 노트',
     dailyNoteDirectory: '데일리 노트 폴더',
     dailyNoteFormat: '데일리 노트 이름',
