@@ -139,5 +139,12 @@ export async function insertContents(
      ON CONFLICT DO NOTHING RETURNING entry_id AS entryId`,
     contents.flatMap(({ entryId, bytes }) => [entryId, bytes]),
   );
-  return rows.map(({ entryId }) => entryId);
+  const entryIds = rows.map(({ entryId }) => entryId);
+  // A listed size can be outdated, or that of an iCloud placeholder.
+  await transaction.runStatement(
+    `UPDATE entries SET size_bytes = length(bytes) FROM contents
+     WHERE entry_id = id AND id IN (SELECT value FROM json_each(?)) AND size_bytes != length(bytes)`,
+    [JSON.stringify(entryIds)],
+  );
+  return entryIds;
 }

@@ -35,7 +35,7 @@ import {
   rebasePath,
 } from './paths';
 import { isStoredInDatabase } from './storagePolicy';
-import { findAvailablePath, getConflictPath } from './uniquePaths';
+import { findAvailablePath, findRecoveryPath, getConflictPath } from './uniquePaths';
 
 function assertWritablePath(path: string) {
   const segments = getPathKey(path).split('/');
@@ -71,11 +71,7 @@ export class TransactionFileTree extends FileReader implements FileTree {
 
   async saveFile(base: FileSnapshot, bytes: Uint8Array): Promise<VaultEntry> {
     const entry = await this.getEntry(base.entry.id);
-    if (!entry) {
-      const { path } = base.entry;
-      const isPathInUse = (await this.findEntry(path)) !== null;
-      return this.createFile(isPathInUse ? await this.findConflictPath(path) : path, bytes);
-    }
+    if (!entry) return this.createFile(await findRecoveryPath(this, base.entry.path), bytes);
 
     const storedBytes =
       entry.revision === base.entry.revision

@@ -35,3 +35,18 @@ export async function findAvailablePath(
     if (!(await files.findEntry(path))) return path;
   }
 }
+
+/**
+ * An available path for a file that returns to `path`. It is in the vault root when a file has
+ * since taken the path of one of the directories.
+ */
+export async function findRecoveryPath(
+  files: Pick<FileTree, 'findEntry'>,
+  path: string,
+): Promise<string> {
+  for (let ancestor = getParentPath(path); ancestor !== ''; ancestor = getParentPath(ancestor)) {
+    const entry = await files.findEntry(ancestor);
+    if (entry && entry.kind !== 'directory') return findRecoveryPath(files, getBaseName(path));
+  }
+  return findAvailablePath(files, (ordinal) => getNumberedPath(path, ordinal));
+}

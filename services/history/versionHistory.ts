@@ -3,7 +3,7 @@ import type { Database } from '@/services/database/database';
 import type { DatabaseFileStore } from '@/services/files/databaseFileStore';
 import type { VaultEntry } from '@/services/files/fileStore';
 import { getBaseName, isTrashedPath } from '@/services/files/paths';
-import { findAvailablePath, getNumberedPath } from '@/services/files/uniquePaths';
+import { findRecoveryPath } from '@/services/files/uniquePaths';
 
 import { transferVersions, type VersionReason } from './versionTable';
 
@@ -66,8 +66,7 @@ export class VersionHistory {
       if (current) return files.replaceFile(current, bytes, 'restored');
 
       const path = isTrashedPath(version.path) ? getBaseName(version.path) : version.path;
-      const newPath = await findAvailablePath(files, (ordinal) => getNumberedPath(path, ordinal));
-      const entry = await files.createFile(newPath, bytes);
+      const entry = await files.createFile(await findRecoveryPath(files, path), bytes);
       await transferVersions(transaction, version.entryId, entry.id);
       return entry;
     });

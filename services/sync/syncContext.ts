@@ -4,7 +4,7 @@ import type { FileCache } from '@/services/downloads/fileCache';
 import type { DatabaseFileStore } from '@/services/files/databaseFileStore';
 import type { VaultSource } from '@/services/sources/vaultSource';
 
-import { type FailureLog, isFatalError } from './failureLog';
+import { type FailureLog, getErrorCode, isFatalError } from './failureLog';
 import type { SyncRecord } from './syncRecords';
 import type { SyncFailure } from './syncStatus';
 import type { SyncStatusStore } from './syncStatusStore';
@@ -51,9 +51,18 @@ export async function runTasks<Item>(
   if (signal.aborted) throw new Error('The sync cycle was aborted');
 }
 
+/** A server can drop the connection over one file, as nginx does for a body that is too large. */
+async function isSourceUsable({ source }: SyncContext, error: unknown): Promise<boolean> {
+  if (getErrorCode(error) !== 'unreachable') return !isFatalError(error);
+  return source.getEntry('').then(
+    () => true,
+    () => false,
+  );
+}
+
 /** Logs an error that concerns only `record` and returns null, so that other files continue. */
 export async function isolateFailure<Result>(
-  { signal, failures }: SyncContext,
+  context: SyncContext,
   record: SyncRecord,
   operation: SyncFailure['operation'],
   task: () => Promise<Result>,
@@ -61,8 +70,8 @@ export async function isolateFailure<Result>(
   try {
     return await task();
   } catch (error) {
-    if (signal.aborted || isFatalError(error)) throw error;
-    failures.addFailure(record, operation, error);
+    if (context.signal.aborted || !(await isSourceUsable(context, error))) throw error;
+    context.failures.addFailure(record, operation, error);
     return null;
   }
 }

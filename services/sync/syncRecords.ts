@@ -2,6 +2,8 @@ import type { SandboxPath } from '@/platform/sandbox';
 import type { SqlExecutor, SqlValue } from '@/platform/sqlite';
 import type { SourceEntry } from '@/services/sources/vaultSource';
 
+const PAGE_SIZE = 1000;
+
 /** How one local entry relates to the source. */
 export interface SyncRecord {
   id: number;
@@ -68,6 +70,23 @@ export async function selectRecords(
     hasContent: row.hasContent === 1,
     hasBase: row.hasBase === 1,
   }));
+}
+
+/** Reads in pages, in id order, so that a large vault does not block the JS thread for long. */
+export async function selectAllRecords(
+  executor: SqlExecutor,
+  visitRecord?: (record: SyncRecord) => void,
+): Promise<SyncRecord[]> {
+  const records: SyncRecord[] = [];
+  for (;;) {
+    const page = await selectRecords(executor, 'records.id > ? ORDER BY records.id LIMIT ?', [
+      records.at(-1)?.id ?? 0,
+      PAGE_SIZE,
+    ]);
+    records.push(...page);
+    if (visitRecord) page.forEach(visitRecord);
+    if (page.length < PAGE_SIZE) return records;
+  }
 }
 
 export async function getRecord(executor: SqlExecutor, recordId: number | null) {

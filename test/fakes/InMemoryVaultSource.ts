@@ -94,8 +94,11 @@ export class InMemoryVaultSource implements VaultSource {
     return item ? this.describeItem(item) : null;
   }
 
-  async readFile(path: string, _signal?: AbortSignal) {
-    return this.findItem(path)?.bytes ?? null;
+  async readFile(path: string, _signal?: AbortSignal, itemId?: string | null) {
+    const item = itemId
+      ? this.listItems().find((other) => other.itemId === itemId)
+      : this.findItem(path);
+    return item?.bytes ?? null;
   }
 
   async writeFile(

@@ -71,6 +71,17 @@ describe('saving', () => {
   });
 });
 
+test('saves to the vault root when a file has replaced the directory of a deleted note', async () => {
+  const device = await createSyncedDevice({ 'd/a.md': 'v1' });
+  const base = await device.openNote('d/a.md');
+  await device.deleteEntry('d');
+  await device.importAttachment('d', 'file');
+
+  await device.files.saveFile(base, encodeText('typed'));
+
+  expect(await device.getTexts()).toEqual({ 'a.md': 'typed' });
+});
+
 describe('moving a directory', () => {
   test('keeps the ids of its descendants', async () => {
     const device = await createSyncedDevice({ 'd/e/a.md': 'A' });

@@ -22,6 +22,11 @@ const INITIAL_PATHS = [
   '자료/회의.md'.normalize('NFD'),
 ];
 
+interface LocalTree {
+  paths: string[];
+  texts: Record<string, string | null>;
+}
+
 function isCompletedUpload({ method }: SourceCall, result: unknown): boolean {
   return (
     method === 'uploadFile' ||
@@ -38,8 +43,8 @@ export class Simulation {
   private readonly storage: InMemoryStorage;
   private readonly maxConcurrency: number;
   private readonly users: SimulatedUser[] = [];
-  /** With one active user, a fault must not cause a conflict or undo a change either. */
   private activeUsers: SimulatedUser[] = [];
+  private expectedTree: LocalTree | null = null;
   private faultRate = 0;
   private isInterleaving = false;
 
@@ -80,6 +85,7 @@ export class Simulation {
       this.connectDevice(user, device);
     }
     this.activeUsers = this.users.slice(0, this.occursWith(0.2) ? 1 : 2);
+    this.expectedTree = await this.readSoleUserTree();
   }
 
   private async runSteps() {
@@ -96,8 +102,6 @@ export class Simulation {
   }
 
   private async verifyOutcome() {
-    const soleDevice = this.activeUsers.length === 1 ? this.activeUsers[0]?.device : undefined;
-    const expectedTexts = await soleDevice?.getTexts();
     const devices = this.users.map(({ device }) => device);
     for (const device of devices) {
       device.interceptor = null;
@@ -111,7 +115,7 @@ export class Simulation {
     const missingTokens = this.ledger.findMissingTokens(sourceTexts);
     assert(missingTokens.length === 0, `The source lacks ${missingTokens.join()}`);
     for (const device of devices) await assertConverged(device);
-    assert.deepEqual(await soleDevice?.getTexts(), expectedTexts);
+    assert.deepEqual(await this.readSoleUserTree(), this.expectedTree);
   }
 
   private occursWith(probability: number): boolean {
@@ -130,7 +134,16 @@ export class Simulation {
 
   private async performUserAction() {
     const user = this.random.pickItem(this.activeUsers);
+    assert.deepEqual(await this.readSoleUserTree(), this.expectedTree);
     this.logEvent(user, 'user action', await user.performAction());
+    this.expectedTree = await this.readSoleUserTree();
+  }
+
+  /** When only one user is active, nothing but that user may change their tree, despite faults. */
+  private async readSoleUserTree(): Promise<LocalTree | null> {
+    const [user, otherUser] = this.activeUsers;
+    if (!user || otherUser) return null;
+    return { paths: await user.device.listPaths(), texts: await user.device.getTexts() };
   }
 
   private async syncDevice(user: SimulatedUser) {
@@ -169,7 +182,10 @@ export class Simulation {
       await this.interleave(0.08, () => this.syncDevice(otherUser));
     }
     this.logEvent(user, 'request', `${call.method} ${call.path}`);
-    if (this.occursWith(this.faultRate)) throw this.createFault(user, 'lost request');
+    // The engine looks up the root only after a dropped connection, which often stays down.
+    const isProbe = call.method === 'getEntry' && call.path === '';
+    if (this.occursWith(isProbe ? 0.7 : this.faultRate))
+      throw this.createFault(user, 'lost request');
 
     const result = await send();
     if (isCompletedUpload(call, result) && this.occursWith(this.faultRate)) {

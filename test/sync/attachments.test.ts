@@ -25,6 +25,17 @@ test('uploads notes although the connection breaks on every attachment', async (
   expect(device.remote.getTexts()).toEqual({ 'note.md': 'A' });
 });
 
+test('stays online when the server drops the connection for one attachment', async () => {
+  const device = await createPendingAttachment();
+  await device.importAttachment('small.png', 'image');
+  rejectCalls(device, 'uploadFile', 'unreachable', 'a.m4a');
+
+  await device.sync.requestUpload();
+
+  expect(device.remote.getTexts()).toEqual({ 'small.png': 'image' });
+  expect(device.sync.getStatus()).toMatchObject({ state: 'ready', failures: [{ path: 'a.m4a' }] });
+});
+
 test('does not repeat an upload whose response was lost', async () => {
   const device = await crashAfterCall(await createPendingAttachment(), 'uploadFile');
 

@@ -1,3 +1,5 @@
+import { SourceError } from '@/services/sources/sourceError';
+
 import {
   crashAfterCall,
   createNoteTexts,
@@ -50,6 +52,19 @@ describe('a local deletion', () => {
     await device.sync.syncNow();
 
     expect(await device.getTexts()).toEqual({ 'a.md': 'new' });
+  });
+
+  test('follows a directory whose move reported an error but took effect', async () => {
+    const device = await createSyncedDevice({ 'd/a.md': 'A' });
+    await device.deleteEntry('d/a.md');
+    await device.moveEntry('d', 'e');
+    runBeforeResponse(device, 'moveEntry', () =>
+      Promise.reject(new SourceError('serverError', 'Status 502')),
+    );
+
+    await device.sync.syncNow();
+
+    expect(device.remote.getTexts()).toEqual({});
   });
 
   test('is sent before a new note takes its path', async () => {

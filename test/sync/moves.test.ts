@@ -120,6 +120,20 @@ describe('a remote move', () => {
     },
   );
 
+  test('between a listing and its download does not mix up two notes', async () => {
+    const device = await createSyncedDevice({ 'a.md': 'A1', 'b.md': 'B1' }, { hasItemIds: true });
+    device.remote.setText('a.md', 'A2');
+    runBeforeResponse(device, 'listTree', async () => {
+      await device.remote.moveEntry('a.md', 'c.md');
+      await device.remote.moveEntry('b.md', 'a.md');
+    });
+
+    await device.sync.syncNow();
+    await device.sync.syncNow();
+
+    expect(await device.getTexts()).toEqual({ 'c.md': 'A2', 'a.md': 'B1' });
+  });
+
   test('wins over a local move that would form a cycle with it', async () => {
     const device = await createSyncedDevice({ 'd/a.md': 'A', 'e/b.md': 'B' }, { hasItemIds: true });
     await device.moveEntry('d', 'e/d');

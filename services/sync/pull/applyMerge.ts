@@ -12,7 +12,7 @@ import type { SourceEntry } from '@/services/sources/vaultSource';
 
 import { deleteRecords, detachRecords } from '../recordUpdates';
 import { isSameVersion, type SyncRecord } from '../syncRecords';
-import type { TreeNode } from './mergeTrees';
+import type { MergedNode } from './mergeTrees';
 import { isTrashPending, moveOutOfTrash } from './pendingTrash';
 import { getSourceState, isRecordCurrent } from './sourceState';
 
@@ -20,7 +20,7 @@ import { getSourceState, isRecordCurrent } from './sourceState';
 export async function applyMerge(
   files: TransactionFileTree,
   transaction: SqlExecutor,
-  nodes: readonly TreeNode[],
+  nodes: readonly MergedNode[],
   absentRecords: ReadonlySet<SyncRecord>,
 ) {
   const absentNodes = nodes.filter(({ record }) => record && absentRecords.has(record));
@@ -41,7 +41,7 @@ export async function applyMerge(
 async function applyAbsences(
   files: TransactionFileTree,
   transaction: SqlExecutor,
-  nodes: readonly TreeNode[],
+  nodes: readonly MergedNode[],
 ) {
   const removed = nodes.flatMap(({ record, path }) => (record && path === null ? record : []));
   const retained = nodes.flatMap(({ record, path }) => (record && path !== null ? record.id : []));
@@ -53,7 +53,7 @@ async function applyAbsences(
   await detachRecords(transaction, retained);
 }
 
-async function applyMoves(transaction: SqlExecutor, nodes: readonly TreeNode[]) {
+async function applyMoves(transaction: SqlExecutor, nodes: readonly MergedNode[]) {
   const locations: EntryLocation[] = [];
   for (const { record, path } of nodes) {
     if (!record?.entryId || path === null || path === record.path) continue;
@@ -64,7 +64,7 @@ async function applyMoves(transaction: SqlExecutor, nodes: readonly TreeNode[]) 
 }
 
 /** For files without local content. The new revision invalidates a cached download. */
-async function applyMetadataChanges(transaction: SqlExecutor, nodes: readonly TreeNode[]) {
+async function applyMetadataChanges(transaction: SqlExecutor, nodes: readonly MergedNode[]) {
   const changes: (SourceEntry & { id: number })[] = [];
   for (const { record, sourceEntry } of nodes) {
     if (!record?.entryId || record.isDirectory || record.hasContent || record.isDirty) continue;
@@ -82,9 +82,9 @@ async function applyMetadataChanges(transaction: SqlExecutor, nodes: readonly Tr
 }
 
 /** Inserts what is new at the source, and locally deleted directories that are needed again. */
-async function applyInsertions(transaction: SqlExecutor, nodes: readonly TreeNode[]) {
+async function applyInsertions(transaction: SqlExecutor, nodes: readonly MergedNode[]) {
   const firstId = await getNextEntryId(transaction);
-  const newEntries = new Map<TreeNode, NewEntry>();
+  const newEntries = new Map<MergedNode, NewEntry>();
   for (const node of nodes) {
     const { record, sourceEntry, path } = node;
     if (record?.entryId || !sourceEntry || path === null) continue;
@@ -103,8 +103,8 @@ async function applyInsertions(transaction: SqlExecutor, nodes: readonly TreeNod
 
 async function applySourceStates(
   transaction: SqlExecutor,
-  nodes: readonly TreeNode[],
-  newEntries: ReadonlyMap<TreeNode, NewEntry>,
+  nodes: readonly MergedNode[],
+  newEntries: ReadonlyMap<MergedNode, NewEntry>,
 ) {
   const rows = nodes.flatMap((node) => {
     const { record, sourceEntry, hasLocalLocation: isMoved } = node;

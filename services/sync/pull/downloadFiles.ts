@@ -63,14 +63,14 @@ async function downloadRecords(
 }
 
 async function readSourceFile({ source, signal }: SyncContext, record: SyncRecord) {
-  const { sourcePath, sourceSizeBytes } = record;
+  const { sourcePath, sourceSizeBytes, itemId } = record;
   if (sourceSizeBytes > MAX_NOTE_BYTES) {
     throw new SourceError(
       'tooLarge',
       `"${sourcePath}" has ${sourceSizeBytes} bytes, expected at most ${MAX_NOTE_BYTES}`,
     );
   }
-  const bytes = sourcePath === null ? null : await source.readFile(sourcePath, signal);
+  const bytes = sourcePath === null ? null : await source.readFile(sourcePath, signal, itemId);
   if (!bytes) throw createAbsenceError(sourcePath);
   return bytes;
 }

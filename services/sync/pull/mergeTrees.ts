@@ -5,22 +5,26 @@ import type { SourceEntry } from '@/services/sources/vaultSource';
 import type { SyncRecord } from '../syncRecords';
 import type { ListingMatch } from './matchListing';
 
-export interface TreeNode {
+export interface MergedNode {
   /** Null for an entry that is new at the source. */
   record: SyncRecord | null;
   /** Null when the listing does not contain the entry. */
   sourceEntry: SourceEntry | null;
+  /** The local path after the merge. Null when the entry does not exist locally any more. */
+  path: string | null;
+  /** The entry's parent and name are a local change that is still to be sent. */
+  hasLocalLocation: boolean;
+}
+
+interface TreeNode extends MergedNode {
   /** Null directly below the root. */
   parent: TreeNode | null;
   name: string;
-  /** `parent` and `name` are a local change that is still to be sent. */
-  hasLocalLocation: boolean;
-  /** The local path after the merge. Null when the entry does not exist locally any more. */
-  path: string | null;
 }
 
 interface MergeInput {
   records: readonly SyncRecord[];
+  /** Each directory comes before its descendants. */
   entries: readonly SourceEntry[];
   match: ListingMatch;
   /** Create absent notes again instead of removing them. */
@@ -31,7 +35,7 @@ interface MergeInput {
  * Merges the source's tree into the local one, without I/O. Each entry takes its parent and name
  * from the source, unless a local creation or move is pending.
  */
-export function mergeTrees(input: MergeInput): TreeNode[] {
+export function mergeTrees(input: MergeInput): MergedNode[] {
   const localNodes = createLocalNodes(input);
   const nodes = [...localNodes, ...attachSourceEntries(localNodes, input)];
   breakCycles(nodes);
@@ -88,8 +92,7 @@ function attachSourceEntries(localNodes: TreeNode[], { entries, match }: MergeIn
   }
 
   const nodesBySourcePath = new Map<string, TreeNode>();
-  const parentsFirst = [...entries].sort((left, right) => left.path.length - right.path.length);
-  for (const entry of parentsFirst) {
+  for (const entry of entries) {
     const parent = nodesBySourcePath.get(getParentPath(entry.path));
     const record = match.recordsByEntry.get(entry);
     const node =

@@ -1,6 +1,6 @@
-import { type FileTree, PathCollisionError, type VaultEntry } from '@/services/files/fileStore';
-import { getBaseName, isTrashedPath } from '@/services/files/paths';
-import { findAvailablePath, getNumberedPath } from '@/services/files/uniquePaths';
+import type { FileTree, VaultEntry } from '@/services/files/fileStore';
+import { isTrashedPath } from '@/services/files/paths';
+import { findRecoveryPath } from '@/services/files/uniquePaths';
 
 /** The user has trashed the entry or an ancestor, and the source does not know yet. */
 export function isTrashPending(path: string, sourcePath: string): boolean {
@@ -13,18 +13,5 @@ export async function moveOutOfTrash(
   entryId: number,
   sourcePath: string,
 ): Promise<VaultEntry> {
-  async function moveNear(path: string) {
-    const availablePath = await findAvailablePath(files, (ordinal) =>
-      getNumberedPath(path, ordinal),
-    );
-    return files.moveEntry(entryId, availablePath);
-  }
-
-  try {
-    return await moveNear(sourcePath);
-  } catch (error) {
-    // A file now has the path of one of the directories.
-    if (error instanceof PathCollisionError) return moveNear(getBaseName(sourcePath));
-    throw error;
-  }
+  return files.moveEntry(entryId, await findRecoveryPath(files, sourcePath));
 }

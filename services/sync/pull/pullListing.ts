@@ -4,32 +4,64 @@ import type { SourceEntry, SourceListing } from '@/services/sources/vaultSource'
 
 import { setSourcePath } from '../recordUpdates';
 import type { SyncContext } from '../syncContext';
-import { selectRecords, type SyncRecord } from '../syncRecords';
+import { selectAllRecords, selectRecords } from '../syncRecords';
 import { assertNoMassDeletion, confirmAbsences, type MassDeletionDecision } from './absences';
 import { applyMerge } from './applyMerge';
+import { compareListing } from './compareListing';
 import { matchListing } from './matchListing';
 import { mergeTrees } from './mergeTrees';
-import { isRecordCurrent } from './sourceState';
 
 /** Brings the local tree up to date with the source, and marks the files to download as stale. */
 export async function pullListing(context: SyncContext, decision: MassDeletionDecision | null) {
-  const { database, files, failures } = context;
-  const initialListing = await fetchListing(context);
-  failures.setUnreadablePaths(initialListing.unreadablePaths);
-  await database.runTransaction((transaction) => recoverMoves(transaction, initialListing.entries));
+  const { database, failures } = context;
+  const listing = await fetchListing(context);
+  failures.setUnreadablePaths(listing.unreadablePaths);
+  await database.runTransaction((transaction) => recoverMoves(transaction, listing.entries));
 
-  const initialRecords = await selectRecords(database, 'source_path IS NOT NULL');
-  if (isUnchanged(initialRecords, initialListing)) return;
-  const listing = removeOrphans(await confirmAbsences(context, initialRecords, initialListing));
+  const comparison = await compareListing(database, listing.entries);
+  if (comparison.hasUnlistedRecords) {
+    const completedListing = await confirmAbsences(context, comparison.records, listing);
+    await mergeListing(context, normalizeListing(completedListing), decision);
+  } else if (comparison.hasUnknownEntries) {
+    await mergeListing(context, normalizeListing(listing), decision);
+  } else if (comparison.changedEntries.size > 0) {
+    await updateVersions(context, comparison.changedEntries);
+  }
+}
 
-  await files.runSyncTransaction(async (tree, transaction) => {
-    // The user may have changed the local tree during the requests above.
-    const records = await selectRecords(transaction, 'TRUE');
+// The user can change the local tree at any time, so both of the following functions read the
+// records again inside their transaction.
+
+function mergeListing(
+  { files }: SyncContext,
+  listing: SourceListing,
+  decision: MassDeletionDecision | null,
+) {
+  return files.runSyncTransaction(async (tree, transaction) => {
+    const records = await selectAllRecords(transaction);
     const match = matchListing(records, listing);
     assertNoMassDeletion(records, match.absentRecords, decision);
     const keepsAbsentFiles = decision?.choice === 'keep';
     const nodes = mergeTrees({ records, entries: listing.entries, match, keepsAbsentFiles });
     await applyMerge(tree, transaction, nodes, match.absentRecords);
+  });
+}
+
+/** For a source whose tree is unchanged: every entry keeps its location. */
+function updateVersions({ files }: SyncContext, changedEntries: Map<number, SourceEntry>) {
+  return files.runSyncTransaction(async (tree, transaction) => {
+    const records = await selectRecords(
+      transaction,
+      'records.id IN (SELECT value FROM json_each(?))',
+      [JSON.stringify([...changedEntries.keys()])],
+    );
+    const nodes = records.map((record) => ({
+      record,
+      sourceEntry: changedEntries.get(record.id) ?? null,
+      path: record.path,
+      hasLocalLocation: record.isMoved,
+    }));
+    await applyMerge(tree, transaction, nodes, new Set());
   });
 }
 
@@ -46,17 +78,19 @@ async function fetchListing({ source, signal, status }: SyncContext): Promise<So
   return listing;
 }
 
-/** A listing is not atomic, so it can repeat a path or have an entry without its directory. */
-function removeOrphans({ entries, unreadablePaths }: SourceListing): SourceListing {
-  const entriesByPath = new Map(entries.map((entry) => [entry.path, entry]));
-  function isReachable(path: string): boolean {
-    const parentPath = getParentPath(path);
-    if (parentPath === '') return true;
-    return entriesByPath.get(parentPath)?.isDirectory === true && isReachable(parentPath);
+/**
+ * Puts each directory before its descendants. A listing is not atomic, so this also drops repeated
+ * paths and entries whose directory is not listed.
+ */
+function normalizeListing({ entries, unreadablePaths }: SourceListing): SourceListing {
+  const entriesByPath = new Map<string, SourceEntry>();
+  const orphanPaths: string[] = [];
+  for (const entry of [...entries].sort((left, right) => left.path.length - right.path.length)) {
+    const parentPath = getParentPath(entry.path);
+    const hasParent = parentPath === '' || entriesByPath.get(parentPath)?.isDirectory;
+    if (hasParent) entriesByPath.set(entry.path, entry);
+    else orphanPaths.push(entry.path);
   }
-
-  const orphanPaths = [...entriesByPath.keys()].filter((path) => !isReachable(path));
-  for (const path of orphanPaths) entriesByPath.delete(path);
   return {
     entries: [...entriesByPath.values()],
     unreadablePaths: [...unreadablePaths, ...orphanPaths],
@@ -78,13 +112,4 @@ async function recoverMoves(transaction: SqlExecutor, entries: readonly SourceEn
     const hasMoved = listedPaths.has(sentPath) && !listedPaths.has(sourcePath);
     await setSourcePath(transaction, record, hasMoved ? sentPath : sourcePath);
   }
-}
-
-function isUnchanged(records: readonly SyncRecord[], { entries }: SourceListing): boolean {
-  if (records.length !== entries.length) return false;
-  const recordsBySourcePath = new Map(records.map((record) => [record.sourcePath, record]));
-  return entries.every((entry) => {
-    const record = recordsBySourcePath.get(entry.path);
-    return record?.isDirectory === entry.isDirectory && isRecordCurrent(record, entry);
-  });
 }

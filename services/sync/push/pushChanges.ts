@@ -6,6 +6,9 @@ import { moveToIntermediatePath, pushLocation } from './pushLocation';
 import { pushStreamedFile } from './pushStreamedFile';
 import { findOccupant, type PushResult } from './targetPaths';
 
+/** Each one can hold a chunk of several megabytes in memory. */
+const MAX_STREAMED_UPLOADS = 2;
+
 /**
  * Sends the pending changes that satisfy `isIncluded`. Their order is not stored: a change that
  * depends on another one reports `blocked`, and is tried again in the next round.
@@ -41,17 +44,22 @@ async function pushRound(context: SyncContext, records: readonly SyncRecord[]) {
   }
 
   const directories = records.filter((record) => record.isDirectory && record.path !== null);
-  const copies = records.filter((record) => record.copiedRecordId !== null);
-  const otherFiles = records.filter((record) => !record.isDirectory && !record.copiedRecordId);
+  const streamedFiles = records.filter(isStreamedUpload);
+  const otherFiles = records.filter((record) => !record.isDirectory && !isStreamedUpload(record));
   const deletedDirectories = records
     .filter((record) => record.isDirectory && record.path === null)
     .sort((left, right) => (right.sourcePath?.length ?? 0) - (left.sourcePath?.length ?? 0));
 
   // A directory operation changes the source paths of other records, so it runs alone.
   await runTasks(context, directories, tryRecord, 1);
-  // A copy reads its original, which must not be moving at the time.
-  await runTasks(context, copies, tryRecord);
   await runTasks(context, otherFiles, tryRecord);
+  // These run apart from moves, because a copy reads its original at the source.
+  await runTasks(
+    context,
+    streamedFiles,
+    tryRecord,
+    Math.min(context.source.maxConcurrency, MAX_STREAMED_UPLOADS),
+  );
   await runTasks(context, deletedDirectories, tryRecord, 1);
   return blockedRecords;
 }
