@@ -22,7 +22,7 @@ export function useRecordingActions(session: NoteSession) {
   function shareAudio({ audio }: Recording) {
     downloads
       .fetchFile(audio.id)
-      .then((path) => platform.systemUi.shareFiles([path]))
+      .then((path) => platform.systemUi.shareEntry(path))
       .catch(() => showToast({ message: t('recording.list.shareFailed'), tone: 'error' }));
   }
 

@@ -22,7 +22,7 @@ export function useUnsavedCapture() {
       if (result === 'saveFailed') showFailureToast();
       else showToast({ message: t(`recording.${result}`) });
     },
-    exportAudio: () => systemUi.shareFiles([capture.capturePath]).catch(showFailureToast),
+    exportAudio: () => systemUi.shareEntry(capture.capturePath).catch(showFailureToast),
     discardAudio: () => captures.discardCapture(capture),
   };
 }

@@ -26,7 +26,18 @@ async function openInput(): Promise<AudioInput> {
   }
 }
 
-function createCapture(sandbox: Sandbox, input: AudioInput): AudioCapture {
+/** Acts on the running capture, from the console or an end-to-end test. */
+interface CaptureSimulation {
+  simulateCall(): void;
+  /** Lengthens a capture of `toneInput` without waiting. */
+  advanceTime(elapsedMs: number): void;
+}
+
+function createCapture(
+  sandbox: Sandbox,
+  input: AudioInput,
+  onInterruption: () => void,
+): AudioCapture & CaptureSimulation {
   const path: SandboxPath = `data/captures/${Date.now()}`;
   let completedMs = 0;
   let resumedAt: number | null = null;
@@ -42,6 +53,10 @@ function createCapture(sandbox: Sandbox, input: AudioInput): AudioCapture {
 
   return {
     path,
+    simulateCall: onInterruption,
+    advanceTime(elapsedMs) {
+      completedMs += elapsedMs;
+    },
     record() {
       input.record?.();
       resumedAt = Date.now();
@@ -87,12 +102,19 @@ function createPlayer(bytes: Uint8Array, onStatus: PlayerOptions['onStatus']): A
 }
 
 /** Browsers have no common AAC encoder, so the preview's m4a files contain WAV data. */
-export function createBrowserAudioEngine(sandbox: Sandbox): AudioEngine {
+export function createBrowserAudioEngine(sandbox: Sandbox): AudioEngine & CaptureSimulation {
+  let simulation: CaptureSimulation | undefined;
   const readSamples = async (path: SandboxPath) => decodeSamples(await sandbox.readFile(path));
 
   return {
     requestMicrophonePermission,
-    prepareCapture: async () => createCapture(sandbox, await openInput()),
+    simulateCall: () => simulation?.simulateCall(),
+    advanceTime: (elapsedMs) => simulation?.advanceTime(elapsedMs),
+    async prepareCapture(onInterruption) {
+      const capture = createCapture(sandbox, await openInput(), onInterruption);
+      simulation = capture;
+      return capture;
+    },
     exportCapture: async (capturePath, destinationPath) =>
       sandbox.writeFile(destinationPath, encodeWav(await readSamples(capturePath))),
     readDurationMs: async (path) => ((await readSamples(path)).length / SAMPLE_RATE) * 1000,

@@ -1,4 +1,9 @@
-import type { SpeechRecognizer, SpokenWord } from '@/platform/speech';
+import {
+  SpeechError,
+  type SpeechErrorCode,
+  type SpeechRecognizer,
+  type SpokenWord,
+} from '@/platform/speech';
 
 /** Long enough to see the progress state. */
 const RECOGNITION_DELAY_MS = 2000;
@@ -29,11 +34,18 @@ function createSampleWords(sentences: readonly string[], endMs: number): SpokenW
   );
 }
 
+interface SampleSpeechRecognizer extends SpeechRecognizer {
+  /** When set, every request rejects with this code. */
+  errorCode: SpeechErrorCode | null;
+}
+
 /** Ignores the audio: a browser's own speech recognition would upload it. */
-export function createSampleSpeechRecognizer(): SpeechRecognizer {
+export function createSampleSpeechRecognizer(): SampleSpeechRecognizer {
   return {
+    errorCode: null,
     async recognizeWords({ language, range }) {
       await new Promise((resolve) => setTimeout(resolve, RECOGNITION_DELAY_MS));
+      if (this.errorCode) throw new SpeechError(this.errorCode, `Simulated ${this.errorCode}`);
       const sentences = language.startsWith('ko') ? KOREAN_SENTENCES : ENGLISH_SENTENCES;
       return createSampleWords(sentences, range.endMs).filter(
         (word) => word.startMs >= range.startMs,

@@ -122,12 +122,14 @@ export class Playback {
     if (this.store.getState().status === 'playing') this.player?.play();
   }
 
-  private followStatus({ isPlaying, positionMs }: PlayerStatus): void {
+  private followStatus(playerStatus: PlayerStatus): void {
     // During a seek the player still reports its previous position.
     if (this.pendingSeekCount > 0) return;
-    this.store.setState({
-      status: isPlaying ? 'playing' : 'paused',
-      positionMs: Math.round(positionMs),
-    });
+    const status = playerStatus.isPlaying ? 'playing' : 'paused';
+    const positionMs = Math.round(playerStatus.positionMs);
+    const state = this.store.getState();
+    if (state.status !== status || state.positionMs !== positionMs) {
+      this.store.setState({ status, positionMs });
+    }
   }
 }

@@ -9,7 +9,7 @@ export interface Recording {
   /** Null when the file is missing, damaged or of an unknown version. */
   sidecar: StoredSidecar | null;
   transcript: VaultEntry | null;
-  /** False when the note only embeds the audio, which is outside its assets directory. */
+  /** Whether the audio is in the note's assets directory. Only its owner writes the stamps. */
   isOwnedByNote: boolean;
 }
 

@@ -2,13 +2,13 @@ import type { SqlExecutor } from '@/platform/sqlite';
 import { isAudioPath } from '@/services/attachments/attachmentTypes';
 import { selectEntries } from '@/services/files/entryTable';
 import type { FileTree, VaultEntry } from '@/services/files/fileStore';
-import { getAssetsPath } from '@/services/files/paths';
+import { getAssetsPath, getParentPath, getPathKey } from '@/services/files/paths';
 import type { Links } from '@/services/links/links';
 import type { NoteSession } from '@/services/notes/noteSession';
 
 import { listAudioEmbeds } from './audioEmbeds';
 import type { Recording } from './recording';
-import { getSidecarPath, getTranscriptPath } from './recordingPaths';
+import { getSidecarPath, getTranscriptPath, isTranscriptPath } from './recordingPaths';
 import { readSidecar } from './sidecar';
 
 interface RecordingQueryDependencies {
@@ -26,6 +26,18 @@ export async function getAssetsOwnerPath(executor: SqlExecutor, note: VaultEntry
     [note.id],
   );
   return (original ?? note).path;
+}
+
+/** The audio that `entry` transcribes, if it is a transcript. */
+export async function findTranscribedAudio(
+  files: FileTree,
+  entry: VaultEntry,
+): Promise<VaultEntry | undefined> {
+  if (!isTranscriptPath(entry.path)) return undefined;
+  return (await files.listDirectory(getParentPath(entry.path))).find(
+    ({ path }) =>
+      isAudioPath(path) && getPathKey(getTranscriptPath(path)) === getPathKey(entry.path),
+  );
 }
 
 async function readRecording(
@@ -46,7 +58,7 @@ async function readRecording(
 
 /**
  * Lists the audio in the note's assets directory, oldest first. Also includes embedded audio,
- * because other apps rename a note without renaming that directory.
+ * because other apps rename a note without renaming that directory. A transcript lists its audio.
  */
 export async function listRecordings(
   { database, files, links }: RecordingQueryDependencies,
@@ -54,6 +66,8 @@ export async function listRecordings(
 ): Promise<Recording[]> {
   const note = await files.getEntry(session.getState().entry.id);
   if (!note) return [];
+  const transcribedAudio = await findTranscribedAudio(files, note);
+  if (transcribedAudio) return [await readRecording(files, transcribedAudio, false)];
 
   const directory = await files.findEntry(getAssetsPath(await getAssetsOwnerPath(database, note)));
   const ownedIds = (directory ? await files.listDirectory(directory.path) : [])

@@ -1,8 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import { isAudioPath } from '@/services/attachments/attachmentTypes';
 import { decodeText } from '@/services/files/bytes';
-import { getParentPath, getPathKey } from '@/services/files/paths';
 import { createDocument } from '@/services/notes/noteBuffer';
 import type { NoteSession } from '@/services/notes/noteSession';
 import { findFirstMatch } from '@/services/search/textMatches';
@@ -11,8 +9,8 @@ import type { Trash } from '@/services/trash/trash';
 import { addAudioEmbed, removeAudioEmbeds } from './audioEmbeds';
 import { Captures, type CaptureDependencies } from './captures';
 import type { PlaybackTarget, Recording } from './recording';
-import { getRecordedNotePath, getTranscriptPath, isTranscriptPath } from './recordingPaths';
-import { listRecordings } from './recordingQueries';
+import { getRecordedNotePath } from './recordingPaths';
+import { findTranscribedAudio, listRecordings } from './recordingQueries';
 import { NoteStamps } from './stamps/noteStamps';
 import { parseTranscript, type TranscriptParagraph } from './transcripts/transcriptFormat';
 import {
@@ -88,23 +86,18 @@ export class VaultRecordings {
 
   /**
    * Maps a search result in a transcript to the recorded note and the time at which `terms` were
-   * spoken. Null for any other entry, and when the note or the audio is gone.
+   * spoken. The transcript stands in for a note that is gone. Null for an entry without audio.
    */
   async findTranscriptTarget(
     entryId: number,
     terms: readonly string[],
   ): Promise<{ entryId: number; playback: PlaybackTarget } | null> {
     const { files } = this.dependencies;
-    const transcript = await files.getEntry(entryId);
-    if (!transcript || !isTranscriptPath(transcript.path)) return null;
+    const entry = await files.getEntry(entryId);
+    const audio = entry && (await findTranscribedAudio(files, entry));
+    if (!audio) return null;
 
-    const note = await files.findEntry(getRecordedNotePath(transcript.path));
-    const audio = (await files.listDirectory(getParentPath(transcript.path))).find(
-      ({ path }) =>
-        isAudioPath(path) && getPathKey(getTranscriptPath(path)) === getPathKey(transcript.path),
-    );
-    if (!note || !audio) return null;
-
+    const note = (await files.findEntry(getRecordedNotePath(audio.path))) ?? entry;
     const paragraphs = (await this.readTranscript(entryId)) ?? [];
     const paragraph =
       paragraphs.find(({ text }) => terms.every((term) => findFirstMatch(text, [term]))) ??

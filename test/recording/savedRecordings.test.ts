@@ -35,6 +35,20 @@ test('a stamp follows a remote edit of the open note', async () => {
   expect(await app.listStampedLines()).toEqual(['Budgets @10']);
 });
 
+test('a remote edit of a stamped line does not rewrite the sidecar', async () => {
+  const { app, sidecarPath } = await createRecordedNote();
+  const viewingApp = await app.relaunch();
+  const expectedText = app.vault.source.getTexts()[sidecarPath];
+  await viewingApp.listStampedLines();
+
+  app.vault.source.setText(NOTE_PATH, '# Meeting\nBudgets');
+  await viewingApp.syncVault();
+  await viewingApp.saveNote();
+  await viewingApp.syncVault();
+
+  expect(app.vault.source.getTexts()[sidecarPath]).toBe(expectedText);
+});
+
 test('an edit elsewhere in the note does not rewrite the sidecar', async () => {
   const { app, sidecarPath } = await createRecordedNote();
 

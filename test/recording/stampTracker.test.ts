@@ -55,6 +55,14 @@ describe('during a recording', () => {
     expect(note.listLines()).toEqual(['Decision @300']);
   });
 
+  test('stamps only the first 50 lines of a paste', () => {
+    const note = new StampedDocument();
+
+    note.applyEdit({ from: 0, insert: 'Pasted\n'.repeat(10_000) }, 5);
+
+    expect(note.listLines().lastIndexOf('Pasted @5')).toBe(49);
+  });
+
   test('keeps the time of a line that is cut and pasted', () => {
     const note = new StampedDocument('Agenda\n');
     note.typeText('Budget\n', 5);

@@ -179,3 +179,12 @@ test('a search for spoken words leads to the note and the time of their paragrap
     { entryId: app.noteId, playback: { audioId: audio.id, offsetMs: 8000 } },
   ]);
 });
+
+test('a transcript that is opened as a note offers its audio', async () => {
+  const app = await createApp();
+  const { audio } = await app.recordLines();
+
+  const transcriptApp = await app.relaunch(getTranscriptPath(audio.path));
+
+  expect((await transcriptApp.getLatestRecording()).audio.id).toBe(audio.id);
+});

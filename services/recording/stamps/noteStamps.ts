@@ -29,6 +29,7 @@ export class NoteStamps {
   private readonly sidecars = new Map<number, { sidecar: StoredSidecar; isWritable: boolean }>();
   private readonly mutex = new Mutex();
   private capture: StampCapture | null = null;
+  private hasUnsavedEdits = false;
 
   constructor(
     private readonly files: FileStore,
@@ -36,10 +37,10 @@ export class NoteStamps {
   ) {
     this.tracker = new StampTracker(session.document);
     session.addChangeListener((change) => this.followChange(change));
-    session.store.subscribe((state, previousState) => {
-      // After a failure the stored anchors still find their lines, and the next save tries again.
-      if (state.entry.revision !== previousState.entry.revision)
-        this.flush().catch(() => undefined);
+    session.store.subscribe(({ entry }, previousState) => {
+      if (entry.revision === previousState.entry.revision) return;
+      // After a failure the stored anchors still find most lines, and the next edit tries again.
+      this.mutex.runExclusive(() => this.saveStamps()).catch(() => undefined);
     });
   }
 
@@ -72,16 +73,18 @@ export class NoteStamps {
     return this.mutex.runExclusive(() => capture?.saveStamps(stamps));
   }
 
-  flush(): Promise<void> {
-    return this.mutex.runExclusive(async () => {
-      await this.capture?.saveStamps(this.tracker.exportStamps(null));
-      for (const [audioId, loaded] of this.sidecars) {
-        if (!loaded.isWritable) continue;
-        const stamps = this.tracker.exportStamps(audioId);
-        if (getStampsSignature(stamps) === getStampsSignature(loaded.sidecar.stamps)) continue;
-        loaded.sidecar = await writeStamps(this.files, loaded.sidecar, stamps);
-      }
-    });
+  private async saveStamps(): Promise<void> {
+    await this.capture?.saveStamps(this.tracker.exportStamps(null));
+    // Viewing a note must write nothing to the vault, even when the note changes remotely.
+    if (!this.hasUnsavedEdits) return;
+    this.hasUnsavedEdits = false;
+
+    for (const [audioId, loaded] of this.sidecars) {
+      if (!loaded.isWritable) continue;
+      const stamps = this.tracker.exportStamps(audioId);
+      if (getStampsSignature(stamps) === getStampsSignature(loaded.sidecar.stamps)) continue;
+      loaded.sidecar = await writeStamps(this.files, loaded.sidecar, stamps);
+    }
   }
 
   private loadSidecar({ audio, sidecar, isOwnedByNote }: Recording): void {
@@ -98,6 +101,7 @@ export class NoteStamps {
   }
 
   private followChange({ changes, previousDocument, document, origin }: NoteChange): void {
+    if (origin !== 'storage') this.hasUnsavedEdits = true;
     // Other change sets come from a diff, which represents a moved line as an unrelated edit.
     if (origin === 'user') this.tracker.applyEdit(changes, document, this.capture?.getOffsetMs);
     else this.tracker.replaceDocument(document);

@@ -5,6 +5,9 @@ import { createLineAnchors, type LineAnchor } from './lineAnchors';
 import { getLineContent, listChangedLines, mapContentLine, mapEmptyLine } from './lineContent';
 import { matchAnchors } from './matchAnchors';
 
+/** Keeps a pasted document from filling the sidecar with stamps that all have the same time. */
+const MAX_STAMPS_PER_EDIT = 50;
+
 /** Null stands for the recording in progress, which has no audio entry yet. */
 type AudioId = number | null;
 
@@ -87,30 +90,36 @@ export class StampTracker {
 
     const detachedStamps = this.groupDetachedStamps();
     const { invertedDesc } = changes;
+    const createdLines: Line[] = [];
     for (const line of unstampedLines) {
       const detachedStamp = detachedStamps.get(getLineContent(line))?.shift();
       const previousLine = mapContentLine(line, invertedDesc, previousDocument);
-      const isCreated = !previousLine || getLineContent(previousLine) === '';
       if (detachedStamp) attachStamp(detachedStamp, line);
-      else if (isCreated && getOffsetMs) attachStamp(this.addStamp(null, getOffsetMs()), line);
+      else if (!previousLine || getLineContent(previousLine) === '') createdLines.push(line);
+    }
+
+    if (!getOffsetMs || createdLines.length === 0) return;
+    const offsetMs = getOffsetMs();
+    for (const line of createdLines.slice(0, MAX_STAMPS_PER_EDIT)) {
+      attachStamp(this.addStamp(null, offsetMs), line);
     }
   }
 
   /** Returns the positions of the lines that still have a stamp. */
   private mapStamps(changes: ChangeDesc, previousDocument: Text): Set<number> {
     const stampedPositions = new Set<number>();
+    const editedLines = new Map(
+      listChangedLines(changes.invertedDesc, previousDocument).map((line) => [line.from, line]),
+    );
     // In document order, so that of two joined lines the upper one keeps its stamp.
     const positionedStamps = this.stamps
       .filter((stamp) => stamp.state === 'attached' || stamp.state === 'empty')
       .sort((left, right) => left.position - right.position);
 
     for (const stamp of positionedStamps) {
-      const previousLine = previousDocument.lineAt(stamp.position);
-      if (changes.touchesRange(previousLine.from, previousLine.to)) {
-        this.mapEditedStamp(stamp, previousLine, changes, stampedPositions);
-      } else {
-        stamp.position = changes.mapPos(stamp.position);
-      }
+      const editedLine = editedLines.get(stamp.position);
+      if (editedLine) this.mapEditedStamp(stamp, editedLine, changes, stampedPositions);
+      else stamp.position = changes.mapPos(stamp.position);
       if (stamp.state !== 'deleted') stampedPositions.add(stamp.position);
     }
     return stampedPositions;

@@ -1,0 +1,34 @@
+import { expect, test } from '../e2e/support/fixtures';
+import { RecordingDriver } from '../e2e/support/RecordingDriver';
+
+const TOLERANCE_MS = 1000;
+
+test('tapping the second of three recorded lines plays from its offset', async ({
+  app,
+  server,
+}) => {
+  const recording = await RecordingDriver.openNote(app, server);
+  const recordUntil = (offsetMs: number) =>
+    expect
+      .poll(() => recording.getRecordedMs(), { intervals: [100] })
+      .toBeGreaterThanOrEqual(offsetMs);
+  await recording.startRecording();
+  await recording.typeLine('Opening');
+  await recordUntil(10_000);
+  const expectedOffsetMs = await recording.getRecordedMs();
+  await recording.typeLine('Budget');
+  await recordUntil(20_000);
+  await recording.typeLine('Venue');
+  await recordUntil(30_000);
+  await recording.stopRecording();
+  await expect(recording.getStampLabels().nth(1)).toBeEnabled();
+
+  await app.getEditor().getByText('Budget').click();
+
+  await recording.waitForPlayback();
+  const positionMs = await recording.getPlaybackPositionMs();
+  expect(Math.abs(positionMs - expectedOffsetMs)).toBeLessThanOrEqual(TOLERANCE_MS);
+  await expect
+    .poll(() => server.listFilePaths())
+    .toContainEqual(expect.stringMatching(/^Meeting\.assets\/[\d-]+\.m4a$/));
+});
