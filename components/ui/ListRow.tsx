@@ -45,9 +45,11 @@ export interface ListRowProps
   itemKey?: string | number;
   onPress?(): void;
   onLongPress?(): void;
+  /** Offers `onLongPress` as a VoiceOver action with this name. */
+  longPressLabel?: string;
 }
 
-export function ListRow({
+function RowContent({
   title,
   subtitle,
   titleColor = 'text',
@@ -59,13 +61,7 @@ export function ListRow({
   detail,
   trailing,
   hasChevron,
-  isDisabled,
   isLarge,
-  isFirst,
-  isLast,
-  swipeActions,
-  itemKey,
-  ...pressableProps
 }: ListRowProps) {
   const isLargeText = useIsLargeText();
   const lineCount = isLargeText ? 3 : 1;
@@ -80,18 +76,8 @@ export function ListRow({
     </Text>
   ) : null;
 
-  const content = (
-    <RowPressable
-      // A row without its own action must not hide a trailing control from VoiceOver.
-      accessible={Boolean(pressableProps.onPress ?? swipeActions) || !trailing}
-      disabled={isDisabled}
-      accessibilityActions={swipeActions?.map(({ label }) => ({ name: label, label }))}
-      onAccessibilityAction={({ nativeEvent }) =>
-        swipeActions?.find(({ label }) => label === nativeEvent.actionName)?.onPress()
-      }
-      style={[styles.row, isLarge && styles.largeRow, isDisabled && styles.disabled]}
-      {...pressableProps}
-    >
+  return (
+    <>
       {leading}
       {icon && <IconTile icon={icon} tone={iconTone} isLarge={isLarge} />}
       <View style={styles.textColumn}>
@@ -116,17 +102,57 @@ export function ListRow({
       {!isLargeText && detailText}
       {trailing}
       {hasChevron && <Icon icon={ChevronRight} size={iconSizes.md} color="textTertiary" />}
-    </RowPressable>
+    </>
   );
+}
+
+function getAccessibilityActionProps({
+  swipeActions = [],
+  onLongPress,
+  longPressLabel,
+}: ListRowProps): Pick<ViewProps, 'accessibilityActions' | 'onAccessibilityAction'> {
+  const actions =
+    onLongPress && longPressLabel
+      ? [...swipeActions, { label: longPressLabel, onPress: onLongPress }]
+      : swipeActions;
+  return {
+    accessibilityActions: actions.map(({ label }) => ({ name: label, label })),
+    onAccessibilityAction: ({ nativeEvent }) =>
+      actions.find(({ label }) => label === nativeEvent.actionName)?.onPress(),
+  };
+}
+
+export function ListRow(props: ListRowProps) {
+  const { swipeActions, isDisabled, onPress, onLongPress } = props;
+
+  function renderRow(isSwiped: boolean) {
+    return (
+      <RowPressable
+        // A row without its own action must not hide a trailing control from VoiceOver.
+        accessible={Boolean(onPress ?? swipeActions ?? props.accessibilityHint) || !props.trailing}
+        role={props.role ?? (onPress && 'button')}
+        aria-label={props['aria-label']}
+        aria-checked={props['aria-checked']}
+        aria-busy={props['aria-busy']}
+        accessibilityHint={props.accessibilityHint}
+        {...getAccessibilityActionProps(props)}
+        isSelected={props.isSelected}
+        disabled={isDisabled}
+        onPress={isSwiped ? undefined : onPress}
+        onLongPress={isSwiped ? undefined : onLongPress}
+        style={[styles.row, props.isLarge && styles.largeRow, isDisabled && styles.disabled]}
+      >
+        <RowContent {...props} />
+      </RowPressable>
+    );
+  }
 
   return (
-    <CardRow isFirst={isFirst} isLast={isLast}>
+    <CardRow isFirst={props.isFirst} isLast={props.isLast}>
       {swipeActions ? (
-        <SwipeRow actions={swipeActions} itemKey={itemKey}>
-          {content}
-        </SwipeRow>
+        <SwipeRow actions={swipeActions} itemKey={props.itemKey} renderRow={renderRow} />
       ) : (
-        content
+        renderRow(false)
       )}
     </CardRow>
   );

@@ -1,31 +1,14 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
-import {
-  GestureDetector,
-  GestureHandlerRootView,
-  usePanGesture,
-} from 'react-native-gesture-handler';
-import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
-import Animated, {
-  Easing,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { scheduleOnRN } from 'react-native-worklets';
 
 import { layout, radii, spacing } from '@/constants/spacing';
-import { durationsMs } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 import { ToastHost } from './ToastHost';
-
-const DISMISS_DISTANCE = 90;
-const DISMISS_VELOCITY = 900;
-const ENTER_TIMING = { duration: durationsMs.sheetEnter, easing: Easing.out(Easing.cubic) };
-const EXIT_TIMING = { duration: durationsMs.sheetExit };
 
 interface SheetModalProps {
   label: string;
@@ -50,45 +33,15 @@ export function SheetModal({
 }: SheetModalProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { top: topInset, bottom: bottomInset } = useSafeAreaInsets();
-  const [hasExited, setHasExited] = useState(false);
-  const panelHeight = useSharedValue(useWindowDimensions().height);
-  const openProgress = useSharedValue(0);
-  const dragOffset = useSharedValue(0);
-  // The library reports the keyboard as a negative translation.
-  const { height: keyboardTranslation } = useReanimatedKeyboardAnimation();
+  const { top: topInset } = useSafeAreaInsets();
+  const { hasExited, panelHeight, dragGesture, backdropStyle, slideStyle, bottomSpacerStyle } =
+    useSheetAnimation(isVisible, onClose);
+  const [wasShown, setWasShown] = useState(false);
 
   useEffect(() => {
-    if (isVisible) {
-      openProgress.set(withTiming(1, ENTER_TIMING));
-      return;
-    }
-    openProgress.set(
-      withTiming(0, EXIT_TIMING, (isFinished) => {
-        if (isFinished) scheduleOnRN(setHasExited, true);
-      }),
-    );
-  }, [isVisible, openProgress]);
-
-  const dragGesture = usePanGesture({
-    activeOffsetY: spacing.sm,
-    onUpdate: ({ translationY }) => {
-      dragOffset.set(Math.max(0, translationY));
-    },
-    onDeactivate: ({ translationY, velocityY }) => {
-      if (translationY > DISMISS_DISTANCE || velocityY > DISMISS_VELOCITY) scheduleOnRN(onClose);
-      // Also after onClose, because a busy owner may keep the sheet open.
-      dragOffset.set(withTiming(0, { duration: 2 * EXIT_TIMING.duration }));
-    },
-  });
-
-  const backdropStyle = useAnimatedStyle(() => ({ opacity: openProgress.get() }));
-  const slideStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: (1 - openProgress.get()) * panelHeight.get() + dragOffset.get() }],
-  }));
-  const bottomSpacerStyle = useAnimatedStyle(() => ({
-    height: Math.max(bottomInset, spacing.xs, -keyboardTranslation.get()) + spacing.lg,
-  }));
+    // iOS presents no modal from a covered screen, and then reports no dismissal either.
+    if (hasExited && !wasShown) onDismissed();
+  }, [hasExited, wasShown, onDismissed]);
 
   return (
     <Modal
@@ -97,6 +50,7 @@ export function SheetModal({
       visible={!hasExited}
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}
+      onShow={() => setWasShown(true)}
       onDismiss={onDismissed}
     >
       <GestureHandlerRootView style={[styles.root, { paddingTop: topInset + spacing.xl }]}>

@@ -27,10 +27,11 @@ interface SwipeRowProps {
   actions: readonly Action[];
   /** The identity of the row's item. The row closes when a list recycles it for another. */
   itemKey?: string | number;
-  children: ReactNode;
+  /** The row ignores presses while `isRevealed`, so that the end of a swipe does not open it. */
+  renderRow(isRevealed: boolean): ReactNode;
 }
 
-export function SwipeRow({ actions, itemKey, children }: SwipeRowProps) {
+export function SwipeRow({ actions, itemKey, renderRow }: SwipeRowProps) {
   const styles = useStyles();
   const swipeableRef = useRef<SwipeableMethods>(null);
   // The buttons mount on the first drag, so that scrolling renders none of them.
@@ -92,14 +93,13 @@ export function SwipeRow({ actions, itemKey, children }: SwipeRowProps) {
         </View>
       )}
     >
-      <View style={isRevealed && styles.inertContent}>{children}</View>
+      {renderRow(isRevealed)}
     </ReanimatedSwipeable>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   content: { backgroundColor: colors.card },
-  inertContent: { pointerEvents: 'none' },
   actions: { flexDirection: 'row' },
   action: {
     width: ACTION_WIDTH,
