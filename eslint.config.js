@@ -62,6 +62,8 @@ module.exports = defineConfig([
   {
     settings: { 'import/resolver': { typescript: true } },
     rules: {
+      // tsc checks namespace members, and this rule misreads expo-audio's default export.
+      'import/namespace': 'off',
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones: boundaryZones }],
     },
   },

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { RefreshControlProps } from 'react-native';
 
 import type { AudioEngine } from './audio';
 import type { AuthBrowser } from './authBrowser';
@@ -43,4 +44,5 @@ export interface DevicePlatform {
   haptics: Haptics;
   WebViewHost: ComponentType<WebViewHostProps>;
   KeyCommandHost: ComponentType<KeyCommandHostProps>;
+  RefreshControl: ComponentType<RefreshControlProps>;
 }

@@ -48,13 +48,15 @@ function DisconnectChoices({ vaultId, onCancel }: { vaultId: string; onCancel():
             isBusy={upload.isPending}
             onPress={upload.mutate}
           />
-          <Button
-            label={t('vaults.disconnect.export')}
-            icon={Share}
-            variant="outline"
-            isBusy={fileExport.isPending}
-            onPress={fileExport.mutate}
-          />
+          {changes.some(({ isExportable }) => isExportable) && (
+            <Button
+              label={t('vaults.disconnect.export')}
+              icon={Share}
+              variant="outline"
+              isBusy={fileExport.isPending}
+              onPress={fileExport.mutate}
+            />
+          )}
         </>
       )}
       {pendingChanges.isError && <Notice tone="error" message={t('common.actionFailed')} />}

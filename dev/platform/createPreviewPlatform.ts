@@ -10,6 +10,7 @@ import { createSampleSpeechRecognizer } from '../audio/sampleSpeechRecognizer';
 import { MICROSOFT_TEST_CLIENT_ID } from '../testLogins';
 import { lifecycle, networkMonitor } from './browserEvents';
 import { BrowserSandbox } from './BrowserSandbox';
+import { DragRefreshControl } from './DragRefreshControl';
 import { IframeHost } from './IframeHost';
 import { KeyCommandHost } from './KeyCommandHost';
 import { PersistentMap } from './PersistentMap';
@@ -20,6 +21,8 @@ import { createSystemUi } from './systemUi';
 export async function createPreviewPlatform(): Promise<DevicePlatform> {
   const sandbox = new BrowserSandbox(await PersistentMap.load('sandbox'));
   const { graph, directoryAccess } = await createSampleSources(sandbox);
+  const audio = createBrowserAudioEngine(sandbox);
+  const speech = createSampleSpeechRecognizer();
   const sendBrowserRequest = createRequestSender((url, init) => fetch(url, init));
 
   function sendRequest(request: HttpRequest) {
@@ -28,7 +31,7 @@ export async function createPreviewPlatform(): Promise<DevicePlatform> {
   }
 
   // Lets a developer's console or an end-to-end test act as another device or revoke access.
-  Object.assign(window, { previewFakes: { graph, directoryAccess, sandbox } });
+  Object.assign(window, { previewFakes: { graph, directoryAccess, sandbox, audio, speech } });
 
   return {
     appVersion: appConfig.version,
@@ -43,13 +46,14 @@ export async function createPreviewPlatform(): Promise<DevicePlatform> {
     http: createBufferedHttpClient(sendRequest, sandbox),
     network: networkMonitor,
     authBrowser: graph.authBrowser,
-    audio: createBrowserAudioEngine(sandbox),
-    speech: createSampleSpeechRecognizer(),
+    audio,
+    speech,
     lifecycle,
     systemUi: createSystemUi(sandbox),
     // A browser has no haptic engine.
     haptics: { playSelection: () => undefined, playImpact: () => undefined },
     WebViewHost: IframeHost,
     KeyCommandHost,
+    RefreshControl: DragRefreshControl,
   };
 }

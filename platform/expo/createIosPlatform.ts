@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
+import { RefreshControl } from 'react-native';
 
 import type { DevicePlatform } from '../devicePlatform';
 import { createAudioEngine } from './audioEngine';
@@ -40,5 +41,6 @@ export function createIosPlatform(): DevicePlatform {
     haptics,
     WebViewHost,
     KeyCommandHost,
+    RefreshControl,
   };
 }

@@ -1,0 +1,38 @@
+import { WEBDAV_TEST_LOGIN } from '@/dev/testLogins';
+import { createAppServices } from '@/services/appServices';
+import { createTestPlatform } from '@/test/support/createTestPlatform';
+import { TestServer } from '@/test/support/TestServer';
+
+const cleanupFunctions = [];
+
+afterEach(async () => {
+  for (const runCleanup of cleanupFunctions.splice(0)) await runCleanup();
+});
+
+async function closeVaults({ vaults }) {
+  for (const { id } of vaults.store.getState().records) await vaults.closeVault(id);
+}
+
+export async function launchApp(platform = createTestPlatform()) {
+  const app = await createAppServices({ platform, getSettings: () => ({ isWifiOnly: false }) });
+  cleanupFunctions.push(() => closeVaults(app));
+  return app;
+}
+
+export async function relaunchApp(app) {
+  await closeVaults(app);
+  return launchApp(app.platform);
+}
+
+export async function connectWebDavVault(files = {}) {
+  const app = await launchApp();
+  const server = await TestServer.start();
+  cleanupFunctions.push(() => server.dispose());
+  server.writeFiles(files);
+  const vault = await app.connector.addWebDavVault(
+    { rootUrl: server.url, ...WEBDAV_TEST_LOGIN },
+    'Notes',
+  );
+  await vault.sync.syncNow();
+  return { app, vault, server };
+}

@@ -1,0 +1,106 @@
+import { WEBDAV_TEST_LOGIN } from '@/dev/testLogins';
+import { decodeText, encodeText } from '@/services/files/bytes';
+import { createTestPlatform } from '@/test/support/createTestPlatform';
+
+import { connectWebDavVault, launchApp, relaunchApp } from './appHarness';
+
+async function connectOneDriveVault() {
+  const app = await launchApp();
+  const directory = app.platform.graph.drive.createDirectory('Notes');
+  const { credentialKey } = await app.connector.signInToOneDrive();
+  const vault = await app.connector.addOneDriveVault(credentialKey, directory);
+  await vault.sync.syncNow();
+  return { app, vault, graph: app.platform.graph };
+}
+
+test('stores no WebDAV password outside the keychain', async () => {
+  const { app } = await connectWebDavVault();
+
+  const storedValues = [app.vaults.store.getState().records, [...app.platform.preferences.items]];
+
+  expect(JSON.stringify(storedValues)).not.toContain(WEBDAV_TEST_LOGIN.password);
+});
+
+test('deletes the credentials that a previous installation left in the keychain', async () => {
+  const { keychain } = (await connectWebDavVault()).app.platform;
+
+  await launchApp({ ...createTestPlatform(), keychain });
+
+  expect([...keychain.items.values()].join()).not.toContain(WEBDAV_TEST_LOGIN.password);
+});
+
+test.each([
+  ['WebDAV', connectWebDavVault],
+  ['OneDrive', connectOneDriveVault],
+])(
+  'a %s vault enters authError once its credentials are forgotten',
+  async (_source, connectVault) => {
+    const { app, vault } = await connectVault();
+
+    await app.connector.forgetCredentials(vault.id);
+    await vault.sync.syncNow();
+
+    expect(vault.sync.getStatus().state).toBe('authError');
+  },
+);
+
+test('uploads an edit made while signed out of WebDAV after the password is entered again', async () => {
+  const { app, vault, server } = await connectWebDavVault();
+  await app.connector.forgetCredentials(vault.id);
+  await vault.files.createFile('Queued.md', encodeText('queued'));
+
+  await app.connector.reconnectWebDavVault(vault.id, WEBDAV_TEST_LOGIN);
+  await vault.sync.syncNow();
+
+  expect(server.readText('Queued.md')).toBe('queued');
+});
+
+test('uploads an edit made with a revoked OneDrive token after signing in again', async () => {
+  const { app, vault, graph } = await connectOneDriveVault();
+  graph.identity.revokeTokens();
+  await vault.files.createFile('Queued.md', encodeText('queued'));
+  await vault.sync.syncNow();
+
+  await app.connector.reconnectOneDriveVault(vault.id);
+  await vault.sync.syncNow();
+
+  expect(decodeText(graph.drive.readFile('Notes/Queued.md'))).toBe('queued');
+});
+
+test('refuses a OneDrive account that lacks the vault directory', async () => {
+  const { app, vault, graph } = await connectOneDriveVault();
+  graph.drive.deleteEntry('Notes');
+
+  expect(await app.connector.reconnectOneDriveVault(vault.id)).toBe('wrongAccount');
+});
+
+test('reports a build without a Microsoft client id', async () => {
+  const { connector } = await launchApp({ ...createTestPlatform(), microsoftClientId: null });
+
+  expect(await connector.signInToOneDrive()).toEqual({ status: 'notConfigured' });
+});
+
+test('uploads an edit made with a revoked bookmark after the directory is picked again', async () => {
+  const { connector, platform } = await launchApp();
+  const vault = await connector.addLocalVault();
+  platform.directoryAccess.revokeBookmarks();
+  await vault.files.createFile('Queued.md', encodeText('queued'));
+  await vault.sync.syncNow();
+
+  await connector.reconnectLocalVault(vault.id);
+  await vault.sync.syncNow();
+
+  expect(decodeText(platform.directoryAccess.getFileBytes('Queued.md'))).toBe('queued');
+});
+
+test('stores a bookmark that the system renewed', async () => {
+  const app = await launchApp();
+  const { id } = await app.connector.addLocalVault();
+  const originalBookmark = app.vaults.getRecord(id).rootRef;
+  app.platform.directoryAccess.isBookmarkStale = true;
+
+  const { vaults } = await relaunchApp(app);
+  await vaults.getOpenVault(id).sync.syncNow();
+
+  expect(vaults.getRecord(id).rootRef).not.toBe(originalBookmark);
+});
