@@ -9,6 +9,7 @@ import { layout, radii, spacing } from '@/constants/spacing';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 import { ToastHost } from './ToastHost';
+import { useSheetAnimation } from './useSheetAnimation';
 
 interface SheetModalProps {
   label: string;
