@@ -40,3 +40,7 @@ const SOURCE_WIDE_CODES: readonly SourceErrorCode[] = [
 export function isPathError(error: unknown): error is SourceError {
   return error instanceof SourceError && !SOURCE_WIDE_CODES.includes(error.code);
 }
+
+export function hasErrorCode(error: unknown, ...codes: SourceErrorCode[]): error is SourceError {
+  return error instanceof SourceError && codes.includes(error.code);
+}

@@ -44,8 +44,11 @@ export interface VaultSource {
   listDirectory(directoryPath: string): Promise<SourceEntry[]>;
   /** Null only when the source confirms that `path` does not exist. */
   getEntry(path: string): Promise<SourceEntry | null>;
-  /** Null only when the source confirms that `path` does not exist. */
-  readFile(path: string, signal?: AbortSignal): Promise<Uint8Array | null>;
+  /**
+   * Null only when the source confirms that the file does not exist. Given `itemId`, a source with
+   * item ids reads that item, wherever it is now.
+   */
+  readFile(path: string, signal?: AbortSignal, itemId?: string | null): Promise<Uint8Array | null>;
   /** Writes `bytes` only if the file holds `expectedBytes` (null: if it does not exist). */
   writeFile(
     path: string,
@@ -65,5 +68,6 @@ export interface VaultSource {
   /** Deletes a file or a directory tree. Succeeds when `path` does not exist. */
   deleteEntry(path: string, isDirectory: boolean): Promise<void>;
 
+  /** Drops cached credentials and open handles. A later call acquires them again. */
   close(): Promise<void>;
 }

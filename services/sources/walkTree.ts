@@ -3,16 +3,15 @@ import pLimit from 'p-limit';
 import {
   getBaseName,
   isDescendantPath,
-  isHiddenPath,
-  isNotePath,
+  isVisibleNotePath,
+  OBSIDIAN_DIRECTORY_PATH,
   TRASH_DIRECTORY_PATH,
 } from '@/services/files/paths';
 
-import { isPathError, SourceError } from './sourceError';
+import { hasErrorCode, isPathError, SourceError } from './sourceError';
 import type { ListingOptions, SourceEntry, SourceListing } from './vaultSource';
 
-const SETTINGS_DIRECTORY_PATH = '.obsidian';
-const SYNCED_HIDDEN_PATHS = [TRASH_DIRECTORY_PATH, SETTINGS_DIRECTORY_PATH];
+const SYNCED_HIDDEN_PATHS = [TRASH_DIRECTORY_PATH, OBSIDIAN_DIRECTORY_PATH];
 
 interface WalkOptions extends ListingOptions {
   concurrency: number;
@@ -22,13 +21,11 @@ interface WalkOptions extends ListingOptions {
 /** Plugins and themes below `.obsidian` can hold thousands of files that the app never reads. */
 export function shouldEnterDirectory(path: string): boolean {
   if (SYNCED_HIDDEN_PATHS.includes(path)) return true;
-  return !getBaseName(path).startsWith('.') && !isDescendantPath(path, SETTINGS_DIRECTORY_PATH);
+  return !getBaseName(path).startsWith('.') && !isDescendantPath(path, OBSIDIAN_DIRECTORY_PATH);
 }
 
 export function countNotes(entries: SourceEntry[]): number {
-  return entries.filter(
-    ({ path, isDirectory }) => !isDirectory && isNotePath(path) && !isHiddenPath(path),
-  ).length;
+  return entries.filter(({ path, isDirectory }) => !isDirectory && isVisibleNotePath(path)).length;
 }
 
 /** Implements `VaultSource.listTree` for a source that lists one directory at a time. */
@@ -75,8 +72,7 @@ export async function walkTree(options: WalkOptions): Promise<SourceListing> {
 }
 
 export function rethrowRootError(error: unknown): never {
-  const isMissing = error instanceof SourceError && error.code === 'notFound';
-  throw isMissing ? new SourceError('rootMissing', error.message) : error;
+  throw hasErrorCode(error, 'notFound') ? new SourceError('rootMissing', error.message) : error;
 }
 
 function createDirectoryEntry(path: string): SourceEntry {

@@ -39,7 +39,7 @@ const RACES: [string, Attempt, Attempt, (path: string) => Record<string, string>
 describe.each(SERVER_NAMES)('%s', (name) => {
   const createFixture = setUpWebDavServer(() => startRealServer(name));
 
-  test.each(RACES)(
+  test.concurrent.each(RACES)(
     `lets exactly one of %s to one name succeed, in each of ${ROUND_COUNT} rounds`,
     async (_, attemptA, attemptB, getInitialFiles) => {
       const { source, otherSource } = await createFixture();

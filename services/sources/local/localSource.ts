@@ -7,7 +7,7 @@ import {
 } from '@/platform/directoryAccess';
 import type { SandboxPath } from '@/platform/sandbox';
 import { getParentPath, joinPath } from '@/services/files/paths';
-import { isCaseOnlyRename, renameCaseOnly } from '@/services/sources/renameCaseOnly';
+import { moveWithCaseFallback } from '@/services/sources/moveWithCaseFallback';
 import { SourceError, type SourceErrorCode } from '@/services/sources/sourceError';
 import type {
   ListingOptions,
@@ -30,7 +30,7 @@ const SOURCE_ERROR_CODES: Record<DirectoryAccessErrorCode, SourceErrorCode> = {
 
 interface LocalSourceDependencies {
   directoryAccess: DirectoryAccess;
-  bookmark: string;
+  getBookmark(): string;
   /** Stores the bookmark that the system issued in place of a stale one. */
   onBookmarkRenewed(bookmark: string): Promise<void>;
 }
@@ -39,12 +39,9 @@ interface LocalSourceDependencies {
 export class LocalSource implements VaultSource {
   /** Reading an evicted iCloud file starts its download, so this also bounds downloads. */
   readonly maxConcurrency = 8;
-  private bookmark: string;
   private directory: Promise<ScopedDirectory> | null = null;
 
-  constructor(private readonly dependencies: LocalSourceDependencies) {
-    this.bookmark = dependencies.bookmark;
-  }
+  constructor(private readonly dependencies: LocalSourceDependencies) {}
 
   listTree(options?: ListingOptions) {
     return walkTree({
@@ -99,14 +96,13 @@ export class LocalSource implements VaultSource {
     }
   }
 
-  moveEntry(sourcePath: string, destinationPath: string) {
-    const moveEntry = (fromPath: string, toPath: string) =>
-      this.runOperation((directory) => directory.moveEntry(fromPath, toPath));
-    if (!isCaseOnlyRename(sourcePath, destinationPath)) {
-      return moveEntry(sourcePath, destinationPath);
-    }
-    const listDirectory = (directoryPath: string) => this.listDirectory(directoryPath);
-    return renameCaseOnly({ sourcePath, destinationPath, listDirectory, moveEntry });
+  moveEntry(sourcePath: string, destinationPath: string): Promise<void> {
+    return moveWithCaseFallback(this, {
+      sourcePath,
+      destinationPath,
+      sendMove: (fromPath, toPath) =>
+        this.runOperation((directory) => directory.moveEntry(fromPath, toPath)),
+    });
   }
 
   async deleteEntry(path: string) {
@@ -136,11 +132,10 @@ export class LocalSource implements VaultSource {
   }
 
   private async openDirectory(): Promise<ScopedDirectory> {
-    const directory = await this.dependencies.directoryAccess.openDirectory(this.bookmark);
-    if (directory.bookmark !== this.bookmark) {
-      this.bookmark = directory.bookmark;
-      await this.dependencies.onBookmarkRenewed(directory.bookmark);
-    }
+    const { directoryAccess, getBookmark, onBookmarkRenewed } = this.dependencies;
+    const bookmark = getBookmark();
+    const directory = await directoryAccess.openDirectory(bookmark);
+    if (directory.bookmark !== bookmark) await onBookmarkRenewed(directory.bookmark);
     return directory;
   }
 }

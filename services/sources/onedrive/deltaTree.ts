@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 
 import type { Database } from '@/services/database/database';
-import { SourceError } from '@/services/sources/sourceError';
+import { hasErrorCode, SourceError } from '@/services/sources/sourceError';
 import type { ListingOptions, SourceEntry } from '@/services/sources/vaultSource';
 import { countNotes, rethrowRootError } from '@/services/sources/walkTree';
 
@@ -47,19 +47,29 @@ export class DeltaTree {
 
   /** A directory that is moved into the vault appears in the delta without its descendants. */
   private async addMovedInItems(nodes: NodesById, storedNodes: NodesById, signal?: AbortSignal) {
-    const { graph, rootItemId } = this.dependencies;
     const isNewDirectory = ({ id, kind }: DriveNode) =>
       kind === 'directory' && !storedNodes.has(id);
     if (![...nodes.values()].some(isNewDirectory)) return;
 
-    const { reachableNodes } = resolveTree(nodes, rootItemId);
+    const { reachableNodes } = resolveTree(nodes, this.dependencies.rootItemId);
     const addChildren = async (directory: DriveNode): Promise<void> => {
-      const items = await listChildItems(graph, getItemUrl(directory.id), signal);
-      const missingNodes = items.map(toDriveNode).filter(({ id }) => !reachableNodes.has(id));
+      const children = await this.listChildNodes(directory.id, signal);
+      const missingNodes = children.filter(({ id }) => !reachableNodes.has(id));
       for (const node of missingNodes) nodes.set(node.id, node);
       await Promise.all(missingNodes.filter(({ kind }) => kind === 'directory').map(addChildren));
     };
     await Promise.all([...reachableNodes.values()].filter(isNewDirectory).map(addChildren));
+  }
+
+  private async listChildNodes(directoryId: string, signal?: AbortSignal): Promise<DriveNode[]> {
+    try {
+      const items = await listChildItems(this.dependencies.graph, getItemUrl(directoryId), signal);
+      return items.map(toDriveNode);
+    } catch (error) {
+      // The directory was deleted after this delta, and the next one reports that.
+      if (hasErrorCode(error, 'notFound')) return [];
+      throw error;
+    }
   }
 }
 

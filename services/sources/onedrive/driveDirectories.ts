@@ -1,4 +1,4 @@
-import { isPathError } from '@/services/sources/sourceError';
+import { hasErrorCode } from '@/services/sources/sourceError';
 
 import { getItem, getItemUrl, listChildItems, type DriveItem } from './driveItems';
 import type { GraphClient } from './graphClient';
@@ -19,8 +19,7 @@ export async function getDriveDirectory(
     return item?.folder ? toDriveDirectory(item) : null;
   } catch (error) {
     // The id of an item in another account's drive can also give 400 or 403.
-    const isForeignId = isPathError(error) && ['invalidName', 'forbidden'].includes(error.code);
-    if (isForeignId && itemId !== 'root') return null;
+    if (itemId !== 'root' && hasErrorCode(error, 'invalidName', 'forbidden')) return null;
     throw error;
   }
 }

@@ -68,6 +68,10 @@ export class GraphClient {
     assertSuccessful(await this.requestContent(itemUrl, transport, signal));
   }
 
+  clearCredentials(): Promise<void> {
+    return this.dependencies.session.clearCredentials();
+  }
+
   private async requestContent(itemUrl: string, transport: Transport, signal?: AbortSignal) {
     const request = { method: 'GET', url: `${itemUrl}/content`, signal };
     let response = await this.sendRequest(request, transport);

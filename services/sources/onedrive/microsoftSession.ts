@@ -78,6 +78,12 @@ export class MicrosoftSession {
     if (this.accessToken?.value === rejectedToken) this.accessToken = null;
   }
 
+  /** Makes the next request read the keychain again. */
+  async clearCredentials(): Promise<void> {
+    await Promise.allSettled([this.pendingRefresh]);
+    this.accessToken = null;
+  }
+
   private async refreshTokens(): Promise<string> {
     const { keychain, credentialKey, clientId } = this.dependencies;
     if (!clientId) throw new SourceError('unauthorized', 'clientId is not configured');

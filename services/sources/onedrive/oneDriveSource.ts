@@ -69,8 +69,8 @@ export class OneDriveSource implements VaultSource {
     return item && describeItem(path, item);
   }
 
-  readFile(path: string, signal?: AbortSignal) {
-    return this.graph.readContent(this.getUrl(path), signal);
+  readFile(path: string, signal?: AbortSignal, itemId?: string | null) {
+    return this.graph.readContent(itemId ? getItemUrl(itemId) : this.getUrl(path), signal);
   }
 
   async writeFile(
@@ -131,7 +131,9 @@ export class OneDriveSource implements VaultSource {
     if (response.status !== 404) assertSuccessful(response);
   }
 
-  async close() {}
+  close() {
+    return this.graph.clearCredentials();
+  }
 
   private getUrl(path: string): string {
     return getItemUrl(this.rootItemId, path);

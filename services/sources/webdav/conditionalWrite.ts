@@ -7,18 +7,9 @@ import {
 import { SourceError } from '@/services/sources/sourceError';
 import type { SourceEntry, WriteResult } from '@/services/sources/vaultSource';
 
-import {
-  acquireLock,
-  getLockHeaders,
-  LOCK_TIMEOUT_SECONDS,
-  releaseLock,
-  type Lock,
-} from './locking';
+import { acquireLock, getLockHeaders, releaseLock, type Lock } from './locking';
 import { assertParentExists, getProperties, type EntryProperties } from './propfind';
 import type { WebDavClient } from './webDavClient';
-
-/** A save transfers the file three times, which the lock has to outlast on a slow link. */
-const BYTES_PER_LOCK_SECOND = 16_000;
 
 const CONDITIONAL_ATTEMPT_COUNT = 2;
 
@@ -40,8 +31,8 @@ export async function writeFileIfUnchanged(
   client: WebDavClient,
   write: Write,
 ): Promise<WriteResult> {
-  const transferSeconds = Math.floor(write.bytes.length / BYTES_PER_LOCK_SECOND);
-  const lock = await acquireLock(client, write.path, LOCK_TIMEOUT_SECONDS + transferSeconds);
+  const sizeBytes = Math.max(write.bytes.length, write.expectedBytes?.length ?? 0);
+  const lock = await acquireLock(client, write.path, sizeBytes);
   let isWritten = false;
   try {
     const result = await compareAndWrite(client, write, lock);
@@ -58,6 +49,9 @@ async function compareAndWrite(
   { path, bytes, expectedBytes }: Write,
   lock: Lock,
 ): Promise<WriteResult> {
+  // After a write to its disk, rclone cuts the next response to the length that it has cached.
+  if (!lock.hasPlaceholder) await client.readFile(path);
+
   for (let attemptIndex = 0; ; attemptIndex++) {
     const state = await readFileState(client, path);
     const isAbsent = !state || (lock.hasPlaceholder && state.bytes.length === 0);
@@ -73,6 +67,8 @@ async function compareAndWrite(
         ...(isConditional && getPreconditionHeaders(state)),
       },
       body: bytes,
+      // The app can be suspended or throttled after comparing, and nginx accepts an expired token.
+      deadline: lock.expiresAt,
     });
     if (isSuccessful(response)) {
       return { status: 'written', entry: await verifyWrite(client, path, bytes) };

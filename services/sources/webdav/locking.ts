@@ -7,7 +7,10 @@ import { assertParentExists } from './propfind';
 import type { WebDavClient } from './webDavClient';
 
 /** Short, because a lock whose owner lost its connection blocks every device until it expires. */
-export const LOCK_TIMEOUT_SECONDS = 30;
+const LOCK_TIMEOUT_SECONDS = 30;
+
+/** A save transfers the file four times, which the lock has to outlast on a slow link. */
+const BYTES_PER_LOCK_SECOND = 16_000;
 
 /** Another device holds a lock for a few round trips. */
 const RETRY_DELAYS_MS = [50, 150, 400, 1000, 2000];
@@ -17,6 +20,7 @@ const LOCK_BODY =
   '<d:lockscope><d:exclusive/></d:lockscope><d:locktype><d:write/></d:locktype>' +
   '<d:owner>Galpi</d:owner></d:lockinfo>';
 
+const GRANTED_TIMEOUT_PATTERN = /Second-(\d+)/;
 const BODY_TOKEN_PATTERN = /locktoken[^>]*>\s*<[^>]*href[^>]*>\s*([^<\s]+)/;
 
 export interface Lock {
@@ -25,35 +29,47 @@ export interface Lock {
   token: string | null;
   /** True when the server created an empty file in order to lock an unmapped name. */
   hasPlaceholder: boolean;
+  /** By the device's clock. Without a token, this limits how long a comparison is trusted. */
+  expiresAt: number;
 }
 
 export async function acquireLock(
   client: WebDavClient,
   path: string,
-  timeoutSeconds = LOCK_TIMEOUT_SECONDS,
+  sizeBytes = 0,
 ): Promise<Lock> {
+  const timeoutSeconds = LOCK_TIMEOUT_SECONDS + Math.floor(sizeBytes / BYTES_PER_LOCK_SECOND);
+  const headers = {
+    Depth: '0',
+    Timeout: `Second-${timeoutSeconds}`,
+    'Content-Type': XML_CONTENT_TYPE,
+  };
+  const requestedAt = Date.now();
   const response = await retryWhileLocked(() =>
-    client.sendRequest('LOCK', path, {
-      headers: {
-        Depth: '0',
-        Timeout: `Second-${timeoutSeconds}`,
-        'Content-Type': XML_CONTENT_TYPE,
-      },
-      body: LOCK_BODY,
-    }),
+    client.sendRequest('LOCK', path, { headers, body: LOCK_BODY }),
   );
-  const { status } = response;
   if (isLockConflict(response)) throw createStatusError(`LOCK "${path}"`, 423);
-  if (isSuccessful(response)) {
-    return { path, token: getLockToken(response), hasPlaceholder: status === 201 };
-  }
+  if (!isSuccessful(response)) await assertLockingUnsupported(client, path, response.status);
 
+  const xml = new TextDecoder().decode(response.body);
+  const grantedSeconds = Number(GRANTED_TIMEOUT_PATTERN.exec(xml)?.[1]) || timeoutSeconds;
+  const headerToken = response.headers['lock-token']?.replace(/[<>\s]/g, '');
+  return {
+    path,
+    token: headerToken ?? BODY_TOKEN_PATTERN.exec(xml)?.[1] ?? null,
+    hasPlaceholder: response.status === 201,
+    expiresAt: requestedAt + Math.min(grantedSeconds, timeoutSeconds) * 1000,
+  };
+}
+
+/**
+ * Servers without locking answer 501 or one of several 4xx. If `status` means that writing is
+ * refused, the write that follows reports it.
+ */
+async function assertLockingUnsupported(client: WebDavClient, path: string, status: number) {
   await assertParentExists(client, path);
-  // Servers without locking answer 501 or one of several 4xx. If the status means that writing is
-  // refused, the write that follows reports it.
   const isUnsupported = status === 501 || (status >= 400 && status < 500);
   if (!isUnsupported) throw createStatusError(`LOCK "${path}"`, status);
-  return { path, token: null, hasPlaceholder: false };
 }
 
 export function getLockHeaders({ token }: Lock): Record<string, string> {
@@ -91,9 +107,4 @@ export async function retryWhileLocked(sendRequest: () => Promise<HttpResponse>)
 /** lighttpd reports the conflict inside a multistatus. */
 function isLockConflict({ status, body }: HttpResponse): boolean {
   return status === 423 || (status === 207 && new TextDecoder().decode(body).includes(' 423 '));
-}
-
-function getLockToken({ headers, body }: HttpResponse): string | null {
-  const headerToken = headers['lock-token']?.replace(/[<>\s]/g, '');
-  return headerToken || (BODY_TOKEN_PATTERN.exec(new TextDecoder().decode(body))?.[1] ?? null);
 }

@@ -1,9 +1,9 @@
 import { XMLParser } from 'fast-xml-parser';
 
-import { waitForTimeout } from '@/services/sources/waitForTimeout';
+import { TimeSlice } from '@/services/indexing/timeSlice';
 
-/** Parsing is synchronous, so a large listing is parsed in slices of about this many characters. */
-const SLICE_LENGTH = 48_000;
+/** Parsing is synchronous, so a large listing is parsed in chunks of about this many characters. */
+const CHUNK_LENGTH = 48_000;
 
 const OPENING_TAG_PATTERN = /<(?:[\w.-]+:)?multistatus(?:\s[^>]*)?>/;
 const CLOSING_TAG_PATTERN = /<\/(?:[\w.-]+:)?multistatus\s*>\s*$/;
@@ -46,9 +46,10 @@ export async function parseMultistatus(body: Uint8Array): Promise<DavResource[] 
 
   const content = xml.slice(openingTag.index + openingTag[0].length, closingTag.index);
   const resources: DavResource[] = [];
-  for (const slice of splitAtResponses(content)) {
-    if (resources.length > 0) await waitForTimeout(0);
-    const responses = parseResponses(slice);
+  const timeSlice = new TimeSlice();
+  for (const chunk of splitAtResponses(content)) {
+    await timeSlice.yieldIfExpired();
+    const responses = parseResponses(chunk);
     if (!responses) return null;
     resources.push(...responses.map(toResource));
   }
@@ -56,15 +57,15 @@ export async function parseMultistatus(body: Uint8Array): Promise<DavResource[] 
 }
 
 function splitAtResponses(content: string): string[] {
-  const slices: string[] = [];
+  const chunks: string[] = [];
   for (let startIndex = 0; startIndex < content.length;) {
-    RESPONSE_END_PATTERN.lastIndex = startIndex + SLICE_LENGTH;
+    RESPONSE_END_PATTERN.lastIndex = startIndex + CHUNK_LENGTH;
     const match = RESPONSE_END_PATTERN.exec(content);
     const endIndex = match ? match.index + match[0].length : content.length;
-    slices.push(content.slice(startIndex, endIndex));
+    chunks.push(content.slice(startIndex, endIndex));
     startIndex = endIndex;
   }
-  return slices;
+  return chunks;
 }
 
 function parseResponses(xml: string): XmlElement[] | null {

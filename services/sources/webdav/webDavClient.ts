@@ -30,6 +30,11 @@ export interface WebDavClientDependencies {
   rootUrl: string;
 }
 
+interface RequestOptions extends Partial<Omit<HttpRequest, 'method'>> {
+  /** From this time on, the request is not sent, and rejects with `locked`. */
+  deadline?: number;
+}
+
 /** Authenticated, throttled HTTP below one WebDAV collection. */
 export class WebDavClient {
   private readonly throttle = new RequestThrottle(MAX_CONNECTIONS_PER_HOST);
@@ -47,14 +52,18 @@ export class WebDavClient {
   sendRequest(
     method: string,
     path: string,
-    options: Partial<Omit<HttpRequest, 'method'>> = {},
+    { deadline = Infinity, ...options }: RequestOptions = {},
     transport: HttpClient['sendRequest'] = (request) => this.dependencies.http.sendRequest(request),
   ): Promise<ResolvedResponse> {
-    const firstRequest = { method, url: this.getUrl(path), ...options };
-    return followRedirects(
-      (request) => this.sendAuthorized(path, request, transport),
-      firstRequest,
-    );
+    const sendBeforeDeadline = async (request: HttpRequest) => {
+      if (Date.now() < deadline) return transport(request);
+      throw new SourceError('locked', `${method} "${path}" was not sent before its deadline`);
+    };
+    return followRedirects((request) => this.sendAuthorized(path, request, sendBeforeDeadline), {
+      method,
+      url: this.getUrl(path),
+      ...options,
+    });
   }
 
   async readFile(path: string, signal?: AbortSignal): Promise<Uint8Array | null> {
@@ -81,6 +90,11 @@ export class WebDavClient {
     if (!isSuccessful(response)) throw createStatusError(`PUT "${path}"`, response.status);
   }
 
+  /** Makes the next request read the keychain again. */
+  clearCredentials(): void {
+    this.authorization = null;
+  }
+
   private async sendAuthorized(
     path: string,
     request: HttpRequest,
@@ -93,8 +107,7 @@ export class WebDavClient {
       .catch((error: unknown) => rethrowTransportError(requestName, error));
     if (response.status !== 401) return response;
 
-    // The next request reads the keychain again, and so uses a password entered in the meantime.
-    this.authorization = null;
+    this.clearCredentials();
     throw createStatusError(requestName, response.status);
   }
 

@@ -1,8 +1,8 @@
 import { MAX_CONNECTIONS_PER_HOST } from '@/platform/http';
 import type { Sandbox, SandboxPath } from '@/platform/sandbox';
 import { createStatusError } from '@/services/sources/httpProtocol';
-import { isCaseOnlyRename, renameCaseOnly } from '@/services/sources/renameCaseOnly';
-import { SourceError } from '@/services/sources/sourceError';
+import { moveWithCaseFallback } from '@/services/sources/moveWithCaseFallback';
+import { hasErrorCode, SourceError } from '@/services/sources/sourceError';
 import type { ListingOptions, VaultSource } from '@/services/sources/vaultSource';
 import { walkTree } from '@/services/sources/walkTree';
 
@@ -29,7 +29,7 @@ export class WebDavSource implements VaultSource {
     return walkTree({
       ...options,
       concurrency: this.maxConcurrency,
-      listDirectory: (directoryPath) => listChildren(this.client, directoryPath, options.signal),
+      listDirectory: (directoryPath) => this.listForWalk(directoryPath, options.signal),
     });
   }
 
@@ -88,14 +88,13 @@ export class WebDavSource implements VaultSource {
     throw createStatusError(`MKCOL "${path}"`, status);
   }
 
-  moveEntry(sourcePath: string, destinationPath: string, isDirectory: boolean) {
-    const moveEntry = (fromPath: string, toPath: string) =>
-      moveResource(this.client, { sourcePath: fromPath, destinationPath: toPath, isDirectory });
-    if (!isCaseOnlyRename(sourcePath, destinationPath)) {
-      return moveEntry(sourcePath, destinationPath);
-    }
-    const listDirectory = (directoryPath: string) => this.listDirectory(directoryPath);
-    return renameCaseOnly({ sourcePath, destinationPath, listDirectory, moveEntry });
+  moveEntry(sourcePath: string, destinationPath: string, isDirectory: boolean): Promise<void> {
+    return moveWithCaseFallback(this, {
+      sourcePath,
+      destinationPath,
+      sendMove: (fromPath, toPath) =>
+        moveResource(this.client, { sourcePath: fromPath, destinationPath: toPath, isDirectory }),
+    });
   }
 
   async deleteEntry(path: string, isDirectory: boolean) {
@@ -105,5 +104,18 @@ export class WebDavSource implements VaultSource {
     if (status >= 300 && status !== 404) throw createStatusError(`DELETE "${path}"`, status);
   }
 
-  async close() {}
+  async close() {
+    this.client.clearCredentials();
+  }
+
+  /** A 401 or a lasting 503 concerns only one directory if the root still answers. */
+  private async listForWalk(directoryPath: string, signal?: AbortSignal) {
+    try {
+      return await listChildren(this.client, directoryPath, signal);
+    } catch (error) {
+      if (directoryPath === '' || !hasErrorCode(error, 'unauthorized', 'throttled')) throw error;
+      await this.getEntry('');
+      throw new SourceError('forbidden', error.message);
+    }
+  }
 }

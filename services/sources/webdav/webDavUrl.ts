@@ -11,7 +11,9 @@ export function normalizeWebDavUrl(input: string): string | null {
   const url = parseUrl(withScheme.replace(/[?#]|%(?![\da-f]{2})/gi, encodeURIComponent));
   if (!url || !['http:', 'https:'].includes(url.protocol)) return null;
   if (url.username !== '' || url.password !== '' || url.hostname.includes('%')) return null;
-  return url.origin + `${url.pathname}/`.replace(/\/{2,}/g, '/');
+  // `URL` leaves these characters raw, but Foundation accepts them only in encoded form.
+  const path = url.pathname.replace(/[[\]|^]/g, encodeURIComponent);
+  return url.origin + `${path}/`.replace(/\/{2,}/g, '/');
 }
 
 /** Resolves `reference` against `baseUrl`. Returns null when the result is on another origin. */

@@ -35,10 +35,10 @@ export class FakeDrive {
     if (!items.has(ROOT_ID)) this.insertItem(null, 'root');
   }
 
-  writeFile(path: string, bytes: Uint8Array): StoredItem {
+  writeFile(path: string, bytes: Uint8Array, modifiedAt?: number): StoredItem {
     const parent = this.createDirectory(getParentPath(path));
     const file = this.findItem(path) ?? this.createItem(parent.id, getBaseName(path));
-    return this.setContent(file, bytes);
+    return this.setContent(file, bytes, modifiedAt);
   }
 
   readFile(path: string): Uint8Array | null {
@@ -103,9 +103,9 @@ export class FakeDrive {
     return this.insertItem(parentId, name);
   }
 
-  setContent(item: StoredItem, bytes: Uint8Array): StoredItem {
+  setContent(item: StoredItem, bytes: Uint8Array, modifiedAt = Date.now()): StoredItem {
     const content = { bytes, hash: computeQuickXorHash(bytes), sequence: this.sequence };
-    return this.recordChange({ ...item, content, modifiedAt: Date.now() });
+    return this.recordChange({ ...item, content, modifiedAt });
   }
 
   moveItem(item: StoredItem, parentId: string, name: string): StoredItem {

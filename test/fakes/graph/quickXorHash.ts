@@ -1,3 +1,5 @@
+import { encodeBase64 } from '@/services/files/base64';
+
 const HASH_BYTE_COUNT = 20;
 const SHIFT_BIT_COUNT = 11;
 
@@ -16,5 +18,5 @@ export function computeQuickXorHash(bytes: Uint8Array): string {
   });
   // The length goes into the last 64 bits, in little-endian order.
   for (let index = 0; index < 4; index++) xorByte(12 + index, bytes.length >>> (index * 8));
-  return btoa(String.fromCharCode(...hash));
+  return encodeBase64(hash);
 }

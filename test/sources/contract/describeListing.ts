@@ -93,6 +93,12 @@ export function describeListing(createFixture: CreateSourceFixture) {
       });
     });
 
+    test('describes the vault root', async () => {
+      const { source } = await createFixture();
+
+      expect(await source.getEntry('')).toMatchObject({ isDirectory: true });
+    });
+
     test.each(['missing.md', 'missing/a.md'])('confirms that %s does not exist', async (path) => {
       const { source } = await createFixture();
 

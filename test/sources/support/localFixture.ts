@@ -5,14 +5,13 @@ import { InMemorySandbox } from '@/test/fakes/InMemorySandbox';
 export async function createLocalFixture() {
   const sandbox = new InMemorySandbox();
   const directoryAccess = new FakeDirectoryAccess({ sandbox });
-  const { bookmark } = await directoryAccess.pickDirectory();
-  const renewedBookmarks: string[] = [];
+  const vaultRecord = await directoryAccess.pickDirectory();
   const source = new LocalSource({
     directoryAccess,
-    bookmark,
-    async onBookmarkRenewed(renewedBookmark) {
-      renewedBookmarks.push(renewedBookmark);
+    getBookmark: () => vaultRecord.bookmark,
+    async onBookmarkRenewed(bookmark) {
+      vaultRecord.bookmark = bookmark;
     },
   });
-  return { source, sandbox, directoryAccess, bookmark, renewedBookmarks };
+  return { source, sandbox, directoryAccess, vaultRecord };
 }

@@ -1,41 +1,31 @@
 import { randomUUID } from 'node:crypto';
-import fs from 'node:fs/promises';
-import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { WEBDAV_TEST_LOGIN } from '@/dev/testLogins';
-import { startWebDavServer } from '@/dev/webdav/startWebDavServer';
 import { saveWebDavCredentials } from '@/services/sources/webdav/webDavCredentials';
 import { WebDavSource } from '@/services/sources/webdav/webDavSource';
 import { createBufferedHttpClient } from '@/test/fakes/createBufferedHttpClient';
 import { createRequestSender } from '@/test/fakes/createRequestSender';
 import { InMemoryKeyValueStore } from '@/test/fakes/InMemoryKeyValueStore';
 import { InMemorySandbox } from '@/test/fakes/InMemorySandbox';
+import { TestServer } from '@/test/support/TestServer';
 
 import { InterceptedHttp } from './InterceptedHttp';
 
-export interface TestServer {
+interface RunningServer {
   url: string;
   directoryPath: string;
   stop(): Promise<void>;
 }
 
-export async function startTemporaryDevServer(): Promise<TestServer> {
-  const directoryPath = await fs.mkdtemp(join(tmpdir(), 'galpi-webdav-'));
-  const server = await startWebDavServer({ directoryPath });
-  return {
-    url: server.url,
-    directoryPath,
-    async stop() {
-      await server.stop();
-      await fs.rm(directoryPath, { recursive: true });
-    },
-  };
+async function startDevServer(): Promise<RunningServer> {
+  const server = await TestServer.start();
+  return { url: server.url, directoryPath: server.directoryPath, stop: () => server.dispose() };
 }
 
 /** Runs a server for the enclosing test block. Returns a function that opens an empty vault. */
-export function setUpWebDavServer(startServer = startTemporaryDevServer) {
-  let server: TestServer;
+export function setUpWebDavServer(startServer = startDevServer) {
+  let server: RunningServer;
   beforeAll(async () => {
     server = await startServer();
   });
@@ -50,12 +40,11 @@ export function setUpWebDavServer(startServer = startTemporaryDevServer) {
       ...(await connectToWebDav(rootUrl)),
       otherSource: (await connectToWebDav(rootUrl)).source,
       directoryPath: join(server.directoryPath, vaultName),
-      deleteRoot: () => serverRoot.deleteEntry(vaultName, true),
     };
   };
 }
 
-export async function connectToWebDav(rootUrl: string) {
+async function connectToWebDav(rootUrl: string) {
   const sandbox = new InMemorySandbox();
   const network = new InterceptedHttp(createRequestSender(nodeFetch));
   const dependencies = {
