@@ -5,7 +5,7 @@ import type { SyncErrorCode, SyncFailure } from './syncStatus';
 
 const OUTDATED_LISTING_CODES: readonly SyncErrorCode[] = ['notFound', 'alreadyExists'];
 
-export function createAbsenceError(sourcePath: string | null): SourceError {
+export function createAbsenceError(sourcePath: string): SourceError {
   return new SourceError('notFound', `"${sourcePath}" does not exist at the source`);
 }
 

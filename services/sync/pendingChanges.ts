@@ -8,11 +8,13 @@ import { isUnconfirmedCreation, selectRecords, type SyncRecord } from './syncRec
 export interface PendingChange {
   path: string;
   type: 'create' | 'edit' | 'move' | 'delete';
+  /** Only this device has the content, so `exportPendingFiles` includes it. */
+  isExportable: boolean;
 }
 
 function getChangeType(record: SyncRecord): PendingChange['type'] {
   if (record.entryId === null) return 'delete';
-  if (record.sourcePath === null || isUnconfirmedCreation(record)) return 'create';
+  if (isUnconfirmedCreation(record)) return 'create';
   return record.isDirty ? 'edit' : 'move';
 }
 
@@ -28,6 +30,8 @@ export async function listPendingChanges(executor: SqlExecutor): Promise<Pending
   return records.map((record) => ({
     path: record.path ?? record.sourcePath?.normalize('NFC') ?? '',
     type: getChangeType(record),
+    isExportable:
+      record.path !== null && record.isDirty && (record.hasContent || record.stagedPath !== null),
   }));
 }
 

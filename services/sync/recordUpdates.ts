@@ -65,7 +65,7 @@ export async function detachRecords(transaction: SqlExecutor, recordIds: readonl
   await transaction.runStatement(
     `UPDATE sync_records
      SET source_path = NULL, source_path_key = NULL, validator = NULL, item_id = NULL,
-       is_stale = FALSE, is_moved = FALSE, is_dirty = NOT is_directory
+       is_stale = FALSE, is_moved = FALSE, is_dirty = TRUE
      WHERE id IN (SELECT value FROM json_each(?))`,
     parameters,
   );

@@ -22,7 +22,7 @@ CREATE TABLE sync_records (
   sent_path TEXT,
   staged_path TEXT,
   copied_record_id INTEGER REFERENCES sync_records (id) ON DELETE SET NULL,
-  is_pending INTEGER AS (entry_id IS NULL OR source_path IS NULL OR is_dirty OR is_moved)
+  is_pending INTEGER AS (entry_id IS NULL OR is_dirty OR is_moved)
 );
 CREATE INDEX sync_records_by_source_path ON sync_records (source_path);
 CREATE INDEX sync_records_pending ON sync_records (source_path_key) WHERE is_pending;

@@ -20,7 +20,7 @@ export interface SyncRecord {
   itemId: string | null;
   /** The content at the source is unknown, and must be read before anything is sent. */
   isStale: boolean;
-  /** The local content is not at the source yet. */
+  /** The entry's creation or its local content is not confirmed by the source yet. */
   isDirty: boolean;
   /** The local name or parent is not at the source yet. Descendants move with their directory. */
   isMoved: boolean;
@@ -105,14 +105,19 @@ export async function readSnapshots(
   return snapshots ?? { baseBytes: null, sentBytes: null };
 }
 
-/** The creation may have been sent, but the file has never been seen at the source. */
+export function requireSourcePath({ id, sourcePath }: SyncRecord): string {
+  if (sourcePath === null) throw new Error(`Record ${id} has no sourcePath`);
+  return sourcePath;
+}
+
+/** The creation may have been sent, but the entry has never been seen at the source. */
 export function isUnconfirmedCreation(record: SyncRecord): boolean {
   return record.isDirty && !record.hasBase;
 }
 
 /** A new file whose content is outside the database, and so is uploaded from disk. */
 export function isStreamedUpload(record: SyncRecord): boolean {
-  return record.entryId !== null && record.isDirty && !record.hasContent;
+  return record.entryId !== null && !record.isDirectory && record.isDirty && !record.hasContent;
 }
 
 /** The best evidence that is available for a file whose content is not on the device. */

@@ -16,7 +16,7 @@ export async function queueCreation(
 ) {
   await transaction.runStatement(
     `INSERT INTO sync_records (entry_id, is_directory, is_dirty, staged_path)
-     SELECT id, kind = 'directory', kind != 'directory', ? FROM entries WHERE id = ?`,
+     SELECT id, kind = 'directory', TRUE, ? FROM entries WHERE id = ?`,
     [stagedPath, entryId],
   );
 }
@@ -25,7 +25,7 @@ export async function queueCreation(
 export async function queueCopies(transaction: SqlExecutor, copies: readonly EntryCopy[]) {
   await transaction.runStatement(
     `INSERT INTO sync_records (entry_id, is_directory, is_dirty, staged_path, copied_record_id)
-     SELECT value ->> 'id', is_directory, NOT is_directory, staged_path,
+     SELECT value ->> 'id', is_directory, TRUE, staged_path,
        CASE WHEN NOT is_directory AND staged_path IS NULL
          AND NOT EXISTS (SELECT 1 FROM contents WHERE entry_id = original.entry_id)
        THEN coalesce(copied_record_id, original.id) END

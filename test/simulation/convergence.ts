@@ -17,10 +17,10 @@ export function readSourceFiles(storage: InMemoryStorage) {
 
 /** The device is idle, and has the source's tree and the source's text for every note. */
 export async function assertConverged(device: TestDevice) {
-  const { state, pendingCount, failures, errorCode, massDeletion } = device.sync.getStatus();
+  const { state, pendingCount, failures, errorDetail, massDeletion } = device.sync.getStatus();
   assert.deepEqual(
-    { state, pendingCount, failures, errorCode, massDeletion },
-    { state: 'ready', pendingCount: 0, failures: [], errorCode: null, massDeletion: null },
+    { state, pendingCount, failures, errorDetail, massDeletion },
+    { state: 'ready', pendingCount: 0, failures: [], errorDetail: undefined, massDeletion: null },
   );
 
   const sourceFiles = readSourceFiles(device.remote.storage);

@@ -145,3 +145,17 @@ test('keeps a new remote note out of the trash when its directory is trashed', a
 
   expect(device.remote.getTexts()).toEqual({ 'd/new.md': 'N', '.trash/d/a.md': 'A' });
 });
+
+test('keeps a remote edit in a trashed directory whose notes differ only in letter case', async () => {
+  const device = await createSyncedDevice({ 'd/a.md': 'lower', 'd/A.md': 'upper' });
+  await device.moveEntry('d', '.trash/d');
+  device.remote.setText('d/a.md', 'edited');
+
+  await device.sync.requestUpload();
+
+  expect(device.remote.getTexts()).toEqual({
+    'd/a.md': 'edited',
+    '.trash/d/A.md': 'upper',
+    '.trash/d/a 2.md': 'lower',
+  });
+});

@@ -145,6 +145,17 @@ describe('a remote move', () => {
   });
 });
 
+test('leaves no stray directory when one is renamed after a creation with a lost response', async () => {
+  const original = await createSyncedDevice();
+  await original.files.createDirectory('d');
+  const device = await crashAfterCall(original, 'createDirectory');
+  await device.moveEntry('d', 'e');
+
+  await device.sync.syncNow();
+
+  expect([...device.remote.storage.items.keys()]).toEqual(['e']);
+});
+
 test('merges directories that both sides created with one name', async () => {
   const device = await createSyncedDevice();
   await device.createNote('d/a.md', 'A');

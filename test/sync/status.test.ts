@@ -81,10 +81,10 @@ test('lists each kind of pending change', async () => {
   await device.deleteEntry('d.md');
 
   expect(await device.sync.listPendingChanges()).toEqual([
-    { path: 'a.md', type: 'create' },
-    { path: 'b.md', type: 'edit' },
-    { path: 'c', type: 'move' },
-    { path: 'd.md', type: 'delete' },
+    { path: 'a.md', type: 'create', isExportable: true },
+    { path: 'b.md', type: 'edit', isExportable: true },
+    { path: 'c', type: 'move', isExportable: false },
+    { path: 'd.md', type: 'delete', isExportable: false },
   ]);
 });
 

@@ -1,19 +1,31 @@
-import type { SqlExecutor } from '@/platform/sqlite';
 import { insertContents } from '@/services/files/entryTable';
 import { MAX_NOTE_BYTES } from '@/services/files/fileStore';
 import { isVisibleNotePath } from '@/services/files/paths';
-import type { TransactionFileTree } from '@/services/files/transactionFileTree';
 import { SourceError } from '@/services/sources/sourceError';
 
 import { createAbsenceError } from '../failureLog';
 import { isolateFailure, runTasks, type SyncContext } from '../syncContext';
-import { selectRecords, type SyncRecord } from '../syncRecords';
+import { requireSourcePath, selectRecords, type SyncRecord } from '../syncRecords';
 import { type Download, DownloadBuffer } from './downloadBuffer';
 import { reconcileContent } from './reconcileContent';
 
 /** Reads the stale files that have local content. Sending any change depends on their state. */
 export async function downloadChangedFiles(context: SyncContext) {
-  await downloadRecords(context, await selectStaleRecords(context, 'hasContent'), () => false);
+  const { files, status } = context;
+  const records = startDownloads(context, await selectStaleRecords(context, 'hasContent'));
+
+  async function downloadFile(record: SyncRecord) {
+    const bytes = await readSourceFile(context, record);
+    const hasChanged = await files.runSyncTransaction((tree, transaction) =>
+      reconcileContent(tree, transaction, record.id, bytes),
+    );
+    if (hasChanged) status.incrementCounter('downloadedCount', 1);
+  }
+
+  await runTasks(context, records, async (record) => {
+    await isolateFailure(context, record, 'download', () => downloadFile(record));
+    status.advanceProgress(1);
+  });
 }
 
 /**
@@ -22,36 +34,14 @@ export async function downloadChangedFiles(context: SyncContext) {
  */
 export async function downloadNewFiles(context: SyncContext) {
   const { status } = context;
-  const records = await selectStaleRecords(context, 'NOT hasContent');
-  const readNoteCount = Math.max(0, status.getStatus().foundNoteCount - countNotes(records));
-  status.updateCounters({ readNoteCount });
-  await downloadRecords(context, records, context.isNextCycleRequested);
-}
+  const staleRecords = await selectStaleRecords(context, 'NOT hasContent');
+  const readNoteCount = status.getStatus().foundNoteCount - countVisibleNotes(staleRecords);
+  status.updateCounters({ readNoteCount: Math.max(0, readNoteCount) });
 
-function selectStaleRecords({ database }: SyncContext, condition: string) {
-  return selectRecords(
-    database,
-    `is_stale AND path IS NOT NULL AND ${condition} ORDER BY source_modified_at DESC`,
-  );
-}
-
-function countNotes(records: readonly SyncRecord[]): number {
-  return records.filter(({ sourcePath }) => sourcePath && isVisibleNotePath(sourcePath)).length;
-}
-
-async function downloadRecords(
-  context: SyncContext,
-  staleRecords: readonly SyncRecord[],
-  shouldStop: () => boolean,
-) {
-  const records = staleRecords.filter((record) => !context.failures.hasFailed(record));
-  if (records.length === 0) return;
-  context.status.startPhase('downloading', records.length);
-
-  const buffer = new DownloadBuffer((downloads) => commitDownloads(context, downloads));
+  const buffer = new DownloadBuffer((downloads) => commitNewFiles(context, downloads));
   try {
-    await runTasks(context, records, async (record) => {
-      if (shouldStop()) return;
+    await runTasks(context, startDownloads(context, staleRecords), async (record) => {
+      if (context.isNextCycleRequested()) return;
       const bytes = await isolateFailure(context, record, 'download', () =>
         readSourceFile(context, record),
       );
@@ -62,54 +52,56 @@ async function downloadRecords(
   }
 }
 
-async function readSourceFile({ source, signal }: SyncContext, record: SyncRecord) {
-  const { sourcePath, sourceSizeBytes, itemId } = record;
+function selectStaleRecords({ database }: SyncContext, condition: string) {
+  return selectRecords(
+    database,
+    `is_stale AND path IS NOT NULL AND ${condition} ORDER BY source_modified_at DESC`,
+  );
+}
+
+/** Reports the phase, and returns the records that have not already failed. */
+function startDownloads({ failures, status }: SyncContext, staleRecords: readonly SyncRecord[]) {
+  const records = staleRecords.filter((record) => !failures.hasFailed(record));
+  if (records.length > 0) status.startPhase('downloading', records.length);
+  return records;
+}
+
+function countVisibleNotes(records: readonly SyncRecord[]): number {
+  return records.filter(({ sourcePath }) => sourcePath && isVisibleNotePath(sourcePath)).length;
+}
+
+async function readSourceFile({ database, source, signal }: SyncContext, record: SyncRecord) {
+  const { id, sourceSizeBytes, itemId } = record;
+  const sourcePath = requireSourcePath(record);
   if (sourceSizeBytes > MAX_NOTE_BYTES) {
     throw new SourceError(
       'tooLarge',
       `"${sourcePath}" has ${sourceSizeBytes} bytes, expected at most ${MAX_NOTE_BYTES}`,
     );
   }
-  const bytes = sourcePath === null ? null : await source.readFile(sourcePath, signal, itemId);
+  const bytes = await source.readFile(sourcePath, signal, itemId);
   if (!bytes) throw createAbsenceError(sourcePath);
+  // The file changed after it was listed, so the validator does not describe `bytes`.
+  if (bytes.length !== sourceSizeBytes) {
+    await database.runStatement('UPDATE sync_records SET validator = NULL WHERE id = ?', [id]);
+  }
   return bytes;
 }
 
-async function commitDownloads({ files, status }: SyncContext, downloads: readonly Download[]) {
-  const firstDownloads = downloads.filter(({ record }) => !record.hasContent);
-  let changedCount = 0;
+async function commitNewFiles({ files, status }: SyncContext, downloads: readonly Download[]) {
+  const contents = downloads.map(({ record, bytes }) => ({ entryId: record.entryId, bytes }));
   await files.runSyncTransaction(async (tree, transaction) => {
-    await storeFirstDownloads(tree, transaction, firstDownloads);
-    for (const { record, bytes } of downloads) {
-      if (record.hasContent && (await reconcileContent(tree, transaction, record.id, bytes))) {
-        changedCount++;
-      }
-      // The file changed after it was listed, so the validator does not describe `bytes`.
-      if (bytes.length !== record.sourceSizeBytes) {
-        await transaction.runStatement('UPDATE sync_records SET validator = NULL WHERE id = ?', [
-          record.id,
-        ]);
-      }
-    }
+    const entryIds = await insertContents(transaction, contents);
+    await transaction.runStatement(
+      'UPDATE sync_records SET is_stale = FALSE WHERE entry_id IN (SELECT value FROM json_each(?))',
+      [JSON.stringify(entryIds)],
+    );
+    tree.reportChanges(entryIds);
   });
   status.advanceProgress(downloads.length);
-  status.incrementCounter('downloadedCount', firstDownloads.length + changedCount);
-  status.incrementCounter('readNoteCount', countNotes(firstDownloads.map(({ record }) => record)));
-}
-
-async function storeFirstDownloads(
-  files: TransactionFileTree,
-  transaction: SqlExecutor,
-  downloads: readonly Download[],
-) {
-  if (downloads.length === 0) return;
-  const entryIds = await insertContents(
-    transaction,
-    downloads.map(({ record, bytes }) => ({ entryId: record.entryId, bytes })),
+  status.incrementCounter('downloadedCount', downloads.length);
+  status.incrementCounter(
+    'readNoteCount',
+    countVisibleNotes(downloads.map(({ record }) => record)),
   );
-  await transaction.runStatement(
-    'UPDATE sync_records SET is_stale = FALSE WHERE entry_id IN (SELECT value FROM json_each(?))',
-    [JSON.stringify(entryIds)],
-  );
-  files.reportChanges(entryIds);
 }

@@ -5,6 +5,7 @@ import { writeContent } from '@/services/files/entryTable';
 import type { VaultEntry } from '@/services/files/fileStore';
 import { getParentPath, TRASH_DIRECTORY_PATH } from '@/services/files/paths';
 import type { TransactionFileTree } from '@/services/files/transactionFileTree';
+import { findRecoveryPath } from '@/services/files/uniquePaths';
 import { recordInterruptedUpload, recordVersions } from '@/services/history/versionTable';
 
 import { advanceBase, markClean } from '../recordUpdates';
@@ -46,7 +47,7 @@ export async function reconcileContent(
     record.isDirty && (sentBytes !== null || !areBytesEqual(local.bytes, baseBytes));
   if (isTrashPending(entry.path, record.sourcePath)) {
     const restored = await moveOutOfTrash(files, entry.id, record.sourcePath);
-    await keepBoth(files, restored, entry.path, sourceBytes);
+    await keepBoth(files, restored, await findRecoveryPath(files, entry.path), sourceBytes);
   } else if (hasLocalEdit && !isReplaceableSidecar(entry, baseBytes)) {
     const copyPath = await files.findConflictPath(entry.path);
     const originalId = await keepBoth(files, entry, copyPath, sourceBytes);

@@ -2,7 +2,7 @@ import { isolateFailure, runTasks, type SyncContext } from '../syncContext';
 import { getRecord, isStreamedUpload, selectRecords, type SyncRecord } from '../syncRecords';
 import { pushContent } from './pushContent';
 import { pushDeletion } from './pushDeletion';
-import { moveToIntermediatePath, pushLocation } from './pushLocation';
+import { moveToIntermediatePath, pushMove, pushNewDirectory } from './pushLocation';
 import { pushStreamedFile } from './pushStreamedFile';
 import { findOccupant, type PushResult } from './targetPaths';
 
@@ -71,13 +71,13 @@ async function pushRecord(context: SyncContext, recordId: number): Promise<PushR
   // The next cycle reads the file first.
   if (record.isStale && record.hasContent) return 'done';
 
-  if (record.isDirty) {
-    const result = isStreamedUpload(record)
-      ? await pushStreamedFile(context, record)
-      : await pushContent(context, recordId);
-    if (result === 'blocked') return result;
-  }
-  return pushLocation(context, recordId);
+  if (record.isDirty && (await pushDirtyEntry(context, record)) === 'blocked') return 'blocked';
+  return pushMove(context, recordId);
+}
+
+function pushDirtyEntry(context: SyncContext, record: SyncRecord): Promise<PushResult> {
+  if (record.isDirectory) return pushNewDirectory(context, record);
+  return record.hasContent ? pushContent(context, record.id) : pushStreamedFile(context, record);
 }
 
 /** Returns false when the records only wait for changes that have failed. */

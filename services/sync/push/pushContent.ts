@@ -42,8 +42,8 @@ export async function pushContent(context: SyncContext, recordId: number): Promi
 async function journalWrite(transaction: SqlExecutor, recordId: number): Promise<Write | null> {
   const record = await getRecord(transaction, recordId);
   const bytes = record?.entryId && (await readContent(transaction, record.entryId));
-  if (!record || !bytes) return null;
-  const sourcePath = await reserveSourcePath(transaction, record);
+  if (!bytes) return null;
+  const sourcePath = await reserveSourcePath(transaction, recordId);
   if (sourcePath === null) return null;
 
   const { baseBytes } = await readSnapshots(transaction, recordId);

@@ -6,15 +6,20 @@ import { SourceError } from '@/services/sources/sourceError';
 import { createAbsenceError } from '../failureLog';
 import { deleteRecords } from '../recordUpdates';
 import type { SyncContext } from '../syncContext';
-import { isSameVersion, readSnapshots, selectRecords, type SyncRecord } from '../syncRecords';
+import {
+  isSameVersion,
+  readSnapshots,
+  requireSourcePath,
+  selectRecords,
+  type SyncRecord,
+} from '../syncRecords';
 import { compareStagedFile } from './stagedFiles';
 import type { PushResult } from './targetPaths';
 
 /** Deletes an entry only while the source holds nothing there that the user has not seen. */
 export async function pushDeletion(context: SyncContext, record: SyncRecord): Promise<PushResult> {
   const { database, source } = context;
-  const { sourcePath } = record;
-  if (sourcePath === null) throw new Error(`Tombstone ${record.id} has no sourcePath`);
+  const sourcePath = requireSourcePath(record);
   const dependents = await selectRecords(
     database,
     `${getDescendantCondition('source_path')} OR copied_record_id = ?2 LIMIT 1`,

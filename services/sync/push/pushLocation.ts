@@ -1,38 +1,57 @@
 import { getIntermediatePath } from '@/services/files/uniquePaths';
 
+import { markClean } from '../recordUpdates';
 import type { SyncContext } from '../syncContext';
-import { getRecord, type SyncRecord } from '../syncRecords';
-import { findReadyTargetPath, type PushResult, recordLocation } from './targetPaths';
+import { getRecord, requireSourcePath, type SyncRecord } from '../syncRecords';
+import {
+  findReadyTargetPath,
+  type PushResult,
+  recordLocation,
+  reserveSourcePath,
+} from './targetPaths';
 
-/** Sends the pending creation of a directory, or the pending move of any entry. */
-export async function pushLocation(context: SyncContext, recordId: number): Promise<PushResult> {
-  const change = await context.database.runTransaction(async (transaction) => {
+/** Creating a directory can be repeated, so a lost response needs no recovery. */
+export async function pushNewDirectory(
+  { database, files, source }: SyncContext,
+  { id, entryId }: SyncRecord,
+): Promise<PushResult> {
+  const path = await database.runTransaction((transaction) => reserveSourcePath(transaction, id));
+  if (path === null) return 'blocked';
+  await source.createDirectory(path);
+  await files.runSyncTransaction(async (tree, transaction) => {
+    await markClean(transaction, id);
+    if (entryId) tree.reportChanges([entryId]);
+  });
+  return 'done';
+}
+
+/** Sends the pending move of an entry, if it has one. */
+export async function pushMove(context: SyncContext, recordId: number): Promise<PushResult> {
+  const move = await context.database.runTransaction(async (transaction) => {
     const record = await getRecord(transaction, recordId);
-    if (!record?.path || (record.sourcePath !== null && !record.isMoved)) return null;
+    if (!record?.path || !record.isMoved) return null;
     return { record, targetPath: await findReadyTargetPath(transaction, record) };
   });
-  if (!change) return 'done';
-  if (change.targetPath === null) return 'blocked';
-  await sendLocation(context, change.record, change.targetPath);
+  if (!move) return 'done';
+  if (move.targetPath === null) return 'blocked';
+  await sendMove(context, move.record, move.targetPath);
   return 'done';
 }
 
 /** Frees the source path of `record`, which breaks a cycle such as two swapped names. */
-export async function moveToIntermediatePath(context: SyncContext, record: SyncRecord) {
-  if (record.sourcePath === null) return;
-  await sendLocation(context, record, getIntermediatePath(record.sourcePath, record.id));
+export function moveToIntermediatePath(context: SyncContext, record: SyncRecord) {
+  return sendMove(context, record, getIntermediatePath(requireSourcePath(record), record.id));
 }
 
-async function sendLocation(context: SyncContext, record: SyncRecord, destinationPath: string) {
+async function sendMove(context: SyncContext, record: SyncRecord, destinationPath: string) {
   const { database, files, source } = context;
-  if (record.sourcePath === null) {
-    await source.createDirectory(destinationPath);
-  } else if (record.sourcePath !== destinationPath) {
+  const sourcePath = requireSourcePath(record);
+  if (sourcePath !== destinationPath) {
     await database.runStatement('UPDATE sync_records SET sent_path = ? WHERE id = ?', [
       destinationPath,
       record.id,
     ]);
-    await source.moveEntry(record.sourcePath, destinationPath, record.isDirectory);
+    await source.moveEntry(sourcePath, destinationPath, record.isDirectory);
   }
   await files.runSyncTransaction(async (tree, transaction) => {
     await recordLocation(transaction, record.id, destinationPath);

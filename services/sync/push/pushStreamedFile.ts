@@ -24,10 +24,9 @@ export async function pushStreamedFile(
 ): Promise<PushResult> {
   const stagedPath = record.stagedPath ?? (await stageCopy(context, record));
   if (stagedPath === null) return 'done';
-  const sourcePath = await context.database.runTransaction(async (transaction) => {
-    const current = await getRecord(transaction, record.id);
-    return current && reserveSourcePath(transaction, current);
-  });
+  const sourcePath = await context.database.runTransaction((transaction) =>
+    reserveSourcePath(transaction, record.id),
+  );
   if (sourcePath === null) return 'blocked';
 
   const upload = { recordId: record.id, sourcePath, stagedPath };

@@ -26,7 +26,7 @@ async function findTargetPath(executor: SqlExecutor, record: SyncRecord): Promis
   const parentPath = getParentPath(record.path);
   if (parentPath === '') return name;
   const [parent] = await selectRecords(executor, 'path = ?', [parentPath]);
-  return parent?.sourcePath ? joinPath(parent.sourcePath, name) : null;
+  return parent?.sourcePath && !parent.isDirty ? joinPath(parent.sourcePath, name) : null;
 }
 
 /** The entry that still has the target path of `record` at the source, but is about to leave. */
@@ -66,10 +66,12 @@ export async function recordLocation(
 }
 
 /**
- * The path to upload a file to, or null while it is blocked. The path of a new file is stored
- * before the request is sent, so that after a lost response the file is looked for there.
+ * The path to send an entry to, or null while it is blocked. The path of a new entry is stored
+ * before the request is sent, so that after a lost response the entry is looked for there.
  */
-export async function reserveSourcePath(transaction: SqlExecutor, record: SyncRecord) {
+export async function reserveSourcePath(transaction: SqlExecutor, recordId: number) {
+  const record = await getRecord(transaction, recordId);
+  if (!record) return null;
   if (record.sourcePath !== null) return record.sourcePath;
   const targetPath = await findReadyTargetPath(transaction, record);
   if (targetPath !== null) await setSourcePath(transaction, record, targetPath);
