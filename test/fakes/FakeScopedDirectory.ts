@@ -15,6 +15,8 @@ export interface StoredEntry {
   isEvicted?: boolean;
 }
 
+const ROOT_ENTRY: StoredEntry = { path: '', bytes: null, modifiedAt: 0 };
+
 interface ScopeOptions {
   bookmark: string;
   entries: Map<string, StoredEntry>;
@@ -94,7 +96,8 @@ export class FakeScopedDirectory implements ScopedDirectory {
   }
 
   private findEntry(path: string) {
-    return this.getEntries().get(getPathKey(path));
+    const entries = this.getEntries();
+    return path === '' ? ROOT_ENTRY : entries.get(getPathKey(path));
   }
 
   private requireEntry(path: string): StoredEntry {
@@ -115,7 +118,7 @@ export class FakeScopedDirectory implements ScopedDirectory {
   }
 
   private assertDirectory(path: string) {
-    if (path !== '' && this.requireEntry(path).bytes !== null) {
+    if (this.requireEntry(path).bytes !== null) {
       throw new DirectoryAccessError('notFound', `"${path}" is not a directory`);
     }
   }

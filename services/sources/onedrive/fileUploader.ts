@@ -13,6 +13,8 @@ import {
 import type { GraphClient } from './graphClient';
 import { parseResponse, type NamedResponse } from './parseResponse';
 
+/** The lower of the two limits that versions of Microsoft's reference give for one request. */
+const MAX_SIMPLE_UPLOAD_BYTES = 4_000_000;
 /** 5 MiB. Graph requires a multiple of 320 KiB. */
 const RANGE_SIZE_BYTES = 16 * 327_680;
 
@@ -37,7 +39,7 @@ export class FileUploader {
   async uploadFile(itemUrl: string, sourcePath: SandboxPath, signal?: AbortSignal) {
     const file = await this.sandbox.getFile(sourcePath);
     if (!file) throw new Error(`sourcePath "${sourcePath}" does not exist`);
-    if (file.sizeBytes <= RANGE_SIZE_BYTES) {
+    if (file.sizeBytes <= MAX_SIMPLE_UPLOAD_BYTES) {
       const bytes = await this.sandbox.readFile(sourcePath);
       const response = await putContent(this.graph, { itemUrl, bytes, eTag: null, signal });
       return parseResponse(response, driveItemSchema);
