@@ -19,6 +19,7 @@ import type { EditorLabels, LoadMessage } from './messages';
 import { foldField } from './rendering/folds';
 import { frontMatterDecorations } from './rendering/frontMatterDecorations';
 import { liveMarkdown } from './rendering/liveMarkdown';
+import { tableScroller } from './rendering/tableScroller';
 import { stampLabels } from './stamps/stampLabels';
 import { stampField } from './stamps/stampState';
 import { getBodyStart } from './syntax/frontMatterRange';
@@ -54,7 +55,7 @@ export function createEditorState(note: LoadMessage, labels?: EditorLabels): Edi
       [focusTracking, syntaxWindow, resourceField, foldField],
       // Earlier marks nest inside later ones, so a highlight never splits a table cell.
       [revealHighlight, findAndReplace, suggestions, frontMatterDecorations, liveMarkdown],
-      [stampField, stampLabels],
+      [tableScroller, stampField, stampLabels],
       [resourceLoader, statusReporter, positionReporter],
     ],
   });

@@ -2,10 +2,11 @@ import type { EditorView } from '@codemirror/view';
 
 import { applyUserEdit, insertBlock, runCommand } from './editing/commands';
 import { findText, replaceMatches, stepMatch } from './editing/find';
+import { blurEditor, focusEditor } from './editing/focus';
 import { revealRange } from './editing/reveal';
 import { acceptSuggestion } from './editing/suggestions';
 import { postToHost } from './host/bridge';
-import { scrollCaretIntoView, setBottomInset } from './host/caretVisibility';
+import { setBottomInset } from './host/caretVisibility';
 import { applyHostEdit, getDocumentVersion } from './host/replication';
 import { resourceLoader } from './host/resources';
 import { clampRange } from './host/scrollPosition';
@@ -27,10 +28,9 @@ export function handleNoteMessage(view: EditorView, message: NoteMessage): void 
     case 'ping':
       return postToHost({ type: 'pong', ...getDocumentVersion(state) });
     case 'focus':
-      view.focus();
-      return scrollCaretIntoView(view);
+      return focusEditor(view);
     case 'blur':
-      return view.contentDOM.blur();
+      return blurEditor(view);
     case 'runCommand':
       return runCommand(view, message.command);
     case 'insertBlock':

@@ -3,6 +3,7 @@ import type { EditorState, TransactionSpec } from '@codemirror/state';
 import type { EditorView } from '@codemirror/view';
 
 import type { EditorCommand, EditorFormat } from '@/editor/messages';
+import { findDocumentFrontMatter } from '@/editor/syntax/frontMatterRange';
 import { findNodeAtSelection } from '@/editor/syntax/syntaxWindow';
 
 import { commitKeyboardInput } from './focus';
@@ -13,7 +14,7 @@ import { findLinkAtSelection, toggleLink } from './linkFormat';
 
 type CreateEdit = (state: EditorState) => TransactionSpec;
 
-const EDITS: Record<Exclude<EditorCommand, 'undo' | 'redo'>, CreateEdit> = {
+export const COMMAND_EDITS: Record<Exclude<EditorCommand, 'undo' | 'redo'>, CreateEdit> = {
   heading: cycleHeading,
   bold: (state) => toggleInlineFormat(state, 'bold'),
   italic: (state) => toggleInlineFormat(state, 'italic'),
@@ -37,17 +38,20 @@ export function applyUserEdit(view: EditorView, createEdit: CreateEdit): void {
 }
 
 export function runCommand(view: EditorView, command: EditorCommand): void {
+  // A keyboard shortcut can arrive while the editor is not focused.
+  view.focus();
   if (command === 'undo' || command === 'redo') {
     commitKeyboardInput(view);
     (command === 'undo' ? undo : redo)(view);
   } else {
-    applyUserEdit(view, EDITS[command]);
+    applyUserEdit(view, COMMAND_EDITS[command]);
   }
 }
 
 /** Inserts `text` on the caret's line if that is empty and otherwise below it. */
 export function insertBlock(state: EditorState, text: string): TransactionSpec {
-  const line = state.doc.lineAt(state.selection.main.to);
+  const frontMatterEnd = findDocumentFrontMatter(state.doc)?.to ?? 0;
+  const line = state.doc.lineAt(Math.max(state.selection.main.to, frontMatterEnd));
   const insert = line.length === 0 ? `${text}\n` : `\n${text}\n`;
   return { changes: { from: line.to, insert }, selection: { anchor: line.to + insert.length } };
 }

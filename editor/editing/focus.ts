@@ -11,9 +11,22 @@ const focusField = StateField.define({
     transaction.effects.findLast((effect) => effect.is(setFocus))?.value ?? value,
 });
 
+// On iOS, the tap that opens the keyboard can leave CodeMirror's selection behind the native caret.
+const caretAdoption = EditorView.domEventObservers({
+  click(_event, view) {
+    const selection = window.getSelection();
+    if (!view.hasFocus || view.composing || !selection?.isCollapsed) return;
+    if (!selection.focusNode || !view.contentDOM.contains(selection.focusNode)) return;
+    const anchor = view.posAtDOM(selection.focusNode, selection.focusOffset);
+    if (anchor === view.state.selection.main.head) return;
+    view.dispatch({ selection: { anchor }, userEvent: 'select' });
+  },
+});
+
 /** Keeps focus in the state, because an unfocused note renders as if it had no selection. */
 export const focusTracking = [
   focusField,
+  caretAdoption,
   EditorView.updateListener.of(({ view }) => {
     if (view.hasFocus !== isFocused(view.state)) {
       view.dispatch({ effects: setFocus.of(view.hasFocus) });
@@ -23,6 +36,19 @@ export const focusTracking = [
 
 export function isFocused(state: EditorState): boolean {
   return state.field(focusField);
+}
+
+export function focusEditor(view: EditorView): void {
+  view.focus();
+  // The update shows the source under the caret before the keyboard reads the DOM.
+  view.dispatch({ scrollIntoView: true });
+}
+
+export function blurEditor(view: EditorView): void {
+  view.contentDOM.blur();
+  // WebKit keeps accepting keys for as long as the selection is in an editable element.
+  window.getSelection()?.removeAllRanges();
+  view.dispatch({ effects: setFocus.of(false) });
 }
 
 export function hasFocusChanged(transaction: Transaction): boolean {

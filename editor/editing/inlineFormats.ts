@@ -4,6 +4,7 @@ import type { SyntaxNode } from '@lezer/common';
 import type { TextRange } from '@/editor/messages';
 import { findNodeAtSelection } from '@/editor/syntax/syntaxWindow';
 
+import { getHeadingMarker } from './lineFormats';
 import { listSelectedLines, parseLinePrefix } from './linePrefix';
 
 const INLINE_SYNTAX = {
@@ -33,11 +34,12 @@ export function listInlineFormats(state: EditorState): InlineFormat[] {
   );
 }
 
-/** The selected text of each line, without the list prefix and the surrounding spaces. */
+/** The selected text of each line, without its block markers and the surrounding spaces. */
 function listSelectedSpans(state: EditorState): TextRange[] {
   const selection = state.selection.main;
   return listSelectedLines(state).flatMap((line) => {
-    const from = Math.max(selection.from, line.from + parseLinePrefix(line.text).length);
+    const prefixLength = parseLinePrefix(line.text).length + getHeadingMarker(line).length;
+    const from = Math.max(selection.from, line.from + prefixLength);
     const text = state.sliceDoc(from, Math.max(from, Math.min(selection.to, line.to)));
     if (!text.trim()) return [];
     return { from: from + text.search(/\S/), to: from + text.trimEnd().length };

@@ -45,6 +45,17 @@ const shortcutHandler = EditorView.domEventHandlers({
   },
 });
 
+/** CodeMirror's own vertical motion skips the lines that a widget replaces. */
+function enterSkippedLine(view: EditorView, isForward: boolean): boolean {
+  const { doc, selection } = view.state;
+  const line = doc.lineAt(selection.main.head);
+  const targetLine = doc.lineAt(view.moveVertically(selection.main, isForward).head);
+  if (!selection.main.empty || Math.abs(targetLine.number - line.number) <= 1) return false;
+  const anchor = isForward ? line.to + 1 : line.from - 1;
+  view.dispatch({ selection: { anchor }, scrollIntoView: true, userEvent: 'select' });
+  return true;
+}
+
 // nativeInput.ts explains why these keys stay unbound.
 const navigationKeymap = standardKeymap.filter(
   ({ key, mac }) => !/Enter|Backspace|Delete/.test(key ?? mac ?? ''),
@@ -53,6 +64,8 @@ const navigationKeymap = standardKeymap.filter(
 export const keyBindings = [
   keymap.of([
     { key: 'Tab', run: bindCommand('indent'), shift: bindCommand('outdent') },
+    { key: 'ArrowUp', run: (view) => enterSkippedLine(view, false) },
+    { key: 'ArrowDown', run: (view) => enterSkippedLine(view, true) },
     { key: 'Alt-ArrowUp', run: moveLineUp },
     { key: 'Alt-ArrowDown', run: moveLineDown },
     ...navigationKeymap,

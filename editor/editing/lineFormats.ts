@@ -14,7 +14,7 @@ function getListFormat(prefix: LinePrefix): ListFormat | null {
   return getItemNumber(prefix) === null ? 'list' : 'numberedList';
 }
 
-function getHeadingMarker(line: Line): string {
+export function getHeadingMarker(line: Line): string {
   return /^#{1,6} /.exec(line.text.slice(parseLinePrefix(line.text).length))?.[0] ?? '';
 }
 

@@ -3,25 +3,33 @@
  * keyboard also applies it, which drops or repeats Korean syllables. The browser edits the DOM,
  * and this extension corrects the cases in which that edit does not read back as the intended one.
  */
-import type { EditorState } from '@codemirror/state';
+import { deleteCharBackwardStrict, deleteCharForward } from '@codemirror/commands';
+import { RangeSet, type EditorState } from '@codemirror/state';
 import { EditorView, ViewPlugin } from '@codemirror/view';
 
-import type { TextRange } from '@/editor/messages';
+import { frontMatterDecorations } from '@/editor/rendering/frontMatterDecorations';
+import { liveMarkdown } from '@/editor/rendering/liveMarkdown';
 
 import { breakLine } from './listContinuation';
 
-function isLineBreakEvent({ inputType, data }: InputEvent): boolean {
-  return inputType === 'insertLineBreak' || inputType === 'insertParagraph' || data === '\n';
+type InputIntent = 'lineBreak' | 'deleteBackward' | 'deleteForward' | 'other';
+
+function getIntent({ inputType, data }: InputEvent): InputIntent {
+  // Dictation inserts "new line" as text.
+  if (/^insert(LineBreak|Paragraph)$/.test(inputType) || data === '\n') return 'lineBreak';
+  if (/^delete\w+Backward$/.test(inputType)) return 'deleteBackward';
+  return /^delete\w+Forward$/.test(inputType) ? 'deleteForward' : 'other';
 }
 
-const lastInput = ViewPlugin.fromClass(
+/** The intent of the native edit that CodeMirror is about to read. */
+const pendingInput = ViewPlugin.fromClass(
   class {
-    isLineBreak = false;
+    intent: InputIntent = 'other';
   },
   {
     eventObservers: {
       beforeinput(event) {
-        this.isLineBreak = isLineBreakEvent(event);
+        this.intent = getIntent(event);
       },
     },
   },
@@ -29,9 +37,9 @@ const lastInput = ViewPlugin.fromClass(
 
 // A native line break at the end of a line reads back as two newlines.
 const lineBreakHandler = EditorView.inputHandler.of((view, from, _to, text) => {
-  const input = view.plugin(lastInput);
-  if (!input?.isLineBreak || !text.includes('\n')) return false;
-  input.isLineBreak = false;
+  const input = view.plugin(pendingInput);
+  if (input?.intent !== 'lineBreak' || !text.includes('\n')) return false;
+  input.intent = 'other';
   // Text before the newline is an autocorrection that Return accepted.
   const correction = text.slice(0, text.indexOf('\n'));
   const { head, empty } = view.state.selection.main;
@@ -46,35 +54,53 @@ const lineBreakHandler = EditorView.inputHandler.of((view, from, _to, text) => {
   return true;
 });
 
-/** Returns the range that a deletion removes if it crosses a line boundary. */
-function getMultilineDeletion(
-  { doc, selection }: EditorState,
-  inputType: string,
-): TextRange | null {
+function isDeletingAcrossLines({ doc, selection }: EditorState, intent: InputIntent): boolean {
+  if (intent !== 'deleteBackward' && intent !== 'deleteForward') return false;
   const { from, to, empty } = selection.main;
   const line = doc.lineAt(from);
-  if (!empty) return to > line.to ? { from, to } : null;
-  if (inputType.endsWith('Backward')) {
-    return from === line.from ? { from: Math.max(0, from - 1), to } : null;
-  }
-  return to === line.to ? { from, to: Math.min(doc.length, to + 1) } : null;
+  if (!empty) return to > line.to;
+  return from === (intent === 'deleteBackward' ? line.from : line.to);
+}
+
+function deleteText(view: EditorView, intent: InputIntent | undefined): void {
+  (intent === 'deleteForward' ? deleteCharForward : deleteCharBackwardStrict)(view);
 }
 
 // Joining lines natively removes a neighbouring widget, and with it a whole table or embed.
 // No syllable is being composed across a line boundary, so the event can be cancelled.
 const multilineDeletionHandler = EditorView.domEventHandlers({
-  beforeinput({ inputType }, view) {
-    if (!/^delete\w+(Backward|Forward)$/.test(inputType)) return false;
-    const range = getMultilineDeletion(view.state, inputType);
-    if (!range) return false;
-    view.dispatch({
-      changes: range,
-      selection: { anchor: range.from },
-      scrollIntoView: true,
-      userEvent: 'delete',
-    });
+  beforeinput(event, view) {
+    const intent = getIntent(event);
+    if (!isDeletingAcrossLines(view.state, intent)) return false;
+    deleteText(view, intent);
     return true;
   },
 });
 
-export const nativeInput = [lastInput, lineBreakHandler, multilineDeletionHandler];
+/** Whether a widget or a fold stands for some of the text between `from` and `to`. */
+function hasHiddenText(state: EditorState, from: number, to: number): boolean {
+  let isHidden = false;
+  RangeSet.spans([state.field(frontMatterDecorations), state.field(liveMarkdown)], from, to, {
+    span() {},
+    point: (pointFrom, pointTo) => (isHidden ||= pointFrom < pointTo),
+  });
+  return isHidden;
+}
+
+// WebKit can remove far more than was asked for. For example, Backspace on the only line of text
+// empties the whole editable element, widgets included, with no `beforeinput`. No text near the
+// selection is hidden, so an edit of hidden text is never intended. Returning true restores the DOM.
+const unintendedEditGuard = EditorView.inputHandler.of((view, from, to, text) => {
+  const { doc, selection } = view.state;
+  if (from >= selection.main.from && to <= selection.main.to) return false;
+  if (text.trim() !== '' || to <= doc.lineAt(from).to) return hasHiddenText(view.state, from, to);
+  deleteText(view, view.plugin(pendingInput)?.intent);
+  return true;
+});
+
+export const nativeInput = [
+  pendingInput,
+  lineBreakHandler,
+  multilineDeletionHandler,
+  unintendedEditGuard,
+];

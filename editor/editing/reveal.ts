@@ -30,13 +30,14 @@ const highlight = EditorView.decorations.compute([revealedRange], (state) => {
 export const revealHighlight = [revealedRange, highlight];
 
 export function revealRange(view: EditorView, range: TextRange): void {
-  const yMargin = window.innerHeight / 4;
-  view.dispatch({
-    selection: { anchor: range.to },
-    effects: [
-      setRevealedRange.of(range),
-      EditorView.scrollIntoView(range.from, { y: 'start', yMargin }),
-    ],
+  const scroll = EditorView.scrollIntoView(range.from, {
+    y: 'start',
+    yMargin: window.innerHeight / 4,
+  });
+  view.dispatch({ selection: { anchor: range.to }, effects: [setRevealedRange.of(range), scroll] });
+  // Near the end of a note, lines that had only estimated heights can push the range out of view.
+  requestAnimationFrame(() => {
+    if (view.state.field(revealedRange) === range) view.dispatch({ effects: scroll });
   });
 }
 

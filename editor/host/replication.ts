@@ -80,6 +80,8 @@ export function applyHostEdit(
   view: EditorView,
   edit: { editId: number; baseVersion: number; changes: TextChange[] },
 ): void {
+  // On iOS CodeMirror reads some typed edits a frame late, and drops them if the text changes first.
+  view.update([]);
   const { documentId, version } = getDocumentVersion(view.state);
   if (edit.baseVersion !== version) {
     postToHost({ type: 'editRejected', documentId, editId: edit.editId });

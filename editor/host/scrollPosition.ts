@@ -16,12 +16,9 @@ export function clampRange({ from, to }: TextRange, length: number): TextRange {
 
 function readPosition(view: EditorView): EditorPosition {
   const { from, to } = view.state.selection.main;
-  const scrollTop = -view.documentTop;
-  const block = view.lineBlockAtHeight(scrollTop);
-  return {
-    selection: { from, to },
-    scroll: { position: block.from, offsetPx: Math.round(scrollTop - block.top) },
-  };
+  const position = view.lineBlockAtHeight(-view.documentTop).from;
+  const offsetPx = -Math.round(view.coordsAtPos(position)?.top ?? 0);
+  return { selection: { from, to }, scroll: { position, offsetPx } };
 }
 
 export function createScrollEffect(

@@ -68,6 +68,11 @@ function drawQuotes(collector: DecorationCollector, line: Line, containers: Cont
   if (bars.length > 0) collector.addLine(line, { class: 'quote', style: `--bars: ${bars.join()}` });
 }
 
+/** CommonMark lets a line with no prefix continue a list, but the user who types it has left it. */
+function isLazyLine(line: Line, container: Container): boolean {
+  return container.from < line.from && /^[^ \t>]/.test(line.text);
+}
+
 /** `containers` is in document order, so each line receives its own outermost first. */
 export function layOutContainers(collector: DecorationCollector, containers: Container[]): void {
   const containersByLine = new Map<Line, Container[]>();
@@ -77,7 +82,8 @@ export function layOutContainers(collector: DecorationCollector, containers: Con
     }
   }
   for (const [line, lineContainers] of containersByLine) {
-    if (lineContainers[0]?.kind === 'code') continue;
+    const [outermost] = lineContainers;
+    if (!outermost || outermost.kind === 'code' || isLazyLine(line, outermost)) continue;
     indentLine(collector, line, lineContainers);
     drawQuotes(collector, line, lineContainers);
   }

@@ -48,9 +48,9 @@ export class DecorationCollector implements RenderContext {
     if (from < to) this.decorations.push(Decoration.mark({ attributes }).range(from, to));
   }
 
-  /** A mark that also wraps a widget at its start. */
+  /** A mark that also wraps a widget at its edge. */
   addOuterMark({ from, to }: TextRange, attributes: Attributes): void {
-    this.decorations.push(Decoration.mark({ attributes, inclusiveStart: true }).range(from, to));
+    this.decorations.push(Decoration.mark({ attributes, inclusive: true }).range(from, to));
   }
 
   addMarkup(range: TextRange): void {

@@ -1,6 +1,8 @@
 import { StateEffect, StateField } from '@codemirror/state';
 import type { EditorView } from '@codemirror/view';
 
+import { blurEditor } from '@/editor/editing/focus';
+
 const setFold = StateEffect.define<{ lineFrom: number; isFolded: boolean }>();
 
 /** What the user folded or unfolded, by the start of its first line. The text never changes. */
@@ -17,6 +19,6 @@ export const foldField = StateField.define<ReadonlyMap<number, boolean>>({
 export function toggleFold(view: EditorView, position: number, isExpanded: boolean): void {
   const lineFrom = view.state.doc.lineAt(position).from;
   // A block stays expanded while it holds the caret or a revealed match.
-  if (isExpanded) view.contentDOM.blur();
+  if (isExpanded) blurEditor(view);
   view.dispatch({ effects: setFold.of({ lineFrom, isFolded: isExpanded }), userEvent: 'select' });
 }

@@ -47,7 +47,7 @@ export const inlineDecorators: Record<string, DecorateNode> = {
   HeaderMark: decorateMarkup,
   CodeMark: decorateMarkup,
   CodeInfo: decorateMarkup,
-  TableDelimiter: decorateMarkup,
+  TableDelimiter: (collector, node) => collector.addMark(node, { class: 'table-markup' }),
   Escape: (collector, { from }) => collector.addMarkup({ from, to: from + 1 }),
   BlockId: (collector, node) => collector.addMark(node, { class: 'markup block-id' }),
   Highlight: (collector, node) =>

@@ -56,6 +56,9 @@ function redecorateWindow(state: EditorState, decorations: DecorationSet): Decor
     leave: () => void depth--,
   });
   layOutContainers(collector, containers);
+  for (const line of lines) {
+    if (line.length === 0 && !collector.isActive(line)) collector.addLine(line, { class: 'blank' });
+  }
   return decorations.update({
     filter: () => false,
     filterFrom: from === getBodyStart(state.doc) ? 0 : from,

@@ -2,7 +2,7 @@ import type { SyntaxNode } from '@lezer/common';
 
 import { resourceField } from '@/editor/host/resources';
 import { MAX_BLOCK_LENGTH } from '@/editor/syntax/syntaxWindow';
-import { listCellRanges, listTableRows } from '@/editor/syntax/tableCells';
+import { listCellRanges, listColumnAlignments, listTableRows } from '@/editor/syntax/tableCells';
 import { MemoizedWidget } from '@/editor/widgets/memoizedWidget';
 import { renderChildren } from '@/editor/widgets/readOnlyMarkdown';
 import { renderTable } from '@/editor/widgets/table';
@@ -19,13 +19,14 @@ const ROW_CLASSES: Record<string, string> = {
 
 /** Cells are inline blocks, because WebKit's Backspace stops at the edge of a table or flex cell. */
 function markRows(collector: DecorationCollector, table: SyntaxNode): void {
+  const columnCount = listColumnAlignments(table, collector.readText).length;
   for (const row of [...listTableRows(table), ...table.getChildren('TableDelimiter')]) {
     const [line] = collector.listLines(row);
     if (!line) continue;
     const cells = listCellRanges(row, collector.readText);
     collector.addLine(line, {
       class: `${ROW_CLASSES[row.name]} ${getEdgeClasses('table-row', line, table)}`,
-      style: `--columnCount: ${cells.length}`,
+      style: `--columnCount: ${columnCount}`,
     });
     for (const [index, cell] of cells.entries()) {
       // The column keeps CodeMirror from merging the marks of adjacent cells.

@@ -14,23 +14,27 @@ interface LabelLayout {
   centerYPx: number;
 }
 
+/** The middle of the first row of text in `line`, relative to the viewport. */
+function measureFirstRowCenter(line: Element): number {
+  const { paddingTop, lineHeight } = getComputedStyle(line);
+  return line.getBoundingClientRect().top + parseFloat(paddingTop) + parseFloat(lineHeight) / 2;
+}
+
 function measureLabels(view: EditorView): LabelLayout[] {
   const { stamps, isSeekable } = view.state.field(stampField);
-  const originY = view.scrollDOM.getBoundingClientRect().top;
-  return stamps
-    .filter(({ position }) => position >= view.viewport.from && position <= view.viewport.to)
-    .flatMap(({ id, label, position }) => {
-      // Of the lines that one widget replaces, only the first shows its time.
-      const rect = view.lineBlockAt(position).from === position && view.coordsAtPos(position);
-      if (!rect) return [];
-      return {
-        stampId: id,
-        text: label,
-        accessibleName: `${getLabel(view.state, 'playFrom')} ${label}`,
-        isSeekable,
-        centerYPx: Math.round((rect.top + rect.bottom) / 2 - originY),
-      };
-    });
+  const stampsById = new Map(stamps.map((stamp) => [stamp.id, stamp]));
+  const originY = view.contentDOM.getBoundingClientRect().top;
+  return [...view.contentDOM.querySelectorAll('[data-stamped-line]')].flatMap((line) => {
+    const stamp = stampsById.get(line.getAttribute('data-stamped-line') ?? '');
+    if (!stamp) return [];
+    return {
+      stampId: stamp.id,
+      text: stamp.label,
+      accessibleName: `${getLabel(view.state, 'playFrom')} ${stamp.label}`,
+      isSeekable,
+      centerYPx: Math.round(measureFirstRowCenter(line) - originY),
+    };
+  });
 }
 
 function createLabel(layout: LabelLayout): HTMLButtonElement {

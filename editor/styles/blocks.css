@@ -1,6 +1,6 @@
 .heading {
-  --spaceAbove: 0.2rem;
-  --spaceBelow: 0.2rem;
+  --spaceAbove: 0.45rem;
+  --spaceBelow: 0.15rem;
 
   font-weight: 700;
   line-height: 1.3;
@@ -26,6 +26,10 @@
 .heading-6 {
   color: var(--secondaryText);
   font-size: 0.88rem;
+}
+
+.blank:not(.source-box, [data-stamped-line]) {
+  line-height: 0.85rem;
 }
 
 .rule {
@@ -100,7 +104,7 @@
 .callout::before,
 .embed-body aside {
   border: solid color-mix(in srgb, var(--calloutColor) 22%, transparent);
-  background: color-mix(in srgb, var(--calloutColor) 8%, transparent);
+  background: color-mix(in srgb, var(--calloutColor) 7%, var(--card));
 }
 
 .callout::before {

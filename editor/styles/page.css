@@ -70,7 +70,7 @@ body .cm-editor .cm-line {
   text-indent: calc(-1 * var(--hang, 0px));
 }
 
-.cm-line * {
+:where(.cm-line) * {
   text-indent: 0;
 }
 

@@ -3,7 +3,7 @@
   flex-wrap: wrap;
   gap: 6px;
   align-items: center;
-  padding: 2px 0 0.6rem;
+  padding: 2px 0 0.35rem;
   color: var(--secondaryText);
   font-size: 0.77rem;
   line-height: 1.4;

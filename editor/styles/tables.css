@@ -49,6 +49,10 @@
   min-width: 9.5rem;
 }
 
+tr:has(> :nth-child(4)) > .cell-long {
+  min-width: 15rem;
+}
+
 /* A table under edit: its source text, laid out in columns. */
 .table-row {
   --spaceAbove: 0.36rem;
@@ -56,6 +60,15 @@
   --boxPadding: 0.25rem;
 
   font-size: 0.88rem;
+}
+
+.table-editor {
+  overflow: auto hidden;
+}
+
+.table-editor .table-row {
+  /* Three columns fit a phone; each further one widens the row. */
+  min-width: calc(var(--columnCount) * 9rem - 7.5rem);
 }
 
 .table-row::after {
@@ -82,13 +95,19 @@
   line-height: 1.2;
 }
 
-/* Cells that do not fit continue on a second row of the same line. */
+/* Outside `.table-editor`, cells that do not fit continue on a second row of the same line. */
 .table-cell {
   display: inline-block;
   width: calc((100% - 1px) / var(--columnCount));
   min-width: 4.6rem;
-  padding-right: 0.25rem;
+  padding: 0 0.2rem 0 0.5rem;
+  text-indent: -0.5rem;
   vertical-align: top;
+}
+
+.table-markup {
+  color: var(--outline);
+  font-weight: 300;
 }
 
 .table-delimiter .table-cell {

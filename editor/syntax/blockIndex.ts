@@ -11,36 +11,46 @@ export interface BlockIndex {
 
 export const EMPTY_BLOCK_INDEX: BlockIndex = { starts: [], scannedTo: 0 };
 
-const OPENING_DELIMITER_PATTERN = /^(?:%%|\$\$|<!--)/m;
+const OPENING_DELIMITER_PATTERN = /^(?:%%|\$\$|<!--)/gm;
 
 function isTopLevel(text: string, { from }: Block): boolean {
   if (text[from] === '>') return text[text.lastIndexOf('\n', from - 2) + 1] !== '>';
   return text[from] !== ' ' && text[from] !== '\t';
 }
 
-/** The end of a comment or formula that opens in `block`, since these continue past blank lines. */
-function findDelimitedEnd(text: string, block: Block): number {
-  if (block.kind === 'code') return block.to;
-  const opening = OPENING_DELIMITER_PATTERN.exec(text.slice(block.from, block.to));
-  if (!opening) return block.to;
-  const closingDelimiter = opening[0] === '<!--' ? '-->' : opening[0];
-  const end = text.indexOf(closingDelimiter, block.from + opening.index + opening[0].length);
+function findDelimitedEnd(text: string, from: number, openingDelimiter: string): number {
+  const closingDelimiter = openingDelimiter === '<!--' ? '-->' : openingDelimiter;
+  const end = text.indexOf(closingDelimiter, from + openingDelimiter.length);
   return end === -1 ? text.length : end + closingDelimiter.length;
+}
+
+function listBlockStarts(text: string): number[] {
+  const starts: number[] = [];
+  // Comments and formulas continue past blank lines, which `listBlocks` does not know.
+  let delimitedEnd = 0;
+  for (const block of listBlocks(text)) {
+    if (block.from >= delimitedEnd && isTopLevel(text, block)) starts.push(block.from);
+    if (block.kind === 'code') continue;
+    for (const opening of text.slice(block.from, block.to).matchAll(OPENING_DELIMITER_PATTERN)) {
+      const from = block.from + opening.index;
+      if (from < delimitedEnd) continue;
+      starts.push(from);
+      delimitedEnd = findDelimitedEnd(text, from, opening[0]);
+    }
+  }
+  return starts;
 }
 
 export function extendBlockIndex(index: BlockIndex, doc: Text, bodyFrom: number, to: number) {
   if (to <= index.scannedTo) return index;
   const scanFrom = Math.max(bodyFrom, index.starts.at(-1) ?? 0);
   // The leading newline keeps a rule on the first scanned line from opening front matter.
-  const text = `\n${doc.sliceString(scanFrom, to)}`;
-  const starts = index.starts.slice(0, -1);
-  let resumeOffset = 0;
-  for (const block of listBlocks(text)) {
-    if (block.from < resumeOffset || !isTopLevel(text, block)) continue;
-    starts.push(scanFrom + block.from - 1);
-    resumeOffset = findDelimitedEnd(text, block);
-  }
-  return { starts, scannedTo: to };
+  const offsets = listBlockStarts(`\n${doc.sliceString(scanFrom, to)}`);
+  const newStarts = offsets.map((offset) => scanFrom + offset - 1);
+  return {
+    starts: index.starts.concat(newStarts.filter((start) => start > scanFrom)),
+    scannedTo: to,
+  };
 }
 
 /** Drops what an edit of the line that starts at `lineFrom` can invalidate. */

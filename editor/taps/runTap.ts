@@ -1,5 +1,6 @@
 import type { EditorView } from '@codemirror/view';
 
+import { focusEditor } from '@/editor/editing/focus';
 import { revealRange } from '@/editor/editing/reveal';
 import { postToHost } from '@/editor/host/bridge';
 import { toggleFold } from '@/editor/rendering/folds';
@@ -37,7 +38,7 @@ export function runTap(view: EditorView, { action, element }: Tap): void {
         selection: { anchor: view.posAtDOM(element) + action.offset },
         userEvent: 'select',
       });
-      return view.focus();
+      return focusEditor(view);
     default:
       return postToHost(action);
   }

@@ -94,7 +94,7 @@ const renderTask: RenderNode = (context, node) => {
     createElement(
       'span',
       { class: isChecked ? 'task-completed' : '' },
-      renderChildren(context, node),
+      renderChildren(context, node, { from: node.from + '[ ] '.length, to: node.to }),
     ),
   ]);
 };

@@ -1,0 +1,61 @@
+import type { EditorState } from '@codemirror/state';
+
+import { moveSyntaxWindow, syntaxWindow } from '@/editor/syntax/syntaxWindow';
+
+import { createState, listStyledTexts } from './editorState';
+
+const PARAGRAPHS = 'text\n\n'.repeat(10_000);
+
+function scrollToEnd(state: EditorState): EditorState {
+  const { length } = state.doc;
+  return state.update({ effects: moveSyntaxWindow.of({ from: length, to: length }) }).state;
+}
+
+test.each([
+  ['paragraphs', PARAGRAPHS],
+  ['a closed code block', `\`\`\`\n${PARAGRAPHS}\`\`\`\n`],
+  ['many code blocks', '```\na\n\nb\n```\n'.repeat(5000)],
+  ['many formulas', '$$\na\n\nb\n$$\n'.repeat(5000)],
+  ['many rules', '---\n\na\n\n'.repeat(5000)],
+  ['a nested list', '- a\n\t- b\n\t\t- c\n'.repeat(5000)],
+  ['a line that is too long to parse', `${'a'.repeat(50_000)}\n`],
+])('styles bold text after %s', (_name, textBefore) => {
+  const state = scrollToEnd(createState(`${textBefore}**last**`));
+
+  expect(listStyledTexts(state, 'strong')).toEqual(['**last**']);
+});
+
+test.each(['```', '````\n```', '~~~', '$$', '%%', '<!--'])(
+  'knows that the window starts inside the block that %j opened far above',
+  (opening) => {
+    const state = scrollToEnd(createState(`a\n\nb\nc\nd\n${opening}\n${PARAGRAPHS}**last**`));
+
+    expect(listStyledTexts(state, 'strong')).toEqual([]);
+  },
+);
+
+test('colours code whose fence is far above the window', () => {
+  const state = scrollToEnd(createState(`\`\`\`js\n${PARAGRAPHS}return\n\`\`\``));
+
+  expect(listStyledTexts(state, 'token-keyword')).toEqual(['return']);
+});
+
+test('lays out the rows of a table whose header is far above the window', () => {
+  const state = scrollToEnd(createState(`| a |\n| - |\n${'| b |\n'.repeat(20_000)}| last |`));
+
+  expect(listStyledTexts(state, 'table-cell').at(-1)).toBe('| last |');
+});
+
+test('restyles the window when an edit far above opens a code block', () => {
+  const scrolledState = scrollToEnd(createState(`${PARAGRAPHS}**last**`));
+
+  const { state } = scrolledState.update({ changes: { from: 0, insert: '```\n' } });
+
+  expect(listStyledTexts(state, 'strong')).toEqual([]);
+});
+
+test('parses only the start of a large paste', () => {
+  const { state } = createState('').update({ changes: { from: 0, insert: PARAGRAPHS } });
+
+  expect(state.field(syntaxWindow).to).toBeLessThan(PARAGRAPHS.length / 10);
+});
