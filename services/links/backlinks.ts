@@ -10,6 +10,7 @@ import { listInlineElements } from '@/services/markdown/inlineSyntax';
 import { getLinkLabel } from '@/services/markdown/linkSyntax';
 import {
   escapeMarkdown,
+  splitLines,
   stripMarkdown,
   truncateEnd,
   truncateStart,
@@ -95,8 +96,8 @@ export async function createBacklinks(
 
 /** `textBefore` and `textAfter` meet inside the link. */
 function createLinkSnippet(textBefore: string, textAfter: string): string {
-  const lineStart = textBefore.slice(textBefore.lastIndexOf('\n') + 1);
-  const line = lineStart + textAfter.split('\n', 1).join('');
+  const lineStart = splitLines(textBefore).at(-1) ?? '';
+  const line = lineStart + (splitLines(textAfter)[0] ?? '');
   const element = listInlineElements(line).find(
     ({ from, to }) => from < lineStart.length && lineStart.length < to,
   );

@@ -1,4 +1,4 @@
-import { listBlocks } from './blocks';
+import { type Block, listBlocks } from './blocks';
 import { getBodyOffset } from './frontMatter';
 import { type InlineElement, listInlineElements } from './inlineSyntax';
 import { getLinkLabel } from './linkSyntax';
@@ -12,32 +12,19 @@ const LINE_MARKUP_PATTERN =
   /^[ \t>]*(?:(?:[-*+]|\d{1,9}[.)])(?:[ \t]+|$)(?:\[.\](?: |$))?)?(?:#{1,6}(?: |$)|\[![\w-]+\][+-]?|\[\^[^\]]+\]:)?/;
 // A code fence, a rule, a heading underline or the delimiter row of a table.
 const MARKUP_ONLY_LINE_PATTERN = /^(?:```[^`]*|~~~.*|[-=*_|:$ \t]*)$/;
-const INLINE_MARKUP_PATTERN = new RegExp(
-  [
-    /\\([!-/:-@[-`{-~])/, // An escaped character, which is kept.
-    /(\s[*_]+\s|\s==+\s|[^\s_*~=([]_+(?=[^\s_*~=.,:;!?)\]]))/, // `a * b` and `a_b`, also kept.
-    /[*_]+|~~|==/,
-    /<\/?[a-zA-Z][\w-]*(?:\s[^<>]*)?\/?>/,
-    /\[\^[^\]\s[]+\]/,
-    /(?:^|\s)\^[a-zA-Z\d-]+$/,
-  ]
-    .map((pattern) => pattern.source)
-    .join('|'),
-  'g',
-);
+// An escape, emphasis, strikethrough, a highlight, an HTML tag, a footnote or a block identifier.
+const INLINE_MARKUP_PATTERN =
+  /\\[!-/:-@[-`{-~]|[*_]+|~~|==+|<\/?[a-zA-Z][\w-]*(?: [^<>]*)?\/?>|\[\^[^\] []+\]|\^[a-zA-Z\d-]+$/g;
+const TITLE_HEADING_MARKER_PATTERN = /^\uFEFF?#{1,6} /;
+const WORD_CHARACTER_PATTERN = /[^\s!-/:-@[-`{-~]/;
 const COMMENT_OR_MATH_PATTERN = /\$\$[^]*?\$\$|%%[^]*?%%|^%%[^]*|<!--[^]*?(?:-->|$(?![^]))/gm;
 
 /** Reduces a short piece of Markdown to one line of the text that a reader sees. */
 export function stripMarkdown(markdown: string): string {
-  return collapseWhiteSpace(
-    markdown
-      .split(/[\r\n]+/)
-      .map(stripLine)
-      .join(' '),
-  );
+  return collapseWhiteSpace(splitLines(markdown).map(stripLine).join(' '));
 }
 
-/** The start of a note's prose, without front matter, code or a heading that repeats `title`. */
+/** The start of a note's prose or, when it has none, of its headings other than `title`. */
 export function createPreview(text: string, title: string): string {
   const bodyOffset = getBodyOffset(text);
   // The leading line break keeps a rule at the start of the body from opening front matter.
@@ -45,15 +32,23 @@ export function createPreview(text: string, title: string): string {
     .normalize('NFC')
     .replace(COMMENT_OR_MATH_PATTERN, '');
 
-  let preview = '';
-  for (const block of listBlocks(source)) {
-    if (preview.length > PREVIEW_LENGTH) break;
-    if (block.kind === 'code') continue;
-    const blockText = stripMarkdown(source.slice(block.from, block.to));
-    if (block.kind === 'heading' && normalizeText(blockText) === normalizeText(title)) continue;
-    preview = `${preview} ${blockText}`.trim();
-  }
-  return truncateEnd(preview, PREVIEW_LENGTH);
+  const blocks = listBlocks(source);
+  const prose = blocks.filter(({ kind }) => kind === 'paragraph' || kind === 'listItem');
+  const headings = blocks.filter(
+    ({ kind, from, to }) => kind === 'heading' && !isTitleHeading(source.slice(from, to), title),
+  );
+  return joinBlocks(source, prose) || joinBlocks(source, headings);
+}
+
+/** True for a heading line that only repeats `title`. */
+export function isTitleHeading(line: string, title: string): boolean {
+  const marker = TITLE_HEADING_MARKER_PATTERN.exec(line)?.[0];
+  return !!marker && normalizeText(line.slice(marker.length).trim()) === normalizeText(title);
+}
+
+/** Splits at LF and at CR, so CRLF yields an extra empty line. */
+export function splitLines(text: string): string[] {
+  return text.replaceAll('\r', '\n').split('\n');
 }
 
 export function escapeMarkdown(text: string): string {
@@ -61,7 +56,7 @@ export function escapeMarkdown(text: string): string {
 }
 
 export function collapseWhiteSpace(text: string): string {
-  return text.replace(/\s{2,}|[^\S ]/g, ' ').trim();
+  return text.replace(/[ \t\r\n]{2,}|[\t\r\n]/g, ' ').trim();
 }
 
 export function truncateEnd(text: string, maxLength: number): string {
@@ -80,14 +75,46 @@ function alignToCodePoint(text: string, offset: number): number {
   return (text.codePointAt(offset - 1) ?? 0) > 0xffff ? offset - 1 : offset;
 }
 
+function joinBlocks(source: string, blocks: readonly Block[]): string {
+  let text = '';
+  for (const { from, to } of blocks) {
+    if (text.length > PREVIEW_LENGTH) break;
+    text = `${text} ${stripMarkdown(source.slice(from, to))}`.trim();
+  }
+  return truncateEnd(text, PREVIEW_LENGTH);
+}
+
 function stripLine(line: string): string {
-  const content = line.replace(LINE_MARKUP_PATTERN, '');
+  const content = line.trimEnd().replace(LINE_MARKUP_PATTERN, '');
   if (MARKUP_ONLY_LINE_PATTERN.test(content)) return '';
-  const text = replaceInlineElements(content).replace(INLINE_MARKUP_PATTERN, '$1$2');
+  const text = replaceInlineElements(content).replace(INLINE_MARKUP_PATTERN, replaceMarkup);
   return content.startsWith('|') ? text.replaceAll('|', ' ') : text;
 }
 
+function replaceMarkup(markup: string, offset: number, text: string): string {
+  if (markup.startsWith('\\')) return markup.slice(1);
+  const before = text.charAt(offset - 1);
+  const after = text.charAt(offset + markup.length);
+  return isLiteralText(markup, before, after) ? markup : '';
+}
+
+/** True for what only looks like markup, as in `snake_case`, `2 * 3` and `x^2`. */
+function isLiteralText(markup: string, before: string, after: string): boolean {
+  switch (markup[0]) {
+    case '_':
+      return WORD_CHARACTER_PATTERN.test(before) && WORD_CHARACTER_PATTERN.test(after);
+    case '*':
+    case '=':
+      return before === ' ' && after === ' ';
+    case '^':
+      return before.trim() !== '';
+    default:
+      return false;
+  }
+}
+
 function replaceInlineElements(text: string): string {
+  if (!text.includes('[') && !text.includes('`')) return text;
   let result = '';
   let end = text.length;
   // From the end, so that a link is seen before the elements nested in its display text.
@@ -109,6 +136,6 @@ function getElementText(text: string, element: InlineElement): string {
     case 'code':
       return escapeMarkdown(text.slice(element.contentRange.from, element.contentRange.to));
     case 'tag':
-      return escapeMarkdown(`#${element.name}`);
+      return `#${element.name}`;
   }
 }

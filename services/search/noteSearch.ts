@@ -94,7 +94,10 @@ export class NoteSearch {
     ]);
     return rows.map(({ entryId, path, modifiedAt, preview, excerpt }) => {
       const title = getNoteTitle(path);
-      const snippet = createSnippet(decodeExcerpt(excerpt), terms) ?? { text: preview, ranges: [] };
+      const snippet = createSnippet(decodeExcerpt(excerpt), terms, title) ?? {
+        text: preview,
+        ranges: findMatches(preview, terms),
+      };
       return { entryId, path, title, titleRanges: findMatches(title, terms), modifiedAt, snippet };
     });
   }

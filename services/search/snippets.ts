@@ -1,5 +1,8 @@
+import { normalizeText } from '@/services/markdown/normalizeText';
 import {
   collapseWhiteSpace,
+  isTitleHeading,
+  splitLines,
   stripMarkdown,
   truncateEnd,
   truncateStart,
@@ -20,25 +23,42 @@ export interface Snippet {
   ranges: TextRange[];
 }
 
-/** Plain text from the line with the first match in `markdown`; null when nothing matches. */
-export function createSnippet(markdown: string, terms: readonly string[]): Snippet | null {
-  const sourceMatch = findFirstMatch(markdown, terms);
-  if (!sourceMatch) return null;
+/** Plain text around the best match in an excerpt of the note `title`; null when it has none. */
+export function createSnippet(
+  excerpt: string,
+  terms: readonly string[],
+  title: string,
+): Snippet | null {
+  const line = findBestLine(excerpt, terms, title)?.normalize('NFC');
+  const match = line && findFirstMatch(line, terms);
+  if (!match) return null;
 
-  const lineFrom = markdown.lastIndexOf('\n', sourceMatch.from) + 1;
-  const lineTo = markdown.indexOf('\n', sourceMatch.to);
-  const source = markdown
-    .slice(
-      Math.max(lineFrom, sourceMatch.from - SOURCE_LENGTH_BEFORE),
-      Math.min(lineTo < 0 ? markdown.length : lineTo, sourceMatch.to + SOURCE_LENGTH_AFTER),
-    )
-    .normalize('NFC');
+  const source = line.slice(
+    Math.max(0, match.from - SOURCE_LENGTH_BEFORE),
+    match.to + SOURCE_LENGTH_AFTER,
+  );
   // A match in markup, such as a link's URL, is shown in its source.
   return (
     trimAroundMatch(stripMarkdown(source), terms) ??
     trimAroundMatch(collapseWhiteSpace(source), terms) ??
     trimAroundMatch(source, terms)
   );
+}
+
+/** The first line with the most distinct terms. A result row already shows the title. */
+function findBestLine(excerpt: string, terms: readonly string[], title: string): string | null {
+  let bestLine: string | null = null;
+  let bestTermCount = 0;
+  for (const line of splitLines(excerpt)) {
+    if (bestTermCount === terms.length) break;
+    if (line === '') continue;
+    const normalizedLine = normalizeText(line);
+    const termCount = terms.filter((term) => normalizedLine.includes(term)).length;
+    if (termCount <= bestTermCount || isTitleHeading(line, title)) continue;
+    bestLine = line;
+    bestTermCount = termCount;
+  }
+  return bestLine;
 }
 
 function trimAroundMatch(line: string, terms: readonly string[]): Snippet | null {

@@ -3,6 +3,7 @@ import { createPreview, stripMarkdown } from '@/services/markdown/plainText';
 describe('stripMarkdown', () => {
   test.each([
     ['## Heading', 'Heading'],
+    ['One\r---\r\n- two', 'One two'],
     ['**마크다운(Markdown)**의 *장점*', '마크다운(Markdown)의 장점'],
     ['_a_ __b__ ~~c~~ ==d==', 'a b c d'],
     ['- [x] Done\n1. First', 'Done First'],
@@ -30,12 +31,16 @@ describe('stripMarkdown', () => {
 describe('createPreview', () => {
   test.each([
     ['front matter', '---\ntags: [a]\n---\nText'],
-    ['a heading that repeats the title', '# PLAN\n\nText'],
+    ['headings', '# Old title\n## Decisions\nText'],
     ['code', '```js\nlet a;\n```\nText'],
     ['comments', '%%\nprivate\n\nlines\n%%\n<!-- hidden -->Text'],
     ['math', '$$\n\\frac{a}{b}\n$$\n\nText'],
   ])('skips %s', (_, text) => {
     expect(createPreview(text, 'Plan')).toBe('Text');
+  });
+
+  test('uses the headings other than the title when there is no prose', () => {
+    expect(createPreview('# PLAN\n## Agenda', 'Plan')).toBe('Agenda');
   });
 
   test('does not cut an emoji in half', () => {

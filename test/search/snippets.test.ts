@@ -38,6 +38,14 @@ test('shows the start of the note when only the title matches', async () => {
   expect(await findSnippets('**입례송** 21장', '순서')).toEqual(['입례송 21장']);
 });
 
+test('does not repeat the title heading', async () => {
+  expect(await findSnippets('# 순서\n\n예배 순서 안내', '순서')).toEqual(['예배 «순서» 안내']);
+});
+
+test('prefers a nearby line that has more of the terms', async () => {
+  expect(await findSnippets('예배\n찬송가와 예배', '예배 찬송가')).toEqual(['«찬송가»와 «예배»']);
+});
+
 test('highlights the title', async () => {
   const results = await findResults(await createTestVault({ '주일 예배.md': '' }), '예배');
 
