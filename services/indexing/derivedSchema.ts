@@ -6,7 +6,8 @@ import { TOKENIZER_OPTION } from './tokenizer';
  */
 export const INDEX_VERSION = 1;
 
-const HIGHEST_PRIORITY = Number.MAX_SAFE_INTEGER;
+/** The priority of a queued note is otherwise its modification time, or 0 until it has content. */
+export const HIGHEST_PRIORITY = Number.MAX_SAFE_INTEGER;
 
 /** A new `sequence` tells a batch in progress that its copy of the note is out of date. */
 function createEnqueueSql(entryId: string, priority: string | number): string {

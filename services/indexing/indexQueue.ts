@@ -2,8 +2,20 @@ import type { SqlExecutor } from '@/platform/sqlite';
 import { VISIBLE_NOTE_CONDITION } from '@/services/browsing/schema';
 import { MAX_INDEXED_NOTE_BYTES } from '@/services/files/fileStore';
 
+import { HIGHEST_PRIORITY } from './derivedSchema';
+
 const MAX_BATCH_NOTE_COUNT = 100;
 const MAX_BATCH_BYTES = 256 * 1024;
+const MAX_IMMEDIATE_EDIT_BYTES = 128 * 1024;
+
+const CONDITION_BY_SCOPE = {
+  all: 'TRUE',
+  // Indexing a large note after every autosave would delay the next autosave.
+  exceptLargeEdits: `coalesce(length(replaced_contents.bytes), 0) <= ${MAX_IMMEDIATE_EDIT_BYTES}`,
+  highestPriority: `priority = ${HIGHEST_PRIORITY}`,
+};
+
+export type QueueScope = keyof typeof CONDITION_BY_SCOPE;
 
 export interface QueuedNote {
   sequence: number;
@@ -17,14 +29,8 @@ export interface QueuedNote {
   indexedBytes: Uint8Array | null;
 }
 
-/**
- * Reads the next batch, ordered by entry id as FTS prefers. It omits the edited notes whose indexed
- * content is longer than `maxEditedBytes`.
- */
-export function readQueuedNotes(
-  database: SqlExecutor,
-  maxEditedBytes: number,
-): Promise<QueuedNote[]> {
+/** Reads the next batch, ordered by entry id as FTS prefers. */
+export function readQueuedNotes(database: SqlExecutor, scope: QueueScope): Promise<QueuedNote[]> {
   return database.selectRows<QueuedNote>(
     `WITH head AS (
        SELECT sequence, entry_id, path, title,
@@ -36,7 +42,7 @@ export function readQueuedNotes(
        LEFT JOIN contents USING (entry_id)
        LEFT JOIN indexed_notes USING (entry_id)
        LEFT JOIN replaced_contents USING (entry_id)
-       WHERE coalesce(length(replaced_contents.bytes), 0) <= ?
+       WHERE ${CONDITION_BY_SCOPE[scope]}
        ORDER BY priority DESC LIMIT ${MAX_BATCH_NOTE_COUNT}
      ), sized AS (
        SELECT *, total(size + indexed_size)
@@ -52,7 +58,26 @@ export function readQueuedNotes(
      LEFT JOIN contents USING (entry_id)
      LEFT JOIN replaced_contents USING (entry_id)
      ORDER BY entry_id`,
-    [maxEditedBytes],
+  );
+}
+
+/**
+ * Gives the highest priority to `entryIds`, to edited notes, and to the notes whose bytes contain
+ * one of the lowercase `fragments`, ignoring ASCII case.
+ */
+export async function prioritizeNotes(
+  database: SqlExecutor,
+  entryIds: readonly number[],
+  fragments: readonly string[],
+): Promise<void> {
+  await database.runStatement(
+    `UPDATE index_queue SET priority = ${HIGHEST_PRIORITY}
+     WHERE entry_id IN (SELECT value FROM json_each(?) UNION SELECT entry_id FROM replaced_contents)
+       OR EXISTS (
+         SELECT 1 FROM contents CROSS JOIN json_each(?)
+         WHERE contents.entry_id = index_queue.entry_id AND instr(lower(bytes), value) > 0
+       )`,
+    [JSON.stringify(entryIds), JSON.stringify(fragments)],
   );
 }
 

@@ -1,18 +1,21 @@
 import { Mutex } from 'async-mutex';
 
 import type { Database } from '@/services/database/database';
-import { MAX_INDEXED_NOTE_BYTES } from '@/services/files/fileStore';
 import type { VaultEvents } from '@/services/vaults/vaultEvents';
 
 import { INDEX_VERSION, RESET_INDEX_SQL } from './derivedSchema';
-import { countQueuedNotes, dequeueNotes, type QueuedNote, readQueuedNotes } from './indexQueue';
+import {
+  countQueuedNotes,
+  dequeueNotes,
+  prioritizeNotes,
+  type QueueScope,
+  readQueuedNotes,
+} from './indexQueue';
 import { writeIndexChanges } from './indexWriter';
 import { type IndexChange, prepareIndexChange } from './noteRecords';
 import { TimeSlice } from './timeSlice';
 
-// Indexing a larger note after every autosave would delay the next autosave, so that waits until
-// the vault has been unchanged for `DEFERRED_INDEXING_DELAY_MS`.
-const MAX_IMMEDIATE_EDIT_BYTES = 128 * 1024;
+/** How long the vault must be unchanged before large edits are indexed and failures retried. */
 const DEFERRED_INDEXING_DELAY_MS = 8000;
 
 interface NoteIndexDependencies {
@@ -25,7 +28,8 @@ interface NoteIndexDependencies {
  * transaction that changes it, so indexing resumes after a crash with at most one batch repeated.
  */
 export class NoteIndex {
-  private readonly mutex = new Mutex();
+  private readonly batchMutex = new Mutex();
+  private readonly backgroundMutex = new Mutex();
   private deferredTimer: ReturnType<typeof setTimeout> | undefined;
   private isRunScheduled = false;
   private isStopped = false;
@@ -45,17 +49,24 @@ export class NoteIndex {
   async stop(): Promise<void> {
     this.isStopped = true;
     this.dependencies.events.off('entriesChanged', this.scheduleIndexing);
-    await this.mutex.runExclusive(() => clearTimeout(this.deferredTimer));
+    await this.backgroundMutex.runExclusive(() => clearTimeout(this.deferredTimer));
+    await this.batchMutex.waitForUnlock();
   }
 
   /** Resolves when every change made before the call is indexed. */
   waitUntilIdle(): Promise<void> {
-    return this.mutex.runExclusive(() => this.drainQueue(MAX_INDEXED_NOTE_BYTES));
+    return this.drainQueue('all');
+  }
+
+  /** Like `waitUntilIdle`, but skips new notes that are not in `entryIds` and have no `fragments`. */
+  async waitForNotes(entryIds: readonly number[], fragments: readonly string[]): Promise<void> {
+    await prioritizeNotes(this.dependencies.database, entryIds, fragments);
+    await this.drainQueue('highestPriority');
   }
 
   /** Discards the index and resolves when it is complete again. Notes are not affected. */
   async rebuild(): Promise<void> {
-    await this.mutex.runExclusive(() => this.resetTables());
+    await this.batchMutex.runExclusive(() => this.resetTables());
     this.dependencies.events.emit('indexChanged');
     await this.waitUntilIdle();
   }
@@ -77,45 +88,49 @@ export class NoteIndex {
   private readonly scheduleIndexing = () => {
     if (this.isRunScheduled) return;
     this.isRunScheduled = true;
-    this.runInBackground(MAX_IMMEDIATE_EDIT_BYTES);
+    this.runInBackground('exceptLargeEdits');
   };
 
-  private runInBackground(maxEditedBytes: number): void {
-    void this.mutex.runExclusive(async () => {
+  private runInBackground(scope: QueueScope): void {
+    void this.backgroundMutex.runExclusive(async () => {
       this.isRunScheduled = false;
       clearTimeout(this.deferredTimer);
       // A failure, such as a full disk, leaves its notes queued for the deferred run.
-      const isComplete = await this.drainQueue(maxEditedBytes)
+      const isComplete = await this.drainQueue(scope)
         .then(async () => this.isStopped || (await this.getPendingCount()) === 0)
         .catch(() => false);
       if (isComplete) return;
       this.deferredTimer = setTimeout(
-        () => this.runInBackground(MAX_INDEXED_NOTE_BYTES),
+        () => this.runInBackground('all'),
         DEFERRED_INDEXING_DELAY_MS,
       );
     });
   }
 
-  private async drainQueue(maxEditedBytes: number): Promise<void> {
+  private async drainQueue(scope: QueueScope): Promise<void> {
     const slice = new TimeSlice();
-    while (!this.isStopped) {
-      const notes = await readQueuedNotes(this.dependencies.database, maxEditedBytes);
-      if (notes.length === 0) return;
-      await this.indexBatch(notes, slice);
+    let hasMore = true;
+    while (hasMore) {
+      hasMore = await this.batchMutex.runExclusive(() => this.indexNextBatch(scope, slice));
     }
   }
 
-  private async indexBatch(notes: readonly QueuedNote[], slice: TimeSlice): Promise<void> {
+  /** Returns false when no note in `scope` is queued, or the index has stopped. */
+  private async indexNextBatch(scope: QueueScope, slice: TimeSlice): Promise<boolean> {
+    const notes = this.isStopped ? [] : await readQueuedNotes(this.dependencies.database, scope);
+    if (notes.length === 0) return false;
+
     // Parsing happens outside the transaction, so that it does not block autosave or queries.
     const changes: IndexChange[] = [];
     for (const note of notes) {
-      if (this.isStopped) return;
+      if (this.isStopped) return false;
       changes.push(await prepareIndexChange(note, slice));
     }
     await this.dependencies.database.runTransaction(async (transaction) =>
       writeIndexChanges(transaction, await dequeueNotes(transaction, changes)),
     );
     this.dependencies.events.emit('indexChanged');
+    return true;
   }
 
   private resetTables(): Promise<void> {

@@ -1,9 +1,10 @@
 import type { SqlExecutor } from '@/platform/sqlite';
 import { getParentPath, isHiddenPath, isNotePath, joinPath } from '@/services/files/paths';
+import type { NoteIndex } from '@/services/indexing/noteIndex';
 import { TimeSlice } from '@/services/indexing/timeSlice';
 
 import { createLinkPath, type LinkPathStyle } from './linkFormat';
-import { getLinkKey } from './linkKeys';
+import { getLinkKey, listLinkFragments } from './linkKeys';
 import { type LinkCandidate, LinkResolver, type ResolvedLink } from './linkResolver';
 import { type IndexedLink, selectCandidates, selectLinks } from './linkTables';
 import { isExplicitlyRelative } from './relativePaths';
@@ -27,12 +28,16 @@ export interface LinkUpdate {
  */
 export async function findLinkUpdates(
   database: SqlExecutor,
+  index: Pick<NoteIndex, 'waitForNotes'>,
   moves: readonly PathMove[],
 ): Promise<LinkUpdate[]> {
   const movedFiles = await selectMovedFiles(database, moves);
   const movedPaths = movedFiles.flatMap((file) => [file.path, file.newPath]);
   const newPathById = new Map(movedFiles.map((file) => [file.entryId, file.newPath]));
-  const links = await selectLinks(database, movedPaths, [...newPathById.keys()]);
+  const movedIds = [...newPathById.keys()];
+  // Waiting for the whole queue would block a rename until the first indexing has finished.
+  await index.waitForNotes(movedIds, listLinkFragments(movedPaths));
+  const links = await selectLinks(database, movedPaths, movedIds);
   const linkPaths = links.map((link) => link.linkPath);
   const candidates = await selectCandidates(database, [...movedPaths, ...linkPaths]);
   const getNewLinkPath = createLinkPathMapper(candidates, newPathById);

@@ -13,7 +13,7 @@ import { findSuggestions, type NoteSuggestion } from './suggestions';
 interface LinksDependencies {
   database: SqlExecutor;
   config: Pick<VaultConfig, 'getSettings'>;
-  index: Pick<NoteIndex, 'waitUntilIdle'>;
+  index: Pick<NoteIndex, 'waitForNotes'>;
 }
 
 /** Links between the files of a vault. Files in dot directories, such as `.trash`, have none. */
@@ -59,9 +59,8 @@ export class Links {
   }
 
   /** Call before `moves` are made, and outside a transaction. */
-  async planLinkUpdates(moves: readonly PathMove[]): Promise<LinkUpdate[]> {
-    await this.dependencies.index.waitUntilIdle();
-    return findLinkUpdates(this.dependencies.database, moves);
+  planLinkUpdates(moves: readonly PathMove[]): Promise<LinkUpdate[]> {
+    return findLinkUpdates(this.dependencies.database, this.dependencies.index, moves);
   }
 
   private async createResolver(linkPaths: readonly string[]): Promise<LinkResolver> {

@@ -1,4 +1,4 @@
-import { createTestVault } from '@/test/support/createTestVault';
+import { createTestVault, openTestVault } from '@/test/support/createTestVault';
 
 async function planReplacements(
   textsByPath: Record<string, string>,
@@ -83,4 +83,23 @@ test('writes the title when a wiki link cannot express the new directory', async
   expect(await planReplacements(texts, 'a/Note.md', 'C#/Note.md')).toMatchObject([
     { newPath: 'Note' },
   ]);
+});
+
+test('finds the links in unindexed notes without waiting for the rest of the vault', async () => {
+  const vault = await createTestVault({
+    '회의.md': '',
+    'plain.md': '[[회의]]',
+    'decomposed.md': '[[회의]]'.normalize('NFD'),
+    'encoded.md': '[x](%ED%9A%8C%EC%9D%98.md)',
+    ...Object.fromEntries(Array.from({ length: 800 }, (_, index) => [`${index}.md`, 'newer'])),
+  });
+  await vault.database.runScript('UPDATE index_state SET version = 0');
+  const { links, index } = await openTestVault(vault);
+
+  const updates = await links.planLinkUpdates([
+    { sourcePath: '회의.md', destinationPath: '기획.md' },
+  ]);
+
+  expect(updates).toHaveLength(3);
+  expect(await index.getPendingCount()).toBeGreaterThan(0);
 });
