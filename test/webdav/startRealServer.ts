@@ -2,18 +2,18 @@ import { execFileSync, spawn, type ChildProcess } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { once } from 'node:events';
 import fs from 'node:fs/promises';
-import { connect, createServer, type AddressInfo } from 'node:net';
+import { connect } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 
 import { WEBDAV_TEST_LOGIN } from '@/dev/testLogins';
+import { findFreePort, LOOPBACK_ADDRESS } from '@/test/webkit/support/findFreePort';
 
 export const SERVER_NAMES = ['apache', 'nginx', 'lighttpd', 'rclone'] as const;
 
 export type ServerName = (typeof SERVER_NAMES)[number];
 
-const LOOPBACK_ADDRESS = '127.0.0.1';
 const POLL_INTERVAL_MS = 25;
 const STARTUP_TIMEOUT_MS = 30_000;
 
@@ -110,14 +110,6 @@ async function writeConfiguration(name: ServerName, settings: ServerSettings): P
   const configurationPath = join(settings.statePath, 'server.conf');
   await fs.writeFile(configurationPath, configuration);
   return configurationPath;
-}
-
-async function findFreePort(): Promise<number> {
-  const server = createServer();
-  await once(server.listen(0, LOOPBACK_ADDRESS), 'listening');
-  const { port } = server.address() as AddressInfo;
-  await once(server.close(), 'close');
-  return port;
 }
 
 async function waitUntilListening(child: ChildProcess, port: number, statePath: string) {

@@ -6,7 +6,7 @@ import { parseMultistatus, PROPFIND_BODY, XML_CONTENT_TYPE } from './multistatus
 import { formatBasicAuthorization, type WebDavCredentials } from './webDavCredentials';
 import { normalizeWebDavUrl } from './webDavUrl';
 
-export type ConnectionFailure =
+type ConnectionFailure =
   | 'unauthorized'
   /** The server offers only schemes other than Basic, such as Digest or NTLM. */
   | 'unsupportedAuthentication'
