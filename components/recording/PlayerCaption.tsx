@@ -27,18 +27,25 @@ interface PlayerCaptionProps {
 /** Names the recording and its most urgent state, and opens the list of recordings. */
 export function PlayerCaption({ noteRecording, recording, status, job }: PlayerCaptionProps) {
   const { t } = useTranslation();
-  const { formatDateTime } = useFormatters();
-  const { recordings, openRecordings } = noteRecording;
+  const { formatBytes, formatDateTime } = useFormatters();
+  const { recordings, visibleSheet, openRecordings } = noteRecording;
 
   const hasPlaybackFailed = status === 'downloadFailed' || status === 'unplayable';
   const playbackLabel =
     hasPlaybackFailed || status === 'loading' ? t(`recording.player.${status}`) : null;
-  const ordinalLabel = t('recording.player.ordinal', {
-    ordinal: recordings.indexOf(recording) + 1,
-    total: recordings.length,
-  });
   const isWarning = playbackLabel ? hasPlaybackFailed : Boolean(job?.failure);
   useAnnouncement(hasPlaybackFailed ? playbackLabel : null);
+
+  function getDefaultLabel() {
+    const total = recordings.length;
+    if (total > 1) {
+      return t('recording.player.ordinal', { ordinal: recordings.indexOf(recording) + 1, total });
+    }
+    const areStampsVisible = visibleSheet !== 'transcript' && recording.sidecar?.stamps.length;
+    return areStampsVisible
+      ? t('recording.player.stampHint')
+      : formatBytes(recording.audio.sizeBytes);
+  }
 
   return (
     <Pressable
@@ -65,7 +72,7 @@ export function PlayerCaption({ noteRecording, recording, status, job }: PlayerC
           maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
           style={styles.text}
         >
-          {playbackLabel ?? job?.statusLabel ?? ordinalLabel}
+          {playbackLabel ?? job?.statusLabel ?? getDefaultLabel()}
         </Text>
       </View>
     </Pressable>

@@ -8,7 +8,7 @@ import { useStore } from 'zustand';
 import { IconButton } from '@/components/ui/IconButton';
 import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
-import { layout, radii } from '@/constants/spacing';
+import { layout, radii, spacing } from '@/constants/spacing';
 import { BAR_MAX_FONT_SCALE } from '@/constants/typography';
 import { useAppServices } from '@/hooks/useAppServices';
 import type { NoteRecording } from '@/hooks/useNoteRecording';
@@ -97,8 +97,8 @@ const useStyles = createThemedStyles(({ colors, floatingShadow }) => ({
     width: '100%',
     maxWidth: layout.floatingBarMaxWidth,
     alignSelf: 'center',
-    padding: 8,
-    borderRadius: 33,
+    padding: spacing.sm,
+    borderRadius: PLAY_BUTTON_SIZE / 2 + spacing.sm,
     borderWidth: 1,
     borderColor: colors.floatingBorder,
     backgroundColor: colors.raised,

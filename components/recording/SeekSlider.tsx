@@ -10,6 +10,9 @@ import { useTheme } from '@/hooks/useTheme';
 import { formatOffset } from '@/services/recording/offsetFormat';
 import { SKIP_INTERVAL_MS } from '@/services/recording/playback';
 
+/** Long enough to keep the thumb of a disabled slider at its start. */
+const UNKNOWN_DURATION_RANGE_MS = 3_600_000;
+
 interface SeekSliderProps {
   positionMs: number;
   /** Null when the recording has no sidecar and its audio is not loaded. */
@@ -23,7 +26,7 @@ export function SeekSlider({ positionMs, durationMs, onSeek }: SeekSliderProps) 
   const [drag, setDrag] = useState<{ startMs: number; currentMs: number } | null>(null);
   const elapsedMs = drag?.currentMs ?? positionMs;
   const elapsed = formatOffset(elapsedMs);
-  const remaining = durationMs === null ? '–:––' : `−${formatOffset(durationMs - elapsedMs)}`;
+  const remaining = durationMs === null ? '' : `−${formatOffset(durationMs - elapsedMs)}`;
 
   return (
     <View
@@ -43,9 +46,10 @@ export function SeekSlider({ positionMs, durationMs, onSeek }: SeekSliderProps) 
       <View aria-hidden>
         <Slider
           disabled={durationMs === null}
-          // Constant during a drag, so that playback does not pull the thumb back.
-          value={drag?.startMs ?? positionMs}
-          maximumValue={durationMs || 1}
+          // Constant during a drag, so that playback does not pull the thumb back. At least 1,
+          // because the library treats 0 as an absent value.
+          value={Math.max(1, drag?.startMs ?? positionMs)}
+          maximumValue={durationMs || UNKNOWN_DURATION_RANGE_MS}
           tapToSeek
           thumbSize={14}
           thumbTintColor={colors.text}
@@ -80,7 +84,7 @@ export function SeekSlider({ positionMs, durationMs, onSeek }: SeekSliderProps) 
 const styles = StyleSheet.create({
   container: { flex: 1, marginLeft: spacing.md, marginRight: spacing.xs },
   // The times overlap the lower part of the slider's touch target.
-  slider: { height: layout.touchTarget, marginTop: -spacing.sm, marginBottom: -14 },
+  slider: { height: layout.touchTarget, marginTop: -spacing.sm, marginBottom: -spacing.md },
   times: { flexDirection: 'row', justifyContent: 'space-between', pointerEvents: 'none' },
   time: { fontSize: 12, lineHeight: 16, fontWeight: '400' },
 });

@@ -56,6 +56,7 @@ export const recording = {
     downloadFailed: 'Couldn’t download. Check your connection and press play.',
     unplayable: 'This audio file can’t be played.',
     unavailableWhileRecording: 'Stop recording to play audio',
+    stampHint: 'Tap a line to play, again to edit',
     ordinal: 'Recording {{ordinal}} of {{total}}',
   },
   alreadyRecording: 'Another note is recording. Stop that first.',

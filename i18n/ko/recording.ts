@@ -57,6 +57,7 @@ export const recording: Translation<typeof english> = {
     downloadFailed: '내려받지 못했어요. 연결을 확인하고 다시 재생해 주세요.',
     unplayable: '재생할 수 없는 오디오 파일이에요.',
     unavailableWhileRecording: '녹음을 끝낸 뒤 재생할 수 있어요',
+    stampHint: '줄을 누르면 재생, 한 번 더 누르면 편집',
     ordinal: '녹음 {{total}}개 중 {{ordinal}}번째',
   },
   alreadyRecording: '다른 노트에서 녹음 중이에요. 그 녹음을 먼저 끝내 주세요.',

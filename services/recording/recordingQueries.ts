@@ -66,8 +66,6 @@ export async function listRecordings(
 ): Promise<Recording[]> {
   const note = await files.getEntry(session.getState().entry.id);
   if (!note) return [];
-  const transcribedAudio = await findTranscribedAudio(files, note);
-  if (transcribedAudio) return [await readRecording(files, transcribedAudio, false)];
 
   const directory = await files.findEntry(getAssetsPath(await getAssetsOwnerPath(database, note)));
   const ownedIds = (directory ? await files.listDirectory(directory.path) : [])
@@ -78,7 +76,11 @@ export async function listRecordings(
     .filter((target) => target.kind === 'attachment')
     .map((target) => target.entryId);
 
-  const audioEntries = await files.getEntries([...new Set([...ownedIds, ...embeddedIds])]);
+  const audioIds = new Set([...ownedIds, ...embeddedIds]);
+  const transcribedAudio = await findTranscribedAudio(files, note);
+  if (transcribedAudio) audioIds.add(transcribedAudio.id);
+
+  const audioEntries = await files.getEntries([...audioIds]);
   const recordings = await Promise.all(
     audioEntries.map((audio) => readRecording(files, audio, ownedIds.includes(audio.id))),
   );

@@ -42,6 +42,7 @@ function attachStamp(stamp: TrackedStamp, line: Line): void {
 export class StampTracker {
   private stamps: TrackedStamp[] = [];
   private nextId = 1;
+  private areAnchorsStale = false;
 
   constructor(private document: Text) {}
 
@@ -77,12 +78,14 @@ export class StampTracker {
       if (lineNumber) attachStamp(stamp, document.line(lineNumber));
       else stamp.state = 'unmatched';
     }
+    this.areAnchorsStale = true;
   }
 
   /** Follows an edit by the user. With `getOffsetMs`, stamps each line that the edit created. */
   applyEdit(changes: ChangeDesc, document: Text, getOffsetMs?: () => number): void {
     const previousDocument = this.document;
     this.document = document;
+    this.areAnchorsStale = true;
     const stampedPositions = this.mapStamps(changes, previousDocument);
     const unstampedLines = listChangedLines(changes, document).filter(
       (line) => !stampedPositions.has(line.from) && getLineContent(line) !== '',
@@ -172,9 +175,11 @@ export class StampTracker {
     return this.stamps.filter(({ state }) => state === 'attached' || state === 'unmatched');
   }
 
+  /** Reads the whole document, so it runs per save and not per keystroke. */
   private updateAnchors(): void {
     const attachedStamps = this.stamps.filter((stamp) => stamp.state === 'attached');
-    if (attachedStamps.length === 0) return;
+    if (!this.areAnchorsStale || attachedStamps.length === 0) return;
+    this.areAnchorsStale = false;
     const anchors = createLineAnchors(this.document);
     for (const stamp of attachedStamps) {
       stamp.anchor = anchors.get(this.document.lineAt(stamp.position).number);
