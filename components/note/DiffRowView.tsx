@@ -2,10 +2,10 @@ import UnfoldVertical from 'lucide-react-native/icons/unfold-vertical';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { HighlightedText } from '@/components/ui/HighlightedText';
 import { Icon } from '@/components/ui/Icon';
 import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
-import { applyOpacity, NOTICE_FILL_OPACITY } from '@/constants/colors';
 import { iconSizes, layout, radii, spacing } from '@/constants/spacing';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { truncateEnd } from '@/services/markdown/plainText';
@@ -14,7 +14,7 @@ import type { DiffRow, DiffSide } from '@/services/notes/diffRows';
 /** iOS draws nothing for a text view beyond the maximum texture height. */
 const MAX_SHOWN_LINE_LENGTH = 5000;
 const SIDE_BAR_WIDTH = 3;
-const SIDE_COLORS = { mine: 'accent', theirs: 'success' } as const;
+const SIDE_COLORS = { mine: 'accent', theirs: 'textSecondary' } as const;
 
 interface DiffRowViewProps {
   row: DiffRow;
@@ -48,7 +48,10 @@ export function DiffRowView({ row, sideLabels, onExpand }: DiffRowViewProps) {
           variant="snippet"
           color={row.side || !sideLabels ? 'text' : 'textSecondary'}
         >
-          {truncateEnd(row.text, MAX_SHOWN_LINE_LENGTH) || ' '}
+          <HighlightedText
+            text={truncateEnd(row.text, MAX_SHOWN_LINE_LENGTH)}
+            ranges={row.changedRange ? [row.changedRange] : []}
+          />
         </Text>
       )}
     </View>
@@ -57,6 +60,7 @@ export function DiffRowView({ row, sideLabels, onExpand }: DiffRowViewProps) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   line: {
+    minHeight: spacing.lg,
     paddingVertical: 3,
     paddingLeft: spacing.lg - SIDE_BAR_WIDTH,
     paddingRight: spacing.lg,
@@ -65,11 +69,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   mine: {
     borderColor: colors.accent,
-    backgroundColor: applyOpacity(colors.accent, NOTICE_FILL_OPACITY),
+    backgroundColor: colors.tint,
   },
   theirs: {
-    borderColor: colors.success,
-    backgroundColor: applyOpacity(colors.success, NOTICE_FILL_OPACITY),
+    borderColor: colors.controlOutline,
+    backgroundColor: colors.mutedFill,
   },
   label: { paddingTop: spacing.xs },
   collapsed: {

@@ -60,6 +60,11 @@ export function EditorHeader({
     onFind: () => setPanel('find'),
   });
 
+  function startRename(): void {
+    editor.postMessage({ type: 'blur' });
+    requestRename(entry);
+  }
+
   function openSheet(sheet: 'outline' | 'menu'): void {
     editor.postMessage({ type: 'blur' });
     Keyboard.dismiss();
@@ -72,7 +77,7 @@ export function EditorHeader({
         leading={leading}
         entry={entry}
         statusLabel={t(`note.status.${getStatusKey(noteState)}`)}
-        onRename={isInVault ? () => requestRename(entry) : undefined}
+        onRename={isInVault ? startRename : undefined}
       >
         {!isSourceMode && (
           <>

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { IconButton } from '@/components/ui/IconButton';
 import { applyOpacity } from '@/constants/colors';
 import { spacing } from '@/constants/spacing';
 import { useInsertAttachment } from '@/hooks/note/useInsertAttachment';
@@ -13,6 +12,7 @@ import type { NoteRecording } from '@/hooks/useNoteRecording';
 import { createThemedStyles, useTheme } from '@/hooks/useTheme';
 import type { EditorConnection } from '@/services/notes/editorConnection';
 
+import { ToolbarButton } from './ToolbarButton';
 import { TOOLBAR_ITEMS, type ToolbarItemName } from './toolbarItems';
 
 interface EditorToolbarProps {
@@ -42,7 +42,7 @@ export function EditorToolbar({ editor, recording }: EditorToolbarProps) {
           scrollsToTop={false}
         >
           {TOOLBAR_ITEMS.map(({ name, icon }) => (
-            <IconButton
+            <ToolbarButton
               key={name}
               icon={icon}
               label={t(`note.toolbar.${name}`)}
@@ -60,14 +60,14 @@ export function EditorToolbar({ editor, recording }: EditorToolbarProps) {
         />
       </View>
       <View style={styles.separator} />
-      <IconButton
+      <ToolbarButton
         icon={Mic}
         color="accent"
         label={t(recording.isRecording ? 'note.toolbar.stopRecording' : 'note.toolbar.record')}
         isSelected={recording.isRecording}
         onPress={recording.toggleRecording}
       />
-      <IconButton
+      <ToolbarButton
         icon={KeyboardOff}
         label={t('note.toolbar.dismiss')}
         onPress={() => editor.postMessage({ type: 'blur' })}

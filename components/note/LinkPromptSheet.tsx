@@ -1,6 +1,9 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { Sheet } from '@/components/ui/Sheet';
+import { SheetButtons } from '@/components/ui/SheetButtons';
+import { Text } from '@/components/ui/Text';
 import type { LinkPrompt } from '@/hooks/note/useLinkActions';
 import { getNoteTitle } from '@/services/files/paths';
 import { truncateEnd } from '@/services/markdown/plainText';
@@ -9,13 +12,15 @@ const MAX_SHOWN_URL_LENGTH = 500;
 
 interface LinkPromptSheetProps {
   prompt: LinkPrompt | null;
-  onConfirm(): Promise<void>;
+  /** Runs after the sheet has been dismissed, so that a new note can take the keyboard. */
+  onConfirm(prompt: LinkPrompt): void;
   onClose(): void;
 }
 
-export function LinkPromptSheet({ prompt, ...handlers }: LinkPromptSheetProps) {
+export function LinkPromptSheet({ prompt, onConfirm, onClose }: LinkPromptSheetProps) {
   const { t } = useTranslation();
-  const texts =
+  const confirmedPromptRef = useRef<LinkPrompt>(null);
+  const { title, message, confirmLabel } =
     prompt?.kind === 'createNote'
       ? {
           title: t('note.links.createTitle', { name: getNoteTitle(prompt.linkPath) }),
@@ -27,5 +32,30 @@ export function LinkPromptSheet({ prompt, ...handlers }: LinkPromptSheetProps) {
           message: truncateEnd(prompt?.url ?? '', MAX_SHOWN_URL_LENGTH),
           confirmLabel: t('note.links.open'),
         };
-  return <ConfirmSheet isVisible={prompt !== null} {...texts} {...handlers} />;
+
+  function handleConfirm(): void {
+    confirmedPromptRef.current = prompt;
+    onClose();
+  }
+
+  function handleDismissed(): void {
+    if (confirmedPromptRef.current) onConfirm(confirmedPromptRef.current);
+    confirmedPromptRef.current = null;
+  }
+
+  return (
+    <Sheet
+      isVisible={prompt !== null}
+      title={title}
+      footer={
+        <SheetButtons confirmLabel={confirmLabel} onConfirm={handleConfirm} onCancel={onClose} />
+      }
+      onClose={onClose}
+      onDismissed={handleDismissed}
+    >
+      <Text variant="bodySmall" color="textSecondary">
+        {message}
+      </Text>
+    </Sheet>
+  );
 }

@@ -21,7 +21,7 @@ import { SourceEditor } from './SourceEditor';
 import { UnopenedNote } from './UnopenedNote';
 
 interface NoteViewProps {
-  /** Read once. Give the view a new key to show another target. */
+  /** Its position and mode apply once. Give the view a new key to show another target. */
   target: NoteTarget;
   /** The back or sidebar buttons. */
   leading: ReactNode;
@@ -60,17 +60,16 @@ function OpenNote({ session, target, ...viewProps }: NoteViewProps & { session: 
 
 /** One note with its header. It fills a parent that reaches the bottom of the window. */
 export function NoteView(props: NoteViewProps) {
-  const { entryId } = props.target;
   const { top, left, right } = useSafeAreaInsets();
-  const { session, failure, retryOpen } = useNoteSession(entryId);
+  const { session, failure, retryOpen } = useNoteSession(props.target);
 
   return (
     <View style={[styles.container, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
       {session ? (
-        <OpenNote session={session} {...props} />
+        <OpenNote key={session.id} session={session} {...props} />
       ) : (
         <UnopenedNote
-          entryId={entryId}
+          entryId={props.target.entryId}
           leading={props.leading}
           failure={failure}
           onRetry={retryOpen}

@@ -20,9 +20,9 @@ interface TextPreviewProps {
 /** Shows a comparison or a whole text, and a switch between them when it has both. */
 export function TextPreview({ comparison, text, textLabel }: TextPreviewProps) {
   const { t } = useTranslation();
-  const [prefersText, setPrefersText] = useState(false);
+  const [mode, setMode] = useState<'comparison' | 'text'>('comparison');
   const [expandedBlockIndexes, setExpandedBlockIndexes] = useState<number[]>([]);
-  const shownComparison = prefersText && text !== null ? null : comparison;
+  const shownComparison = mode === 'text' && text !== null ? null : comparison;
   const blocks = shownComparison?.blocks;
   const rows = useMemo(
     () => (blocks ? listDiffRows(blocks, expandedBlockIndexes) : listTextRows(text ?? '')),
@@ -35,11 +35,11 @@ export function TextPreview({ comparison, text, textLabel }: TextPreviewProps) {
         <SegmentedControl
           label={t('note.preview.label')}
           options={[
-            { value: false, label: t('note.preview.differences') },
-            { value: true, label: textLabel },
+            { value: 'comparison', label: t('note.preview.differences') },
+            { value: 'text', label: textLabel },
           ]}
-          value={prefersText}
-          onChange={setPrefersText}
+          value={mode}
+          onChange={setMode}
         />
       )}
       <Card isPadded={false} style={styles.card}>

@@ -59,9 +59,9 @@ export function useLinkActions(editor: EditorConnection, playAudio: (entry: Vaul
       .catch(() => showToast({ message: t('note.links.openFailed'), tone: 'error' }));
   }
 
-  async function confirmPrompt(): Promise<void> {
-    if (prompt?.kind === 'openUrl') await openUrl(prompt.url);
-    if (prompt?.kind === 'createNote') await createNamedNote(prompt.linkPath, prompt.directoryPath);
+  function confirmPrompt(confirmed: LinkPrompt): void {
+    if (confirmed.kind === 'openUrl') void openUrl(confirmed.url);
+    else void createNamedNote(confirmed.linkPath, confirmed.directoryPath);
   }
 
   usePageMessage(editor, 'openLink', ({ link }) => followLink(link).catch(showFailureToast));

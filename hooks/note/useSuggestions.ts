@@ -4,7 +4,8 @@ import type { SuggestionQuery } from '@/editor/messages';
 import { showFileErrorToast } from '@/hooks/fileErrors';
 import { useVault } from '@/hooks/useVault';
 import { useVaultQuery } from '@/hooks/useVaultQuery';
-import { getParentPath } from '@/services/files/paths';
+import { parseEntryName } from '@/services/fileOperations/entryNames';
+import { getBaseName, getParentPath } from '@/services/files/paths';
 import type { EditorConnection } from '@/services/notes/editorConnection';
 import { getNewNoteDirectoryPath } from '@/services/vaultConfig/vaultSettings';
 import type { OpenVault } from '@/services/vaults/openVault';
@@ -16,9 +17,19 @@ interface NewNote {
   directoryPath: string;
 }
 
-/** Null when `name` is empty or already names a file. */
+function isValidNoteName(name: string): boolean {
+  try {
+    parseEntryName(name, '.md');
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+/** Null when `name` is not a valid name or already names a file. */
 async function proposeNewNote(vault: OpenVault, notePath: string, name: string) {
-  if (name === '' || (await vault.attachments.findLinkedEntry(notePath, name))) return null;
+  if (!isValidNoteName(getBaseName(name))) return null;
+  if (await vault.attachments.findLinkedEntry(notePath, name)) return null;
   const settings = await vault.config.getSettings();
   const defaultPath = getNewNoteDirectoryPath(settings, getParentPath(notePath));
   return { name, directoryPath: getParentPath(name) || defaultPath };
@@ -44,7 +55,7 @@ export function useSuggestions(editor: EditorConnection, query: SuggestionQuery)
     { placeholderData: keepPreviousData },
   );
 
-  async function writeLink(targetPath: string, alias?: string): Promise<void> {
+  async function writeLink(targetPath: string, alias?: string | null): Promise<void> {
     const text = await vault.links.formatLink({ sourcePath: notePath, targetPath, alias });
     editor.postMessage({ type: 'acceptSuggestion', text });
   }
@@ -62,7 +73,7 @@ export function useSuggestions(editor: EditorConnection, query: SuggestionQuery)
     suggestions,
     acceptTag: (name: string) => editor.postMessage({ type: 'acceptSuggestion', text: `#${name}` }),
     acceptNote: (path: string, alias: string | null) =>
-      writeLink(path, alias ?? undefined).catch(showFileErrorToast),
+      writeLink(path, alias).catch(showFileErrorToast),
     acceptNewNote: (newNote: NewNote) => createLinkedNote(newNote).catch(showFileErrorToast),
   };
 }

@@ -15,8 +15,8 @@ export const note = {
   },
   notices: {
     saveFailed: 'Couldn’t save. Your text is still here. Check this device’s free storage.',
-    conflictCopy: 'This note also changed somewhere else. This is your version.',
-    conflictOriginal: 'Your version of this note was kept as a separate copy.',
+    conflictCopy: 'Also edited elsewhere. This is your version.',
+    conflictOriginal: 'Your own edits were kept in a copy.',
     compare: 'Compare',
     deleted: 'This note was deleted from the vault.',
     keep: 'Keep it',

@@ -18,7 +18,7 @@ export const note: Translation<typeof english> = {
   },
   notices: {
     saveFailed: '저장하지 못했어요. 쓴 내용은 그대로 있어요. 기기의 저장 공간을 확인해 주세요.',
-    conflictCopy: '다른 곳에서도 이 노트를 고쳤어요. 지금 보는 것은 내 버전이에요.',
+    conflictCopy: '다른 기기에서도 수정됐어요. 이 노트는 내 버전이에요.',
     conflictOriginal: '내가 고친 내용은 사본으로 따로 저장했어요.',
     compare: '비교',
     deleted: '보관함에서 삭제된 노트예요.',

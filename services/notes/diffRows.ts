@@ -1,5 +1,7 @@
 import type { DiffBlock } from '@/services/conflicts/lineDiff';
+import type { TextRange } from '@/services/markdown/textRange';
 
+import { findChangedRange } from './documentDiff';
 import { createDocument } from './noteBuffer';
 
 const CONTEXT_LINE_COUNT = 2;
@@ -9,16 +11,24 @@ const MIN_COLLAPSED_LINE_COUNT = 3;
 export type DiffSide = 'mine' | 'theirs';
 
 export type DiffRow =
-  | { type: 'line'; side: DiffSide | null; text: string }
+  | { type: 'line'; side: DiffSide | null; text: string; changedRange?: TextRange }
   | { type: 'label'; side: DiffSide }
   | { type: 'collapsed'; blockIndex: number; lineCount: number };
 
-function createLineRows(lines: readonly string[], side: DiffSide | null = null): DiffRow[] {
-  return lines.map((text) => ({ type: 'line', side, text }));
+function createLineRows(lines: readonly string[]): DiffRow[] {
+  return lines.map((text) => ({ type: 'line', side: null, text }));
 }
 
-function createSideRows(lines: readonly string[], side: DiffSide): DiffRow[] {
-  return lines.length === 0 ? [] : [{ type: 'label', side }, ...createLineRows(lines, side)];
+/** Marks the changed part of each line when the two sides pair up line by line. */
+function createSideRows(side: DiffSide, lines: string[], otherLines: string[]): DiffRow[] {
+  if (lines.length === 0) return [];
+  const lineRows = lines.map((text, index): DiffRow => {
+    const otherText = lines.length === otherLines.length ? otherLines[index] : undefined;
+    if (otherText === undefined) return { type: 'line', side, text };
+    const { from, to } = findChangedRange(text, otherText);
+    return { type: 'line', side, text, changedRange: { from, to } };
+  });
+  return [{ type: 'label', side }, ...lineRows];
 }
 
 export function listTextRows(fileText: string): DiffRow[] {
@@ -33,8 +43,8 @@ export function listDiffRows(
   return blocks.flatMap((block, blockIndex): DiffRow[] => {
     if (block.type === 'different') {
       return [
-        ...createSideRows(block.mineLines, 'mine'),
-        ...createSideRows(block.theirsLines, 'theirs'),
+        ...createSideRows('mine', block.mineLines, block.theirsLines),
+        ...createSideRows('theirs', block.theirsLines, block.mineLines),
       ];
     }
 

@@ -29,8 +29,12 @@ export interface NoteChange {
   origin: 'user' | 'host' | 'storage';
 }
 
+let sessionCount = 0;
+
 /** One open note. It holds the text outside React and the web view, and saves it. */
 export class NoteSession {
+  /** Unlike the entry id, this stays the same for the life of the session. */
+  readonly id = ++sessionCount;
   readonly store: StoreApi<NoteState>;
   private buffer: NoteBuffer;
   private readonly mutex = new Mutex();

@@ -114,9 +114,9 @@ test('a conflict and its history', async ({ app, page, server, saveScreenshot })
 
   await app.getButton(t('note.conflict.choices.merge')).click();
   await note.chooseMenuItem(t('note.history.title'));
-  await app.getRow(t('note.history.reasons.edited')).hover();
+  await app.getRow(t('note.history.reasons.resolved')).first().hover();
   await saveScreenshot('note-history');
-  await app.getRow(t('note.history.reasons.edited')).click();
+  await app.getRow(t('note.history.reasons.resolved')).first().click();
   await saveScreenshot('note-history-version');
 });
 
@@ -127,7 +127,7 @@ test('deleted notes', async ({ app, server, saveScreenshot }) => {
   await app.startSync();
 
   await app.getTab('Settings').click();
-  await app.getRow(app.t('note.deleted.title')).click();
+  await app.getRow(app.t('settings.editor.deletedNotes')).click();
   await app.getRow('김치찌개').hover();
   await saveScreenshot('note-deleted');
   await app.getRow('김치찌개').click();
