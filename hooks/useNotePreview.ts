@@ -1,3 +1,5 @@
+import { keepPreviousData } from '@tanstack/react-query';
+
 import type { VaultEntry } from '@/services/files/fileStore';
 
 import { useVaultQuery } from './useVaultQuery';
@@ -7,8 +9,10 @@ import { useVaultQuery } from './useVaultQuery';
  * long list reads only the pages that are on screen.
  */
 export function useNotePreview(entry: VaultEntry, pageEntryIds: readonly number[]) {
-  const previews = useVaultQuery(['previews', pageEntryIds.join()], (vault) =>
-    vault.index.getPreviews(pageEntryIds),
+  const previews = useVaultQuery(
+    ['previews', pageEntryIds.join()],
+    (vault) => vault.index.getPreviews(pageEntryIds),
+    { placeholderData: keepPreviousData },
   );
   return previews.data?.get(entry.id);
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,7 +8,7 @@ import { CreateMenu } from '@/components/files/CreateMenu';
 import { DirectoryEmptyState } from '@/components/files/DirectoryEmptyState';
 import { DirectoryListRow } from '@/components/files/DirectoryListRow';
 import { DirectoryTitle } from '@/components/files/DirectoryTitle';
-import { createEntryItems } from '@/components/files/entryItems';
+import { createEntryItems, getRowType } from '@/components/files/entryItems';
 import { SelectionBar } from '@/components/files/SelectionBar';
 import { SelectionHeader } from '@/components/files/SelectionHeader';
 import { SyncableList } from '@/components/files/SyncableList';
@@ -23,7 +24,9 @@ import { useEntrySelection } from '@/hooks/useEntrySelection';
 export function FilesScreen({ route }: FilesScreenProps<'Directory'>) {
   const { directoryPath } = route.params;
   const isRoot = directoryPath === '';
-  const { data: listing } = useDirectoryListing(directoryPath);
+  // Otherwise every autosave in an editor above this screen would read the whole directory again.
+  const query = useDirectoryListing(directoryPath, { isPaused: !useIsFocused() });
+  const listing = query.data;
   const { entries, items } = useMemo(() => {
     const groups = listing ? [listing.directories, listing.notes, listing.attachments] : [];
     return { entries: groups.flat(), items: createEntryItems(groups) };
@@ -44,6 +47,7 @@ export function FilesScreen({ route }: FilesScreenProps<'Directory'>) {
           data={items}
           extraBottomInset={CREATE_BUTTON_HEIGHT + spacing.cardGap}
           keyExtractor={({ entry }) => String(entry.id)}
+          getItemType={getRowType}
           renderItem={({ item }) => (
             <DirectoryListRow
               item={item}
@@ -57,7 +61,7 @@ export function FilesScreen({ route }: FilesScreenProps<'Directory'>) {
               <SyncNotice />
             </>
           }
-          ListEmptyComponent={<DirectoryEmptyState directoryPath={directoryPath} />}
+          ListEmptyComponent={<DirectoryEmptyState directoryPath={directoryPath} listing={query} />}
           ListFooterComponent={listing && isRoot ? <TrashLinkRow /> : null}
         />
       </Screen>

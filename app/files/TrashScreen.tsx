@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { BreadcrumbHeader } from '@/components/files/BreadcrumbHeader';
 import { EmptyTrashButton } from '@/components/files/EmptyTrashButton';
+import { getRowType } from '@/components/files/entryItems';
 import { SyncableList } from '@/components/files/SyncableList';
 import { TrashRow } from '@/components/files/TrashRow';
 import { SyncNotice } from '@/components/sync/SyncNotice';
@@ -33,7 +34,7 @@ export function TrashScreen() {
   const [itemToDelete, setItemToDelete] = useState<TrashItem | null>(null);
   const items = query.data ?? [];
 
-  function getItemActions(item: TrashItem): Action[] {
+  function getItemActions(item: TrashItem, deleteLabel: string): Action[] {
     return [
       {
         label: t('files.trash.restore'),
@@ -41,7 +42,7 @@ export function TrashScreen() {
         onPress: () => restoreEntries([item.entry]),
       },
       {
-        label: t('files.trash.deletePermanently'),
+        label: deleteLabel,
         icon: Trash2,
         isDestructive: true,
         onPress: () => setItemToDelete(item),
@@ -67,10 +68,11 @@ export function TrashScreen() {
       <SyncableList
         data={items}
         keyExtractor={({ entry }) => String(entry.id)}
+        getItemType={(_item, index) => getRowType(getRowPosition(index, items.length))}
         renderItem={({ item, index }) => (
           <TrashRow
             item={item}
-            swipeActions={getItemActions(item)}
+            swipeActions={getItemActions(item, t('common.delete'))}
             onPress={() => setMenuItem(item)}
             {...getRowPosition(index, items.length)}
           />
@@ -95,7 +97,7 @@ export function TrashScreen() {
             ? t('files.trash.deletedAt', { date: formatDateTime(menuItem.sidecar.deletedAt) })
             : t('files.trash.unknownOrigin')
         }
-        actions={menuItem ? getItemActions(menuItem) : []}
+        actions={menuItem ? getItemActions(menuItem, t('files.trash.deletePermanently')) : []}
         onClose={() => setMenuItem(null)}
       />
       <ConfirmSheet

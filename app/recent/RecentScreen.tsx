@@ -1,7 +1,9 @@
 import Clock from 'lucide-react-native/icons/clock';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
+import { getRowType } from '@/components/files/entryItems';
 import { createRecentItems } from '@/components/files/recentItems';
 import { RecentRow } from '@/components/files/RecentRow';
 import { SyncableList } from '@/components/files/SyncableList';
@@ -12,6 +14,7 @@ import { LoadingState } from '@/components/ui/LoadingState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { VaultHeader } from '@/components/vaults/VaultHeader';
+import { spacing } from '@/constants/spacing';
 import { useCreateNote } from '@/hooks/useCreateNote';
 import { useVaultQuery } from '@/hooks/useVaultQuery';
 
@@ -26,6 +29,7 @@ export function RecentScreen() {
       await recents.listRecentNotes(MAX_RECENT_NOTE_COUNT),
     ),
   );
+  const items = query.data ?? [];
 
   function renderEmptyList() {
     if (query.isError) return <ErrorState onRetry={query.refetch} />;
@@ -44,18 +48,20 @@ export function RecentScreen() {
     <Screen hasGradient>
       <VaultHeader />
       <SyncableList
-        data={query.data ?? []}
+        data={items}
         keyExtractor={({ entry }) => String(entry.id)}
-        getItemType={({ isFirst }) => (isFirst ? 'rowWithHeading' : 'row')}
+        getItemType={getRowType}
         renderItem={({ item }) => <RecentRow item={item} />}
         ListHeaderComponent={
-          <>
+          <View style={items.length > 0 && styles.headerAboveSection}>
             <ScreenTitle title={t('common.tabs.Recent')} />
             <SyncNotice />
-          </>
+          </View>
         }
         ListEmptyComponent={renderEmptyList()}
       />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ headerAboveSection: { marginBottom: -spacing.lg } });

@@ -1,3 +1,5 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import FolderX from 'lucide-react-native/icons/folder-x';
 import Plus from 'lucide-react-native/icons/plus';
@@ -10,19 +12,21 @@ import { LoadingState } from '@/components/ui/LoadingState';
 import { spacing } from '@/constants/spacing';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useCreateNote } from '@/hooks/useCreateNote';
-import { useDirectoryListing } from '@/hooks/useDirectoryListing';
-import { useSyncValue } from '@/hooks/useSyncStatus';
+import { useSyncStatus } from '@/hooks/useSyncStatus';
 import { useVault } from '@/hooks/useVault';
+import type { DirectoryListing } from '@/services/browsing/vaultBrowser';
+
+interface DirectoryEmptyStateProps {
+  directoryPath: string;
+  listing: UseQueryResult<DirectoryListing | null>;
+}
 
 /** Explains why `directoryPath` has no rows. */
-export function DirectoryEmptyState({ directoryPath }: { directoryPath: string }) {
+export function DirectoryEmptyState({ directoryPath, listing }: DirectoryEmptyStateProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const listing = useDirectoryListing(directoryPath);
-  const isFirstListing = useSyncValue(
-    useVault(),
-    ({ state, progress }) => state === 'indexing' && progress?.phase === 'listing',
-  );
+  const { sync } = useVault();
+  const { lastSyncAt, progress } = useSyncStatus();
   const { createUntitledNote } = useCreateNote();
   const isRoot = directoryPath === '';
 
@@ -38,7 +42,18 @@ export function DirectoryEmptyState({ directoryPath }: { directoryPath: string }
       />
     );
   }
-  if (isFirstListing) return <LoadingState message={t('files.empty.listing')} />;
+  if (isRoot && lastSyncAt === null) {
+    if (progress) return <LoadingState message={t('files.empty.listing')} />;
+    return (
+      <EmptyState
+        icon={CloudDownload}
+        title={t('files.empty.unsyncedTitle')}
+        message={t('files.empty.unsyncedMessage')}
+        action={{ label: t('sync.syncNow'), onPress: () => sync.syncNow() }}
+        style={styles.card}
+      />
+    );
+  }
 
   return (
     <EmptyState

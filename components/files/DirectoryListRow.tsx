@@ -34,7 +34,12 @@ export const DirectoryListRow = memo(function DirectoryListRow({
 
   const modeProps: Partial<ListRowProps> =
     isChecked === undefined
-      ? { swipeActions, hasChevron: isDirectory, onPress: () => openEntry(entry) }
+      ? {
+          swipeActions,
+          hasChevron: isDirectory,
+          longPressLabel: t('files.selection.start'),
+          onPress: () => openEntry(entry),
+        }
       : {
           swipeActions: [],
           role: 'checkbox',

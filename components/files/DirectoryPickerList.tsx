@@ -12,6 +12,7 @@ import { useDirectoryListing } from '@/hooks/useDirectoryListing';
 import { getBaseName } from '@/services/files/paths';
 
 import { formatDirectoryCounts, getEntryTile } from './entryAppearance';
+import { getRowType } from './entryItems';
 
 interface DirectoryPickerListProps {
   directoryPath: string;
@@ -31,6 +32,7 @@ export function DirectoryPickerList({ directoryPath, canOpen, onOpen }: Director
     <FlashList
       data={directories}
       keyExtractor={(directory) => String(directory.id)}
+      getItemType={(_directory, index) => getRowType(getRowPosition(index, directories.length))}
       renderItem={({ item: directory, index }) => (
         <ListRow
           hasChevron

@@ -1,9 +1,9 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useRef, useState } from 'react';
-import { RefreshControl } from 'react-native';
 
 import { spacing } from '@/constants/spacing';
+import { useAppServices } from '@/hooks/useAppServices';
 import { useTabBarInset } from '@/hooks/useTabBar';
 import { useTheme } from '@/hooks/useTheme';
 import { useVault } from '@/hooks/useVault';
@@ -22,6 +22,7 @@ export function SyncableList<Item>({
   ...listProps
 }: SyncableListProps<Item>) {
   const { colors } = useTheme();
+  const { RefreshControl } = useAppServices().platform;
   const { sync } = useVault();
   const paddingBottom = useTabBarInset() + extraBottomInset;
   const [isRefreshing, setIsRefreshing] = useState(false);

@@ -9,7 +9,7 @@ import { getEntryTile } from './entryAppearance';
 
 export function TrashRow({ item, ...rowProps }: Partial<ListRowProps> & { item: TrashItem }) {
   const { t } = useTranslation();
-  const { formatListDate } = useFormatters();
+  const { formatDay } = useFormatters();
   const { entry, name, sidecar } = item;
 
   return (
@@ -20,7 +20,7 @@ export function TrashRow({ item, ...rowProps }: Partial<ListRowProps> & { item: 
         sidecar ? formatDirectoryPath(sidecar.originalPath) : t('files.trash.unknownOrigin')
       }
       subtitleLineCount={2}
-      detail={sidecar ? formatListDate(sidecar.deletedAt) : undefined}
+      detail={sidecar ? formatDay(sidecar.deletedAt) : undefined}
       {...getEntryTile(entry)}
       {...rowProps}
     />

@@ -1,4 +1,4 @@
-import { getRowPosition } from '@/components/ui/CardRow';
+import { getRowPosition, type RowPosition } from '@/components/ui/CardRow';
 import type { ListedEntry } from '@/services/browsing/vaultBrowser';
 
 const PREVIEW_PAGE_SIZE = 100;
@@ -22,4 +22,10 @@ export function createEntryItems<Entry extends ListedEntry>(
       return { entry, pageEntryIds, ...getRowPosition(index, entries.length) };
     }),
   );
+}
+
+/** FlashList estimates heights by item type, and a card's first and last rows are taller. */
+export function getRowType({ isFirst, isLast }: RowPosition): string {
+  if (isFirst) return 'first';
+  return isLast ? 'last' : 'middle';
 }

@@ -31,6 +31,8 @@ export const files: Translation<typeof english> = {
     directoryMessage: '새 노트를 쓰거나 다른 폴더에서 옮겨 보세요.',
     action: '노트 쓰기',
     listing: '노트를 찾고 있어요…',
+    unsyncedTitle: '아직 노트를 가져오지 못했어요',
+    unsyncedMessage: '처음 동기화를 마치면 여기에 표시돼요.',
     missingTitle: '폴더를 찾을 수 없어요',
     missingMessage: '옮겨졌거나, 이름이 바뀌었거나, 삭제됐어요.',
     missingAction: '파일로 돌아가기',
@@ -65,6 +67,7 @@ export const files: Translation<typeof english> = {
   },
   selection: {
     count: '{{count, number}}개 선택',
+    start: '선택',
     selectAll: '전체 선택',
     deselectAll: '전체 해제',
     cancel: '선택 취소',
@@ -83,6 +86,7 @@ export const files: Translation<typeof english> = {
     message_other:
       '노트 {{count, number}}개가 아직 예전 이름이나 폴더를 가리켜요. 링크 외의 내용은 바뀌지 않아요.',
     confirm_other: '링크 {{count, number}}개 업데이트',
+    incomplete: '아직 보관함을 읽는 중이라 예전 이름을 가리키는 링크를 놓칠 수 있어요.',
     decline: '그대로 두기',
     done_other: '링크 {{count, number}}개를 업데이트했어요',
   },

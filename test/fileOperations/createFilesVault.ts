@@ -1,6 +1,7 @@
 import { createTestVault, type openTestVault } from '@/test/support/createTestVault';
 
 type TestVault = Awaited<ReturnType<typeof openTestVault>>;
+export type FilesVault = Awaited<ReturnType<typeof createFilesVault>>;
 
 export async function syncAndReadSource(vault: TestVault) {
   await vault.sync.syncNow();

@@ -1,8 +1,6 @@
 import { openTestVault } from '@/test/support/createTestVault';
 
-import { createFilesVault, syncAndReadSource } from './createFilesVault';
-
-type FilesVault = Awaited<ReturnType<typeof createFilesVault>>;
+import { createFilesVault, type FilesVault, syncAndReadSource } from './createFilesVault';
 
 function createNotes(directoryPath: string, noteCount: number, text = '') {
   return Object.fromEntries(
