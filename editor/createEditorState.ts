@@ -29,7 +29,8 @@ import { tapHandling } from './taps/tapHandling';
 const keyboardAttributes = EditorView.contentAttributes.of({
   autocorrect: 'on',
   autocapitalize: 'sentences',
-  spellcheck: 'true',
+  // On iOS this also turns off smart punctuation, which makes a dash of `---` and curls quotes.
+  spellcheck: 'false',
 });
 
 export function createEditorState(note: LoadMessage, labels?: EditorLabels): EditorState {

@@ -15,12 +15,15 @@ const highlighter = tagHighlighter([
   { tag: tags.comment, class: 'comment' },
 ]);
 
+// CodeMirror warns about `property` in `string property`, the token of a quoted key.
+const tokenTable = { property: tags.propertyName };
+
 const parsersByName = new Map<string, Parser>();
 
 function findParser(languageName: string): Parser | undefined {
   const tokenizer = CODE_LANGUAGES.find(([names]) => names.includes(languageName))?.[1];
   if (tokenizer && !parsersByName.has(languageName)) {
-    parsersByName.set(languageName, StreamLanguage.define(tokenizer).parser);
+    parsersByName.set(languageName, StreamLanguage.define({ ...tokenizer, tokenTable }).parser);
   }
   return parsersByName.get(languageName);
 }

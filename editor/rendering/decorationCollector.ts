@@ -10,6 +10,18 @@ import type { RenderContext } from '@/editor/widgets/renderContext';
 /** Returns false when the children of `node` need no decorations. */
 export type DecorateNode = (collector: DecorationCollector, node: SyntaxNode) => boolean | void;
 
+/** A binary search: `isLeading` holds for some first lines and for no later ones. */
+function countLeading(lines: Line[], isLeading: (line: Line) => boolean): number {
+  let [low, high] = [0, lines.length];
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    const line = lines[middle];
+    if (line && isLeading(line)) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
 /** Gathers the decorations of one state, and tells decorators where the user is editing. */
 export class DecorationCollector implements RenderContext {
   readonly decorations: Range<Decoration>[] = [];
@@ -28,7 +40,9 @@ export class DecorationCollector implements RenderContext {
 
   /** The lines being decorated that `range` touches. */
   listLines({ from, to }: TextRange): Line[] {
-    return this.lines.filter((line) => line.to >= from && line.from <= to);
+    const startIndex = countLeading(this.lines, (line) => line.to < from);
+    const endIndex = countLeading(this.lines, (line) => line.from <= to);
+    return this.lines.slice(startIndex, endIndex);
   }
 
   expandToLines({ from, to }: TextRange): TextRange {
@@ -66,7 +80,7 @@ export class DecorationCollector implements RenderContext {
     for (const line of this.listLines(range)) {
       this.addLine(line, { class: `source-box ${getEdgeClasses('source-box', line, range)}` });
       // CodeMirror estimates every height from a line without marks, which must be body text.
-      this.addMark(line, { spellcheck: 'false' });
+      this.addMark(line, { class: 'source-text' });
     }
   }
 

@@ -3,7 +3,7 @@
   flex-wrap: wrap;
   gap: 6px;
   align-items: center;
-  padding: 2px 0 0.35rem;
+  padding: 2px 0 0.55rem;
   color: var(--secondaryText);
   font-size: 0.77rem;
   line-height: 1.4;
@@ -33,11 +33,10 @@
   color: var(--text);
 }
 
-.chip-text {
-  display: -webkit-box;
+.chip:not(:has(.link)) {
   overflow: hidden;
-  -webkit-box-orient: vertical;
-  -webkit-line-clamp: 3;
+  text-overflow: ellipsis;
+  white-space: nowrap;
 }
 
 .chip-name {

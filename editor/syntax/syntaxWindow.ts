@@ -31,7 +31,7 @@ export const MAX_BLOCK_LENGTH = 20_000;
 /** Lezer is superlinear within a paragraph, so longer lines stay unstyled. */
 const MAX_LINE_LENGTH = 10_000;
 
-export interface SyntaxWindow extends TextRange {
+interface SyntaxWindow extends TextRange {
   /** The range that was asked for; `from` and `to` extend it to whole blocks. */
   target: TextRange;
   blockIndex: BlockIndex;

@@ -2,7 +2,7 @@ import type { PageMessage } from '@/editor/messages';
 import type { Attributes } from '@/editor/widgets/dom';
 
 /** What a tap on an element does in place of moving the caret. */
-export type TapAction =
+type TapAction =
   | Extract<PageMessage, { type: 'openLink' | 'openUrl' | 'openTag' | 'seekStamp' }>
   | { type: 'toggleTask' }
   | { type: 'toggleFold' }

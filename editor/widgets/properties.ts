@@ -6,7 +6,7 @@ import { createTapAttributes } from '@/editor/taps/tapAction';
 import type { FrontMatter } from '@/services/markdown/frontMatter';
 import { parseProperties } from '@/services/markdown/properties';
 
-import { createElement, createIcon, type Child } from './dom';
+import { createElement, type Child } from './dom';
 import type { RenderContext } from './renderContext';
 
 const toggleAttributes = createTapAttributes({ type: 'toggleFold' });
@@ -51,8 +51,7 @@ function renderValueChips(context: RenderContext, yamlText: string): HTMLElement
     const values = listValues(pair.value).flatMap((value) => [', ', renderValue(context, value)]);
     if (values.length === 0 || /^tags?$/i.test(name)) return [];
     const nameElement = createElement('span', { class: 'chip-name' }, [`${name} · `]);
-    const text = createElement('span', { class: 'chip-text' }, [nameElement, ...values.slice(1)]);
-    return createElement('span', { class: 'chip' }, [text]);
+    return createElement('span', { class: 'chip' }, [nameElement, ...values.slice(1)]);
   });
 }
 

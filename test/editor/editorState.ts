@@ -12,7 +12,7 @@ export function createState(markedText: string, indentText?: string): EditorStat
   return createEditorState({ type: 'load', ...note });
 }
 
-export function formatState({ doc, selection }: EditorState): string {
+function formatState({ doc, selection }: EditorState): string {
   return formatMarkedText(doc.toString(), selection.main);
 }
 

@@ -56,9 +56,9 @@ test.each([
   ['a table', TABLE],
   ['front matter', '---\na: b\n---'],
 ])('Backspace on the only line of text keeps %s above it', async (_name, block) => {
-  await page.loadNote(`${block}\n#‸`);
+  await page.loadNote(`${block}\n‸`);
 
-  await page.pressKeys(Key.backspace.repeat(2));
+  await page.pressKeys(`#${Key.backspace.repeat(2)}`);
 
   expect(await page.readReplica()).toBe(block);
 });

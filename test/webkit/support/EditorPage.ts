@@ -20,7 +20,7 @@ export const Key = {
 
 type MessageOfType<Type> = Extract<PageMessage, { type: Type }>;
 
-export interface Box {
+interface Box {
   left: number;
   top: number;
   right: number;
