@@ -10,12 +10,17 @@ function replaceRoutes(navigation: RootNavigation, routes: Omit<Route<string>, '
   navigation.dispatch(CommonActions.reset({ routes, index: routes.length - 1 }));
 }
 
+/** A moved note mounts again, and must not repeat the jump or the playback that opened it. */
+function omitOpenOptions({ entryId }: NoteTarget): NoteTarget {
+  return { entryId };
+}
+
 function moveRoutesToPane(navigation: RootNavigation): void {
   const { routes } = navigation.getState();
   const noteRoutes = routes.filter((route) => route.name === 'Note');
   if (noteRoutes.length === 0) return;
 
-  setPaneTargets(noteRoutes.map((route) => route.params as NoteTarget));
+  setPaneTargets(noteRoutes.map((route) => omitOpenOptions(route.params as NoteTarget)));
   replaceRoutes(
     navigation,
     routes.filter((route) => route.name !== 'Note'),
@@ -31,7 +36,7 @@ function movePaneToRoutes(navigation: RootNavigation): void {
   setPaneTargets([]);
   replaceRoutes(navigation, [
     ...routes.slice(0, insertionIndex),
-    ...targets.map((target) => ({ name: 'Note', params: target })),
+    ...targets.map((target) => ({ name: 'Note', params: omitOpenOptions(target) })),
     ...routes.slice(insertionIndex),
   ]);
 }

@@ -131,7 +131,7 @@ export function SearchSuggestions() {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.screenMargin },
-  card: { marginTop: spacing.md },
+  card: { marginVertical: spacing.sm },
   chips: {
     flexDirection: 'row',
     flexWrap: 'wrap',

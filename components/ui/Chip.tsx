@@ -37,7 +37,7 @@ export function Chip({
     <Pressable
       hitSlop={{ top: VERTICAL_HIT_SLOP, bottom: VERTICAL_HIT_SLOP }}
       onPress={() => onPress()}
-      style={[styles.chip, isSelected && styles.selected]}
+      style={[styles.chip, trailingIcon && styles.withTrailingIcon, isSelected && styles.selected]}
       {...accessibilityProps}
     >
       {icon && <Icon icon={icon} size={ICON_SIZE} color={color} />}
@@ -62,13 +62,14 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 6,
+    gap: 5,
     paddingHorizontal: spacing.md,
     borderRadius: radii.pill,
     borderWidth: 1,
     borderColor: colors.floatingBorder,
     backgroundColor: colors.input,
   },
+  withTrailingIcon: { paddingRight: spacing.sm },
   selected: { borderColor: colors.accent, backgroundColor: colors.tint },
   label: { flexShrink: 1 },
 }));

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type AccessibilityProps } from 'react-native';
+import { StyleSheet, View, type AccessibilityProps, type ViewProps } from 'react-native';
 
 import type { ColorName } from '@/constants/colors';
 import { iconSizes, spacing } from '@/constants/spacing';
@@ -12,7 +12,7 @@ import { CardRow, type RowPosition } from './CardRow';
 import { Icon } from './Icon';
 import { IconTile, type TileTone } from './IconTile';
 import { RowPressable } from './RowPressable';
-import { SwipeRow } from './SwipeRow';
+import { closeOpenSwipeRow, SwipeRow } from './SwipeRow';
 import { Text } from './Text';
 
 export interface ListRowProps
@@ -138,6 +138,7 @@ export function ListRow(props: ListRowProps) {
         {...getAccessibilityActionProps(props)}
         isSelected={props.isSelected}
         disabled={isDisabled}
+        onPressIn={isSwiped ? undefined : closeOpenSwipeRow}
         onPress={isSwiped ? undefined : onPress}
         onLongPress={isSwiped ? undefined : onLongPress}
         style={[styles.row, props.isLarge && styles.largeRow, isDisabled && styles.disabled]}

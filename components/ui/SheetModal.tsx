@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -44,6 +44,12 @@ export function SheetModal({
     if (hasExited && !wasShown) onDismissed();
   }, [hasExited, wasShown, onDismissed]);
 
+  function handleBackdropPress() {
+    // A tap that is meant to hide the keyboard must not discard the typed text.
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+    else onClose();
+  }
+
   return (
     <Modal
       transparent
@@ -59,7 +65,7 @@ export function SheetModal({
           <Pressable
             role="button"
             aria-label={t('common.close')}
-            onPress={() => onClose()}
+            onPress={handleBackdropPress}
             style={styles.fill}
           />
         </Animated.View>

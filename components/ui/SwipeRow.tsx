@@ -23,6 +23,10 @@ function registerOpenRow(row: SwipeableMethods | null): void {
   openRow.current = row;
 }
 
+export function closeOpenSwipeRow(): void {
+  registerOpenRow(null);
+}
+
 interface SwipeRowProps {
   actions: readonly Action[];
   /** The identity of the row's item. The row closes when a list recycles it for another. */

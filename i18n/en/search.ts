@@ -18,7 +18,7 @@ export const search = {
   incomplete: 'Some notes haven’t been read yet, so results are incomplete.',
   noResultsTitle: 'No notes found',
   noResultsMessage: 'Check the spelling, or try fewer or shorter words.',
-  noResultsWithOptionsMessage: 'Title only and Exact phrase narrow the search.',
+  noResultsWithOptionsMessage: 'The options above narrow this search.',
   clearOptions: 'Search everything',
   failedTitle: 'Couldn’t search',
   recentSearches: 'Recent searches',

@@ -6,7 +6,11 @@ const SPLIT_VIEW_WINDOW = { width: 507, height: 834 };
 test.use({ viewport: WIDE_WINDOW });
 
 test.beforeEach(async ({ app, server }) => {
-  server.writeFiles({ 'First.md': 'See [[Second]]\n\nFirst body', 'Second.md': 'Second body' });
+  server.writeFiles({
+    'First.md': 'See [[Second]]\n\nFirst body',
+    'Second.md': 'Second body',
+    'Long.md': Array.from({ length: 200 }, (_, index) => `Line ${index}`).join('\n'),
+  });
   await app.connectWebDav(server.url);
   await app.getRow('First').click();
   await expect(app.getEditor()).toContainText('First body');
@@ -51,6 +55,18 @@ test('narrowing the window keeps the open note and its unsaved text', async ({
   await expect(app.getTab('Files')).toBeHidden();
   await expect(app.getEditor()).toContainText('First body edited');
   await expect.poll(() => server.readText('First.md')).toContain('First body edited');
+});
+
+test('narrowing the window keeps the scroll position', async ({ app, page }) => {
+  await app.getRow('Long').click();
+  await app.getEditor().getByText('Line 0', { exact: true }).hover();
+  await page.mouse.wheel(0, 20_000);
+  await app.getEditor().getByText('Line 199').click();
+
+  await page.setViewportSize(SPLIT_VIEW_WINDOW);
+
+  await expect(app.getTab('Files')).toBeHidden();
+  await expect(app.getEditor().getByText('Line 199')).toBeInViewport();
 });
 
 test('widening the window keeps the back stack', async ({ app, page }) => {

@@ -5,11 +5,13 @@ import {
   lightColors,
   NOTICE_FILL_OPACITY,
 } from '@/constants/colors';
+import { editorColors } from '@/constants/editorColors';
 
 const MIN_TEXT_CONTRAST = 4.5;
 const MIN_CONTROL_CONTRAST = 3;
 const SURFACES = ['page', 'raised', 'card'] as const;
 const TONES = ['accent', 'error', 'success', 'warning'] as const;
+const EDITOR_HUES = ['red', 'orange', 'green', 'cyan', 'blue', 'purple'] as const;
 const TEXT_COLORS = ['text', 'textSecondary', 'textTertiary'] as const;
 
 function parseChannel(hexColor: string, channelIndex: number): number {
@@ -44,7 +46,7 @@ test('getContrast matches the WCAG reference value for #767676 on white', () => 
 describe.each([
   ['light', lightColors],
   ['dark', darkColors],
-])('%s palette', (_name, colors) => {
+] as const)('%s palette', (scheme, colors) => {
   function getMinContrast(foreground: string, ...fills: string[]): number {
     return Math.min(
       ...SURFACES.map((surface) => getContrast(foreground, [colors[surface], ...fills])),
@@ -71,6 +73,12 @@ describe.each([
 
   test.each(['accentFill', 'error'] as const)('a button label meets AA on %s', (fill) => {
     expect(getContrast(colors.onAccent, [colors[fill]])).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
+  });
+
+  test.each(EDITOR_HUES)('the editor’s %s meets AA in a code block', (hue) => {
+    expect(getMinContrast(editorColors[scheme][hue], colors.mutedFill)).toBeGreaterThanOrEqual(
+      MIN_TEXT_CONTRAST,
+    );
   });
 
   test('a placeholder meets AA in an input', () => {
