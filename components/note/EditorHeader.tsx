@@ -89,7 +89,7 @@ export function EditorHeader({
             <IconButton
               icon={Search}
               label={t('note.find.title')}
-              isSelected={panel === 'find'}
+              color={panel === 'find' ? 'accent' : 'text'}
               onPress={() => setPanel(panel === 'find' ? null : 'find')}
             />
           </>

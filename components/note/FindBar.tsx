@@ -7,7 +7,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { IconButton } from '@/components/ui/IconButton';
 import { InputBox, type InputHandle } from '@/components/ui/InputBox';
 import { Text } from '@/components/ui/Text';
 import { layout, spacing } from '@/constants/spacing';
@@ -20,6 +19,7 @@ import type { EditorConnection } from '@/services/notes/editorConnection';
 import { MAX_QUERY_LENGTH } from '@/services/search/searchQuery';
 
 import { NoteColumn } from './NoteColumn';
+import { ToolbarButton } from './ToolbarButton';
 
 const LITERAL_INPUT_PROPS = {
   autoCapitalize: 'none',
@@ -105,25 +105,25 @@ export function FindBar({ editor, isActive, onClose }: FindBarProps) {
               </Text>
             }
           />
-          <IconButton
+          <ToolbarButton
             icon={ChevronUp}
             label={t('note.find.previous')}
             isDisabled={!hasMatch}
             onPress={() => stepMatch('previous')}
           />
-          <IconButton
+          <ToolbarButton
             icon={ChevronDown}
             label={t('note.find.next')}
             isDisabled={!hasMatch}
             onPress={() => stepMatch('next')}
           />
-          <IconButton
+          <ToolbarButton
             icon={Replace}
             label={t('note.find.showReplace')}
             isSelected={isReplacing}
             onPress={() => setIsReplacing(!isReplacing)}
           />
-          <IconButton icon={X} label={t('common.close')} onPress={onClose} />
+          <ToolbarButton icon={X} label={t('common.close')} onPress={onClose} />
         </View>
         {isReplacing && <ReplaceRow isDisabled={!hasMatch} onReplace={replaceMatches} />}
       </NoteColumn>

@@ -11,6 +11,8 @@ import { type DiffSide, listDiffRows, listTextRows } from '@/services/notes/diff
 
 import { DiffRowView } from './DiffRowView';
 
+type PreviewMode = 'comparison' | 'text';
+
 interface TextPreviewProps {
   comparison: { blocks: readonly DiffBlock[]; sideLabels: Record<DiffSide, string> } | null;
   text: string | null;
@@ -20,7 +22,7 @@ interface TextPreviewProps {
 /** Shows a comparison or a whole text, and a switch between them when it has both. */
 export function TextPreview({ comparison, text, textLabel }: TextPreviewProps) {
   const { t } = useTranslation();
-  const [mode, setMode] = useState<'comparison' | 'text'>('comparison');
+  const [mode, setMode] = useState<PreviewMode>('comparison');
   const [expandedBlockIndexes, setExpandedBlockIndexes] = useState<number[]>([]);
   const shownComparison = mode === 'text' && text !== null ? null : comparison;
   const blocks = shownComparison?.blocks;
@@ -32,7 +34,7 @@ export function TextPreview({ comparison, text, textLabel }: TextPreviewProps) {
   return (
     <>
       {comparison && text !== null && (
-        <SegmentedControl
+        <SegmentedControl<PreviewMode>
           label={t('note.preview.label')}
           options={[
             { value: 'comparison', label: t('note.preview.differences') },

@@ -30,10 +30,13 @@ export async function readNote(
   if (!localSnapshot && !(await files.getEntry(entryId))) {
     throw new NoteReadError('missing', `No entry has entryId ${entryId}`);
   }
-  const snapshot = localSnapshot ?? (await downloads.fetchNote(entryId));
+  return decodeNote(localSnapshot ?? (await downloads.fetchNote(entryId)));
+}
+
+export function decodeNote(snapshot: FileSnapshot): StoredNote {
   const fileText = decodeText(snapshot.bytes);
   if (fileText === null) {
-    throw new NoteReadError('notUtf8', `The content of entryId ${entryId} is not valid UTF-8`);
+    throw new NoteReadError('notUtf8', `Note "${snapshot.entry.path}" is not valid UTF-8`);
   }
   return { ...snapshot, fileText };
 }

@@ -7,7 +7,7 @@ import type { VaultEntry } from '@/services/files/fileStore';
 
 import { diffDocuments } from './documentDiff';
 import { NoteBuffer } from './noteBuffer';
-import { type NoteReaderDependencies, readNote, type StoredNote } from './noteReader';
+import { decodeNote, type NoteReaderDependencies, readNote, type StoredNote } from './noteReader';
 
 export const AUTOSAVE_DELAY_MS = 1000;
 /** Bounds what a crash can cost during uninterrupted typing, and spaces retries of a failed save. */
@@ -90,19 +90,25 @@ export class NoteSession {
   /** Takes over a rename, a deletion or new content from the local copy. */
   followStoredFile(): Promise<void> {
     return this.mutex.runExclusive(async () => {
-      const entry = await this.dependencies.files.getEntry(this.base.entry.id);
+      const { files, downloads } = this.dependencies;
+      const entry = await files.getEntry(this.base.entry.id);
       if (!entry) return this.store.setState({ isDeleted: true });
       if (entry.revision === this.base.entry.revision) return this.setBase({ ...this.base, entry });
-      await this.loadEntry(entry.id);
+
+      const snapshot = await files.readFile(entry.id);
+      if (snapshot) return this.adoptNote(decodeNote(snapshot));
+      // Saves must not wait for a download. It emits `entriesChanged`, which calls this again.
+      downloads.fetchNote(entry.id).catch(() => undefined);
     });
   }
 
   switchEntry(entryId: number): Promise<void> {
-    return this.mutex.runExclusive(() => this.loadEntry(entryId));
+    return this.mutex.runExclusive(async () =>
+      this.adoptNote(await readNote(this.dependencies, entryId)),
+    );
   }
 
-  private async loadEntry(entryId: number): Promise<void> {
-    const storedNote = await readNote(this.dependencies, entryId);
+  private async adoptNote(storedNote: StoredNote): Promise<void> {
     if (storedNote.fileText === this.base.fileText) return this.setBase(storedNote);
     // Saving over the outdated base makes the file store keep both versions.
     if (this.buffer.getFileText() !== this.base.fileText) return this.saveText({ isForced: false });

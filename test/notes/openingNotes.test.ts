@@ -35,6 +35,17 @@ test('a note that is too large to index is fetched on open and can be saved', as
   expect(source.getTexts()[NOTE_PATH]).toHaveLength(fileText.length + 1);
 });
 
+test('an open note that is too large to index follows a remote change', async () => {
+  const fileText = 'a'.repeat(MAX_INDEXED_NOTE_BYTES + 1);
+  const { session, changeRemotely } = await openTestNote(fileText);
+  const nextChange = new Promise((resolve) => session.addChangeListener(resolve));
+
+  await changeRemotely(`${fileText}!`);
+  await nextChange;
+
+  expect(session.document.sliceString(fileText.length)).toBe('!');
+});
+
 test.each([
   ['notUtf8', Uint8Array.of(0xc8, 0xb8, 0xc0, 0xc7)],
   ['tooLarge', new Uint8Array(MAX_NOTE_BYTES + 1)],
