@@ -1,3 +1,5 @@
+import { SourceError } from '@/services/sources/sourceError';
+
 import { crashAfterCall, createSyncedDevice, runBeforeResponse } from './scenarios';
 
 describe('a local move', () => {
@@ -81,6 +83,20 @@ describe('a local move', () => {
     await device.sync.requestUpload();
 
     expect(device.remote.getTexts()).toEqual({ 'c.md': 'A' });
+  });
+
+  test('that is repeated while its outcome is unknown ends at the last destination', async () => {
+    const device = await createSyncedDevice({ 'a.md': 'A' });
+    const { id } = await device.moveEntry('a.md', '.trash/a.md');
+    device.remote.setText('new.md', 'N');
+    runBeforeResponse(device, 'moveEntry', () => {
+      runBeforeResponse(device, 'readFile', () => device.files.moveEntry(id, 'b.md'));
+      throw new SourceError('serverError', 'Status 502');
+    });
+
+    await device.sync.syncNow();
+
+    expect(device.remote.getTexts()).toEqual({ 'b.md': 'A', 'new.md': 'N' });
   });
 
   test('with a lost response keeps a pending edit inside the directory', async () => {

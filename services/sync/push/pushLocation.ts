@@ -1,4 +1,5 @@
 import { getIntermediatePath } from '@/services/files/uniquePaths';
+import { SourceError } from '@/services/sources/sourceError';
 
 import { markClean } from '../recordUpdates';
 import type { SyncContext } from '../syncContext';
@@ -46,6 +47,10 @@ export function moveToIntermediatePath(context: SyncContext, record: SyncRecord)
 async function sendMove(context: SyncContext, record: SyncRecord, destinationPath: string) {
   const { database, files, source } = context;
   const sourcePath = requireSourcePath(record);
+  if (record.sentPath !== null) {
+    // This code makes the cycle list again, which shows the outcome of the earlier move.
+    throw new SourceError('notFound', `"${sourcePath}" may have moved to "${record.sentPath}"`);
+  }
   if (sourcePath !== destinationPath) {
     await database.runStatement('UPDATE sync_records SET sent_path = ? WHERE id = ?', [
       destinationPath,
