@@ -10,10 +10,7 @@ export function useDisconnectVault(vaultId: string) {
 
   const pendingChanges = useQuery({
     queryKey: ['changesBeforeDisconnect', vaultId],
-    async queryFn() {
-      await vaults.commitUnsavedWork(vaultId);
-      return (await sync?.listPendingChanges()) ?? [];
-    },
+    queryFn: () => vaults.listDeviceOnlyChanges(vaultId),
     // A cached result could omit a change, which a disconnect would then discard unannounced.
     gcTime: 0,
   });

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { DevicePlatform } from '@/platform/devicePlatform';
+import { getAudioPath } from '@/services/recording/recordingPaths';
 
 import { deleteUnusedCredentials } from './credentialKeys';
 import { openVault, type OpenVault } from './openVault';
@@ -79,15 +80,26 @@ export class VaultManager {
     await this.reloadRecords();
   }
 
-  /** Commits a running recording and unsaved text, so that they count as pending changes. */
-  async commitUnsavedWork(vaultId: string) {
+  /** What a disconnect would discard. Saves a running recording and open notes first. */
+  async listDeviceOnlyChanges(vaultId: string): Promise<{ path: string; isExportable: boolean }[]> {
+    const vault = this.getOpenVault(vaultId);
+    if (!vault) return [];
     await this.dependencies.stopRecording(vaultId);
-    await this.getOpenVault(vaultId)?.notes.flushAll();
+    await vault.notes.flushAll();
+    const failedCaptures = await vault.recordings.captures.listFailedCaptures();
+    return [
+      ...failedCaptures.map(({ notePath, startedAt }) => ({
+        path: getAudioPath(notePath, startedAt),
+        isExportable: false,
+      })),
+      ...(await vault.sync.listPendingChanges()),
+    ];
   }
 
   /** Removes the vault's data and credentials from the device, pending changes included. */
   async disconnectVault(vaultId: string) {
     const { platform } = this.dependencies;
+    await this.discardFailedCaptures(vaultId);
     await this.closeVault(vaultId);
     await platform.keychain.removeItem(this.getRecord(vaultId).credentialKey);
     await deleteVaultStorage(platform, vaultId);
@@ -104,6 +116,14 @@ export class VaultManager {
       activeVaultId: activeVaultId === vaultId ? null : activeVaultId,
     }));
     await vault?.close();
+  }
+
+  /** The recorder writes captures outside the vault's own directories. */
+  private async discardFailedCaptures(vaultId: string) {
+    const captures = this.getOpenVault(vaultId)?.recordings.captures;
+    if (!captures) return;
+    for (const capture of await captures.listFailedCaptures())
+      await captures.discardCapture(capture);
   }
 
   private async restoreVaults() {
