@@ -1,17 +1,29 @@
+import { StateField, type EditorState, type RangeSet } from '@codemirror/state';
 import { BlockWrapper, EditorView } from '@codemirror/view';
 
+import { hasFocusChanged } from '@/editor/editing/focus';
 import { getActiveRange } from '@/editor/editing/reveal';
 import { findNodeAtSelection } from '@/editor/syntax/syntaxWindow';
-
-import { liveMarkdown } from './liveMarkdown';
 
 const CARET_MARGIN_PX = 32;
 
 const scroller = BlockWrapper.create({ tagName: 'div', attributes: { class: 'table-editor' } });
 
-const wrapper = EditorView.blockWrappers.compute([liveMarkdown], (state) => {
+function wrapActiveTable(state: EditorState): RangeSet<BlockWrapper> {
   const table = getActiveRange(state) && findNodeAtSelection(state, ['Table']);
   return BlockWrapper.set(table ? scroller.range(state.doc.lineAt(table.from).from, table.to) : []);
+}
+
+const wrapper = StateField.define<RangeSet<BlockWrapper>>({
+  create: wrapActiveTable,
+  update(wrappers, transaction) {
+    const { docChanged, selection, changes } = transaction;
+    // Moving a line into or out of the wrapper would abort a composition and repeat its text.
+    if (transaction.isUserEvent('input.type.compose')) return wrappers.map(changes);
+    const isAffected = docChanged || selection || hasFocusChanged(transaction);
+    return isAffected ? wrapActiveTable(transaction.state) : wrappers;
+  },
+  provide: (field) => EditorView.blockWrappers.from(field),
 });
 
 // CodeMirror scrolls only the ancestors of the editor. Returning false lets it go on to do that.

@@ -63,6 +63,8 @@ tr:has(> :nth-child(4)) > .cell-long {
 }
 
 .table-editor {
+  /* If the rows' negative z-index leaves the scroller, WebKit stops painting the other lines. */
+  isolation: isolate;
   overflow: auto hidden;
 }
 

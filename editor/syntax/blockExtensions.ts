@@ -63,9 +63,23 @@ const emptyListItem: MarkdownConfig = {
   ],
 };
 
+const TABLE_START_PATTERN = /^[^\n]*\n(?=[^\n]*\|)[-|: \t]+(?:\n|$)/;
+
+/** In GFM, text that is typed directly under a table becomes a row of it. */
+const tableEnd: MarkdownConfig = {
+  parseBlock: [
+    {
+      name: 'TableEnd',
+      endLeaf: (_context, line, leaf) =>
+        !line.text.includes('|') && TABLE_START_PATTERN.test(leaf.content),
+    },
+  ],
+};
+
 export const blockExtensions = [
   defineDelimitedBlock('BlockMath', '$$'),
   defineDelimitedBlock('BlockComment', '%%'),
   task,
   emptyListItem,
+  tableEnd,
 ];

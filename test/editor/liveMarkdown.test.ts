@@ -24,6 +24,7 @@ test.each([
   ['task-completed', '- [ ] a\n- [x] b\n- [-] c', ['b', 'c']],
   ['callout', '> [!NOTE]\n> a\n\n> b', ['> [!NOTE]', '> a']],
   ['quote', '> a\nb', ['> a']],
+  ['strong', '| a |\n| - |\n**under the table**', ['**under the table**']],
   ['strong', '$5 **and** $10', ['**and**']],
   ['token-keyword', '```python\ndef a(): pass\n```', ['def', 'pass']],
   ['token-keyword', '```mermaid\ndef a(): pass\n```', []],
