@@ -69,7 +69,7 @@ module.exports = defineConfig([
   },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
-    files: ['**/*.{ts,tsx,mts}'],
+    files: ['**/*.{ts,tsx}'],
     ignores: ['test/**'],
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',

@@ -24,6 +24,7 @@ export function SyncStatusSheet({ isVisible, onClose }: SheetControlProps) {
   const vault = useVault();
   const record = useVaultRecord();
   const state = useSyncValue(vault, (status) => status.state);
+  const massDeletion = useSyncValue(vault, (status) => status.massDeletion);
   const { reconnectVault } = useReconnectVault(record);
   const isReconnectRequestedRef = useRef(false);
 
@@ -55,12 +56,15 @@ export function SyncStatusSheet({ isVisible, onClose }: SheetControlProps) {
       isVisible={isVisible}
       title={t('sync.title')}
       subtitle={`${record.name} · ${t(`vaults.source.${record.source}`)}`}
-      footer={footer}
+      footer={!massDeletion && footer}
       onClose={onClose}
       onDismissed={handleDismissed}
     >
-      <SyncSummary />
-      <SyncDetails onNavigate={onClose} />
+      {massDeletion ? (
+        <MassDeletionChoice {...massDeletion} />
+      ) : (
+        <SyncDetails onNavigate={onClose} />
+      )}
     </Sheet>
   );
 }
@@ -69,7 +73,6 @@ function SyncDetails({ onNavigate }: { onNavigate(): void }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const vault = useVault();
-  const massDeletion = useSyncValue(vault, (status) => status.massDeletion);
   const failures = useSyncValue(vault, (status) => status.failures);
   const conflictCopies = useConflictList();
   const pendingChanges = useVaultQuery(['pendingChanges'], ({ sync }) => sync.listPendingChanges());
@@ -81,7 +84,7 @@ function SyncDetails({ onNavigate }: { onNavigate(): void }) {
 
   return (
     <>
-      {massDeletion && <MassDeletionChoice {...massDeletion} />}
+      <SyncSummary />
       <PathList
         title={t('sync.sections.failures')}
         items={failures}

@@ -27,7 +27,7 @@ export function SyncSummary() {
     if (condition === 'offline' || condition === 'waitingForWifi')
       return t(`sync.notice.${condition}`);
     if (errorCode) return t(`sync.error.${errorCode}`);
-    return downloadedCount > 0 && !progress
+    return condition === 'ready' && downloadedCount > 0
       ? t('sync.downloadedCount', { count: downloadedCount })
       : null;
   }
