@@ -40,6 +40,7 @@ function Comparison({ comparison, ...choiceProps }: ComparisonProps) {
       <TextPreview
         comparison={{ blocks, sideLabels }}
         text={mergedText}
+        notePath={comparison.original.path}
         textLabel={t('note.conflict.merged')}
       />
       <ConflictChoices canMerge={canMerge} explanation={explanation} {...choiceProps} />

@@ -18,7 +18,7 @@ const SIDE_COLORS = { mine: 'accent', theirs: 'textSecondary' } as const;
 
 interface DiffRowViewProps {
   row: DiffRow;
-  sideLabels?: Record<DiffSide, string>;
+  sideLabels: Record<DiffSide, string>;
   onExpand(blockIndex: number): void;
 }
 
@@ -40,14 +40,10 @@ export function DiffRowView({ row, sideLabels, onExpand }: DiffRowViewProps) {
     <View style={[styles.line, row.side && styles[row.side]]}>
       {row.type === 'label' ? (
         <Text role="heading" variant="badge" color={SIDE_COLORS[row.side]} style={styles.label}>
-          {sideLabels?.[row.side]}
+          {sideLabels[row.side]}
         </Text>
       ) : (
-        <Text
-          selectable
-          variant="snippet"
-          color={row.side || !sideLabels ? 'text' : 'textSecondary'}
-        >
+        <Text selectable variant="snippet" color={row.side ? 'text' : 'textSecondary'}>
           <HighlightedText
             text={truncateEnd(row.text, MAX_SHOWN_LINE_LENGTH)}
             ranges={row.changedRange ? [row.changedRange] : []}

@@ -7,29 +7,51 @@ import { Card } from '@/components/ui/Card';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { spacing } from '@/constants/spacing';
 import type { DiffBlock } from '@/services/conflicts/lineDiff';
-import { type DiffSide, listDiffRows, listTextRows } from '@/services/notes/diffRows';
+import { type DiffSide, listDiffRows } from '@/services/notes/diffRows';
 
 import { DiffRowView } from './DiffRowView';
+import { MarkdownPreview } from './MarkdownPreview';
 
 type PreviewMode = 'comparison' | 'text';
 
+interface Comparison {
+  blocks: readonly DiffBlock[];
+  sideLabels: Record<DiffSide, string>;
+}
+
+function DiffList({ blocks, sideLabels }: Comparison) {
+  const [expandedIndexes, setExpandedIndexes] = useState<number[]>([]);
+  const rows = useMemo(() => listDiffRows(blocks, expandedIndexes), [blocks, expandedIndexes]);
+  return (
+    <FlashList
+      data={rows}
+      getItemType={(row) => row.type}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={styles.rows}
+      renderItem={({ item }) => (
+        <DiffRowView
+          row={item}
+          sideLabels={sideLabels}
+          onExpand={(blockIndex) => setExpandedIndexes((indexes) => [...indexes, blockIndex])}
+        />
+      )}
+    />
+  );
+}
+
 interface TextPreviewProps {
-  comparison: { blocks: readonly DiffBlock[]; sideLabels: Record<DiffSide, string> } | null;
+  comparison: Comparison | null;
   text: string | null;
   textLabel: string;
+  /** Embeds in `text` resolve from this path. */
+  notePath: string;
 }
 
 /** Shows a comparison or a whole text, and a switch between them when it has both. */
-export function TextPreview({ comparison, text, textLabel }: TextPreviewProps) {
+export function TextPreview({ comparison, text, textLabel, notePath }: TextPreviewProps) {
   const { t } = useTranslation();
   const [mode, setMode] = useState<PreviewMode>('comparison');
-  const [expandedBlockIndexes, setExpandedBlockIndexes] = useState<number[]>([]);
-  const shownComparison = mode === 'text' && text !== null ? null : comparison;
-  const blocks = shownComparison?.blocks;
-  const rows = useMemo(
-    () => (blocks ? listDiffRows(blocks, expandedBlockIndexes) : listTextRows(text ?? '')),
-    [blocks, expandedBlockIndexes, text],
-  );
+  const showsText = text !== null && (mode === 'text' || !comparison);
 
   return (
     <>
@@ -45,22 +67,8 @@ export function TextPreview({ comparison, text, textLabel }: TextPreviewProps) {
         />
       )}
       <Card isPadded={false} style={styles.card}>
-        <FlashList
-          key={blocks ? 'comparison' : 'text'}
-          data={rows}
-          getItemType={(row) => row.type}
-          maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={styles.content}
-          renderItem={({ item }) => (
-            <DiffRowView
-              row={item}
-              sideLabels={shownComparison?.sideLabels}
-              onExpand={(blockIndex) =>
-                setExpandedBlockIndexes((indexes) => [...indexes, blockIndex])
-              }
-            />
-          )}
-        />
+        {showsText && <MarkdownPreview fileText={text} notePath={notePath} />}
+        {!showsText && comparison && <DiffList {...comparison} />}
       </Card>
     </>
   );
@@ -68,5 +76,5 @@ export function TextPreview({ comparison, text, textLabel }: TextPreviewProps) {
 
 const styles = StyleSheet.create({
   card: { flex: 1 },
-  content: { paddingVertical: spacing.sm },
+  rows: { paddingVertical: spacing.sm },
 });

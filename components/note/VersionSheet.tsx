@@ -30,6 +30,7 @@ function VersionPreview({ version }: { version: NoteVersion }) {
       <TextPreview
         comparison={blocks && !isIdentical ? { blocks, sideLabels } : null}
         text={versionText}
+        notePath={version.path}
         textLabel={t('note.history.fullText')}
       />
     </>

@@ -1,13 +1,12 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
-import type { EditorLink, EmbedContent } from '@/editor/messages';
-import { useFormatters } from '@/hooks/useFormatters';
+import type { EditorLink } from '@/editor/messages';
 import { useVault } from '@/hooks/useVault';
-import { getBaseName } from '@/services/files/paths';
 import type { EditorConnection } from '@/services/notes/editorConnection';
 import type { OpenVault } from '@/services/vaults/openVault';
 
+import { useLoadEmbed } from './useLoadEmbed';
 import { usePageMessage } from './usePageMessage';
 
 /** A first sync reports changes many times a second. */
@@ -49,15 +48,8 @@ function useLinkRefresh(editor: EditorConnection, isActive: boolean): void {
 /** Tells the page which links resolve, and supplies its images and embeds. */
 export function useLinkedContent(editor: EditorConnection, isActive: boolean): void {
   const vault = useVault();
-  const { formatBytes } = useFormatters();
   const notePath = useStore(editor.session.store, ({ entry }) => entry.path);
-
-  async function loadEmbed(link: EditorLink): Promise<EmbedContent> {
-    const embed = await vault.attachments.loadEmbed(link.sourcePath ?? notePath, link);
-    if (!('entry' in embed)) return embed;
-    const { path, sizeBytes } = embed.entry;
-    return { kind: embed.kind, name: getBaseName(path), detail: formatBytes(sizeBytes) };
-  }
+  const loadEmbed = useLoadEmbed(notePath);
 
   usePageMessage(editor, 'resolveLinks', async ({ requestId, links }) => {
     // A failed lookup must not present existing notes as missing.

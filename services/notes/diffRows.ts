@@ -2,7 +2,6 @@ import type { DiffBlock } from '@/services/conflicts/lineDiff';
 import type { TextRange } from '@/services/markdown/textRange';
 
 import { findChangedRange } from './documentDiff';
-import { createDocument } from './noteBuffer';
 
 const CONTEXT_LINE_COUNT = 2;
 /** Fewer lines than this take less room than the row that would replace them. */
@@ -29,10 +28,6 @@ function createSideRows(side: DiffSide, lines: string[], otherLines: string[]): 
     return { type: 'line', side, text, changedRange: { from, to } };
   });
   return [{ type: 'label', side }, ...lineRows];
-}
-
-export function listTextRows(fileText: string): DiffRow[] {
-  return createLineRows(createDocument(fileText).toJSON());
 }
 
 /** Collapses unchanged lines away from a difference, except in `expandedBlockIndexes`. */

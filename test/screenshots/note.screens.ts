@@ -110,6 +110,7 @@ test('a conflict and its history', async ({ app, page, server, saveScreenshot })
   await expect(app.getText(t('note.conflict.mergeable'))).toBeVisible();
   await saveScreenshot('note-conflict');
   await page.getByRole('radio', { name: t('note.conflict.merged') }).click();
+  await expect(app.getEditor()).toContainText('both walls');
   await saveScreenshot('note-conflict-merged');
 
   await app.getButton(t('note.conflict.choices.merge')).click();
@@ -131,5 +132,6 @@ test('deleted notes', async ({ app, server, saveScreenshot }) => {
   await app.getRow('김치찌개').hover();
   await saveScreenshot('note-deleted');
   await app.getRow('김치찌개').click();
+  await expect(app.getEditor()).toContainText('묵은지');
   await saveScreenshot('note-deleted-preview');
 });
