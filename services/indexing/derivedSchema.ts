@@ -82,18 +82,30 @@ const TABLES_SQL = `
   CREATE INDEX note_names_by_entry ON note_names (entry_id);
   CREATE INDEX note_names_by_alias ON note_names (alias_key) WHERE alias_key IS NOT NULL;
 
-  -- One row for each distinct link path in a note. Targets are resolved when they are read, so a
-  -- file that is created, moved or deleted changes no row of another note.
+  -- Links are stored as written and resolved when they are read, so a file that is created, moved
+  -- or deleted changes no row of another note.
+  DROP TABLE IF EXISTS link_paths;
+  CREATE TABLE link_paths (
+    path_id INTEGER PRIMARY KEY,
+    link_name TEXT NOT NULL,
+    link_path TEXT NOT NULL,
+    UNIQUE (link_name, link_path)
+  );
+
+  -- One row for each distinct link path in a note.
   DROP TABLE IF EXISTS note_links;
   CREATE TABLE note_links (
     entry_id INTEGER NOT NULL,
+    path_id INTEGER NOT NULL,
     byte_offset INTEGER NOT NULL,
     link_count INTEGER NOT NULL,
-    link_name TEXT NOT NULL,
-    link_path TEXT NOT NULL,
-    PRIMARY KEY (entry_id, byte_offset)
+    PRIMARY KEY (entry_id, path_id)
   ) WITHOUT ROWID;
-  CREATE INDEX note_links_by_name ON note_links (link_name);
+  CREATE INDEX note_links_by_path ON note_links (path_id);
+  CREATE TRIGGER delete_unused_link_path AFTER DELETE ON note_links
+  WHEN NOT EXISTS (SELECT 1 FROM note_links WHERE path_id = old.path_id) BEGIN
+    DELETE FROM link_paths WHERE path_id = old.path_id;
+  END;
 
   -- A nested tag also has a row for each of its ancestors.
   DROP TABLE IF EXISTS note_tags;

@@ -44,17 +44,31 @@ async function insertNotes(transaction: SqlExecutor, records: readonly NoteRecor
       names.map((name) => [entryId, name.matchKey, name.alias, name.aliasKey]),
     ),
   );
-  await insertRows(
-    transaction,
-    'note_links (entry_id, byte_offset, link_count, link_name, link_path)',
-    records.flatMap(({ entryId, links }) =>
-      links.map((link) => [entryId, link.byteOffset, link.linkCount, link.linkName, link.linkPath]),
-    ),
-  );
+  await insertLinks(transaction, records);
   await insertRows(
     transaction,
     'note_tags (entry_id, tag_key, name)',
     records.flatMap(({ entryId, tags }) => tags.map((tag) => [entryId, tag.tagKey, tag.name])),
+  );
+}
+
+async function insertLinks(transaction: SqlExecutor, records: readonly NoteRecord[]) {
+  const links = records.flatMap(({ entryId, links }) =>
+    links.map((link) => ({ entryId, ...link })),
+  );
+  if (links.length === 0) return;
+  const linksJson = JSON.stringify(links);
+  await transaction.runStatement(
+    `INSERT OR IGNORE INTO link_paths (link_name, link_path)
+     SELECT value ->> 'linkName', value ->> 'linkPath' FROM json_each(?)`,
+    [linksJson],
+  );
+  await transaction.runStatement(
+    `INSERT INTO note_links (entry_id, path_id, byte_offset, link_count)
+     SELECT value ->> 'entryId', path_id, value ->> 'byteOffset', value ->> 'linkCount'
+     FROM json_each(?) CROSS JOIN link_paths
+       ON link_name = value ->> 'linkName' AND link_path = value ->> 'linkPath'`,
+    [linksJson],
   );
 }
 

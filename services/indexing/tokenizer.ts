@@ -22,14 +22,12 @@ const BREAK_BYTE = 0x0a;
 const SPACE_BYTE = 0x20;
 const CHUNK_BYTE_COUNT = 16_384;
 
-// A bigram of these occurs in nearly every note, so its n-gram includes the next character too.
-const COMMON_TEXT_PATTERN = /^[a-z ]+$/;
+// These bigrams occur in nearly every note, so their n-gram includes the next character too.
+const COMMON_BIGRAM_PATTERN = /^[a-z ][a-z]$/;
 
 // Lookup tables by the lead byte of a UTF-8 sequence. Hermes reads a typed array several times
 // faster than it calls `charCodeAt`.
-const IS_COMMON = new Uint8Array(256).map((_, byte) =>
-  Number(COMMON_TEXT_PATTERN.test(String.fromCharCode(byte))),
-);
+const IS_LETTER = new Uint8Array(256).fill(1, 'a'.charCodeAt(0), 'z'.charCodeAt(0) + 1);
 const SEQUENCE_LENGTH = new Uint8Array(256).fill(1).fill(2, 0xc0).fill(3, 0xe0).fill(4, 0xf0);
 
 // A short term's key is its code point, or this offset plus the bits of its two letters.
@@ -70,13 +68,13 @@ function listTermTokens(term: string): string[] {
   const characters = [...escapeOperators(term)];
   if (characters.length <= 2) return [characters.join('')];
 
-  const getText = (from: number, to?: number) => characters.slice(from, to).join('');
+  const getText = (from: number, to: number) => characters.slice(from, to).join('');
   return characters.slice(1).flatMap((_, index) => {
     const bigram = getText(index, index + 2);
-    if (!COMMON_TEXT_PATTERN.test(bigram)) return [bigram];
+    if (!COMMON_BIGRAM_PATTERN.test(bigram)) return [bigram];
     if (index + 2 < characters.length) return [getText(index, index + 3)];
     // The term ends inside this trigram, which is redundant when the previous one contains it.
-    return COMMON_TEXT_PATTERN.test(getText(-3)) ? [] : [`${bigram}*`];
+    return COMMON_BIGRAM_PATTERN.test(getText(-3, -1)) ? [] : [`${bigram}*`];
   });
 }
 
@@ -102,10 +100,9 @@ function tokenizeChunk(input: Uint8Array, chunkFrom: number) {
     const codePoint = lead < 0x80 ? lead : decodeCodePoint(input, from, nextFrom);
     if (countHit(codePoint)) shortTerms.push({ key: codePoint, from, to: nextFrom });
 
-    if (IS_COMMON[lead] && IS_COMMON[nextLead]) {
+    if (IS_LETTER[nextLead] && (IS_LETTER[lead] || lead === SPACE_BYTE)) {
       const key = LETTER_PAIR_KEY_OFFSET + (lead << 7) + nextLead;
-      const isLetterPair = lead !== SPACE_BYTE && nextLead !== SPACE_BYTE;
-      if (isLetterPair && countHit(key)) shortTerms.push({ key, from, to });
+      if (lead !== SPACE_BYTE && countHit(key)) shortTerms.push({ key, from, to });
       to += SEQUENCE_LENGTH[input[to] ?? 0] ?? 1;
     } else if (lead === BREAK_BYTE) {
       to = nextFrom;

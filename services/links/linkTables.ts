@@ -47,9 +47,11 @@ export async function selectLinks(
     `SELECT id AS sourceId, path AS sourcePath, link_path AS linkPath, link_count AS linkCount,
        byte_offset AS byteOffset
      FROM (
-       SELECT * FROM note_links WHERE link_name IN (SELECT value FROM json_each(?))
+       SELECT * FROM note_links WHERE path_id IN (
+         SELECT path_id FROM link_paths WHERE link_name IN (SELECT value FROM json_each(?))
+       )
        UNION SELECT * FROM note_links WHERE entry_id IN (SELECT value FROM json_each(?))
-     ) CROSS JOIN entries ON id = entry_id
+     ) CROSS JOIN link_paths USING (path_id) CROSS JOIN entries ON id = entry_id
      ORDER BY modified_at DESC, path_key, byte_offset`,
     [JSON.stringify(targetNames.map(getLinkName)), JSON.stringify(sourceIds)],
   );

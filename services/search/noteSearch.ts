@@ -41,19 +41,26 @@ interface ResultRow extends Pick<SearchResult, 'entryId' | 'path' | 'modifiedAt'
   excerpt: Uint8Array | null;
 }
 
-// SQLite folds only ASCII case, and only the bytes up to the first exact occurrence need it. When
-// that finds no term, as in NFD text, the excerpt is the whole body.
+// SQLite folds only ASCII case, and only the bytes up to the first exact occurrence need it.
+const TERM_OFFSET_SQL = `nullif(iif(has_ascii_letter,
+  instr(CAST(lower(
+    substr(bytes, 1, coalesce(nullif(instr(bytes, term), 0) + length(term), length(bytes)))
+  ) AS BLOB), term),
+  instr(bytes, term)
+), 0)`;
+
+// When SQLite finds no term, as in NFD text, the excerpt is the whole body.
+const EXCERPT_SQL = `coalesce(substr(bytes,
+  max(1, (SELECT min(${TERM_OFFSET_SQL}) FROM terms) - ${EXCERPT_BYTES_BEFORE}),
+  ${EXCERPT_BYTES_BEFORE + EXCERPT_BYTES_AFTER}
+), bytes)`;
+
 const RESULT_ROWS_SQL = `
-  WITH terms AS MATERIALIZED (SELECT CAST(value AS BLOB) AS term FROM json_each(?2))
+  WITH terms AS MATERIALIZED (
+    SELECT CAST(value AS BLOB) AS term, value <> upper(value) AS has_ascii_letter FROM json_each(?2)
+  )
   SELECT entries.id AS entryId, entries.path, modified_at AS modifiedAt, preview, (
-    SELECT coalesce(
-      substr(bytes, max(1, (
-        SELECT min(nullif(instr(CAST(lower(
-          substr(bytes, 1, coalesce(nullif(instr(bytes, term), 0) + length(term), length(bytes)))
-        ) AS BLOB), term), 0)) FROM terms
-      ) - ${EXCERPT_BYTES_BEFORE}), ${EXCERPT_BYTES_BEFORE + EXCERPT_BYTES_AFTER}),
-      bytes)
-    FROM contents
+    SELECT ${EXCERPT_SQL} FROM contents
     WHERE entry_id = entries.id AND indexed_notes.size_bytes > 0 AND EXISTS (SELECT 1 FROM terms)
   ) AS excerpt
   FROM json_each(?1) AS requested

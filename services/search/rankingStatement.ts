@@ -38,7 +38,7 @@ export function createRankingStatement(request: RankingRequest) {
 
   const conditions = [
     ...(options.titleOnly ? query.terms : []).map(
-      (_, termIndex) => `(${hasHitSql(termIndex, 'title')} OR ${hasHitSql(termIndex, 'aliases')})`,
+      (_, termIndex) => `${getNameScoreSql(termIndex)} > 0`,
     ),
     ...query.tagKeys.map(
       (tagKey) => `docid IN (SELECT entry_id FROM note_tags WHERE tag_key = ${bindValue(tagKey)})`,
@@ -73,29 +73,39 @@ function getOrderSql(request: RankingRequest): string {
 }
 
 function getRelevanceSql({ query, options, now }: RankingRequest): string {
-  const hitScores = query.terms.flatMap((_, termIndex) => [
-    `${TITLE_HIT_SCORE} * ${hasHitSql(termIndex, 'title')}`,
-    `${ALIAS_HIT_SCORE} * ${hasHitSql(termIndex, 'aliases')}`,
-    options.titleOnly ? '0' : getBodyScoreSql(termIndex),
-  ]);
-  const recencyScore = `${MAX_RECENCY_SCORE * RECENCY_HALF_AGE_MS}.0
-    / (${RECENCY_HALF_AGE_MS} + max(0, ${now} - modified_at))`;
-  return [...hitScores, recencyScore].join(' + ');
-}
-
-function getBodyScoreSql(termIndex: number): string {
-  const cases = Array.from(
-    { length: MAX_COUNTED_HITS },
-    (_, hitCount) => `WHEN x'0${hitCount}000000' THEN ${hitCount}`,
+  const termScores = query.terms.map((_, termIndex) =>
+    options.titleOnly ? getNameScoreSql(termIndex) : getTermScoreSql(termIndex),
   );
-  return `CASE ${getHitCountSql(termIndex, 'body')} ${cases.join(' ')} ELSE ${MAX_COUNTED_HITS} END`;
+  const recencyScore = `iif(modified_at >= ${now}, ${MAX_RECENCY_SCORE},
+    ${MAX_RECENCY_SCORE * RECENCY_HALF_AGE_MS}.0 / (${RECENCY_HALF_AGE_MS + now} - modified_at))`;
+  return [...termScores, recencyScore].join(' + ');
 }
 
-function hasHitSql(termIndex: number, column: (typeof HIT_COLUMNS)[number]): string {
-  return `(${getHitCountSql(termIndex, column)} <> x'00000000')`;
+function getTermScoreSql(termIndex: number): string {
+  const bodyHitCounts = Array.from({ length: MAX_COUNTED_HITS + 1 }, (_, hitCount) => hitCount);
+  const listCases = (otherHitCounts: number[]) =>
+    bodyHitCounts
+      .map((hitCount) => `WHEN ${formatHitCounts([hitCount, ...otherHitCounts])} THEN ${hitCount}`)
+      .join(' ');
+  const bodyScore = `CASE ${getHitsSql(termIndex, 'body')} ${listCases([])} ELSE ${MAX_COUNTED_HITS} END`;
+
+  // Most notes match only in the body. Scoring those with one `substr` saves a quarter of the time.
+  return `CASE ${getHitsSql(termIndex, 'body', HIT_COLUMNS.length)} ${listCases([0, 0])}
+    ELSE ${getNameScoreSql(termIndex)} + ${bodyScore} END`;
 }
 
-function getHitCountSql(termIndex: number, column: (typeof HIT_COLUMNS)[number]): string {
-  const countIndex = termIndex * HIT_COLUMNS.length + HIT_COLUMNS.indexOf(column);
-  return `substr(hits, ${countIndex * HIT_COUNT_BYTES + 1}, ${HIT_COUNT_BYTES})`;
+function getNameScoreSql(termIndex: number): string {
+  const noHits = formatHitCounts([0]);
+  return `${TITLE_HIT_SCORE} * (${getHitsSql(termIndex, 'title')} <> ${noHits})
+    + ${ALIAS_HIT_SCORE} * (${getHitsSql(termIndex, 'aliases')} <> ${noHits})`;
+}
+
+function getHitsSql(termIndex: number, firstColumn: (typeof HIT_COLUMNS)[number], columnCount = 1) {
+  const countIndex = termIndex * HIT_COLUMNS.length + HIT_COLUMNS.indexOf(firstColumn);
+  return `substr(hits, ${countIndex * HIT_COUNT_BYTES + 1}, ${columnCount * HIT_COUNT_BYTES})`;
+}
+
+/** A BLOB literal of single-digit counts in the format of `hits`. */
+function formatHitCounts(hitCounts: readonly number[]): string {
+  return `x'${hitCounts.map((hitCount) => `0${hitCount}000000`).join('')}'`;
 }

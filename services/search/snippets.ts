@@ -11,8 +11,8 @@ import type { TextRange } from '@/services/markdown/textRange';
 
 import { findFirstMatch, findMatches } from './textMatches';
 
-const SOURCE_LENGTH_BEFORE = 60;
-const SOURCE_LENGTH_AFTER = 160;
+const SOURCE_LENGTH_BEFORE = 50;
+const SOURCE_LENGTH_AFTER = 120;
 // Short enough that the match is on the first line of a result row, also in Korean.
 const LENGTH_BEFORE_MATCH = 20;
 const LENGTH_AFTER_MATCH = 90;
@@ -62,11 +62,17 @@ function findBestLine(excerpt: string, terms: readonly string[], title: string):
 }
 
 function trimAroundMatch(line: string, terms: readonly string[]): Snippet | null {
-  const match = findFirstMatch(line, terms);
-  if (!match) return null;
-  const text =
-    truncateStart(line.slice(0, match.from), LENGTH_BEFORE_MATCH) +
-    line.slice(match.from, match.to) +
-    truncateEnd(line.slice(match.to), LENGTH_AFTER_MATCH);
-  return { text, ranges: findMatches(text, terms) };
+  const matches = findMatches(line, terms);
+  const firstMatch = matches[0];
+  if (!firstMatch) return null;
+
+  const start = truncateStart(line.slice(0, firstMatch.from), LENGTH_BEFORE_MATCH);
+  const lineTo = firstMatch.to + LENGTH_AFTER_MATCH;
+  const shift = start.length - firstMatch.from;
+  return {
+    text: start + truncateEnd(line, lineTo).slice(firstMatch.from),
+    ranges: matches
+      .filter(({ to }) => to <= lineTo)
+      .map(({ from, to }) => ({ from: from + shift, to: to + shift })),
+  };
 }

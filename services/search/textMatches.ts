@@ -24,6 +24,7 @@ export function findMatches(text: string, terms: readonly string[]): TextRange[]
       matches.push({ from, to: from + term.length });
     }
   }
+  if (matches.length === 0) return matches;
   return mergeRanges(mapToOriginalRanges(text, normalizedText, matches));
 }
 
