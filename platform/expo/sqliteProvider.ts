@@ -1,4 +1,4 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
 import { GalpiSystem } from '@/modules/galpi-system';
@@ -8,18 +8,10 @@ import type { SqliteProvider } from '../sqlite';
 // expo-sqlite's default directory.
 const DATABASE_DIRECTORY_NAME = 'SQLite';
 
-/** Keeps copies of the user's notes, and the sandbox files that they refer to, out of backups. */
-async function excludeDataFromBackup() {
-  for (const name of [DATABASE_DIRECTORY_NAME, 'data']) {
-    const directory = new Directory(Paths.document, name);
-    directory.create({ idempotent: true });
-    await GalpiSystem.excludeFromBackup(directory.uri);
-  }
-}
-
 export const sqliteProvider: SqliteProvider = {
   async openDatabase(databaseName) {
-    await excludeDataFromBackup();
+    // Documents holds the databases and, as the sandbox's `data/`, the files that they refer to.
+    await GalpiSystem.excludeFromBackup(Paths.document.uri);
     const database = await openDatabaseAsync(databaseName);
     return {
       runScript: (sql) => database.execAsync(sql),
