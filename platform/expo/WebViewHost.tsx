@@ -30,6 +30,8 @@ export function WebViewHost({ ref, html, onMessage, onProcessTerminated }: WebVi
       onMessage={(event) => onMessage(event.nativeEvent.data)}
       onContentProcessDidTerminate={onProcessTerminated}
       hideKeyboardAccessoryView
+      // The parent shrinks above the keyboard. WKWebView would add its own inset of the same height.
+      removeIosKeyboardObserver
       keyboardDisplayRequiresUserAction={false}
       automaticallyAdjustContentInsets={false}
       contentInsetAdjustmentBehavior="never"
