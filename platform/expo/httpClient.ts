@@ -11,7 +11,19 @@ import {
 import { findErrorCode } from './nativeError';
 import { getSandboxUri } from './sandboxUri';
 
+const ORIGIN_PATTERN = /^https?:\/\/[^/]*/i;
+const NON_RFC_3986_PATTERN = /[^\w.~:/?#@!$&'()*+,;=%-]+|%(?![\da-f]{2})/gi;
+
 let lastRequestId = 0;
+
+/**
+ * A URL from a server can contain a raw `[` or `|`. Foundation rejects such a URL on iOS 16, and
+ * from iOS 17 encodes its existing escapes a second time.
+ */
+function encodeForFoundation(url: string): string {
+  const origin = ORIGIN_PATTERN.exec(url)?.[0] ?? '';
+  return origin + url.slice(origin.length).replace(NON_RFC_3986_PATTERN, encodeURIComponent);
+}
 
 async function runRequest(
   { method, url, headers = {}, signal }: FileTransferRequest,
@@ -23,7 +35,13 @@ async function runRequest(
   const cancelRequest = () => void GalpiHttp.cancelRequest(requestId);
   signal?.addEventListener('abort', cancelRequest);
   try {
-    return await startTask({ requestId, method, url, headers, idleTimeoutMs: IDLE_TIMEOUT_MS });
+    return await startTask({
+      requestId,
+      method,
+      url: encodeForFoundation(url),
+      headers,
+      idleTimeoutMs: IDLE_TIMEOUT_MS,
+    });
   } catch (error) {
     const reason = findErrorCode(error, TRANSPORT_FAILURES);
     if (!reason) throw error;

@@ -29,6 +29,28 @@ test('sends a string body as UTF-8 bytes', async () => {
   expect([...body]).toEqual([0xed, 0x9a, 0x8c]);
 });
 
+test.each([
+  ['https://nas.example.com/[%ED%9A%8C]|/', 'https://nas.example.com/%5B%ED%9A%8C%5D%7C/'],
+  ['https://nas.example.com/100% 회.md', 'https://nas.example.com/100%25%20%ED%9A%8C.md'],
+])('encodes %s as an RFC 3986 URL', async (url, expectedUrl) => {
+  GalpiHttp.sendRequest = jest.fn();
+
+  await httpClient.sendRequest({ ...request, url });
+
+  expect(GalpiHttp.sendRequest.mock.lastCall[0].url).toBe(expectedUrl);
+});
+
+test.each([
+  'http://[fd00::1]:5005/notes/',
+  "https://graph.microsoft.com/v1.0/me/drive/items/A!1:/a%20b.md:/delta(token='a%3D')?$select=id,name",
+])('leaves the valid URL %s unchanged', async (url) => {
+  GalpiHttp.sendRequest = jest.fn();
+
+  await httpClient.sendRequest({ ...request, url });
+
+  expect(GalpiHttp.sendRequest.mock.lastCall[0].url).toBe(url);
+});
+
 test('cancels the native task when the signal aborts', async () => {
   const rejectersByRequestId = new Map();
   GalpiHttp.sendRequest = ({ requestId }) =>
