@@ -91,6 +91,7 @@ export function FindBar({ editor, isActive, onClose }: FindBarProps) {
             placeholder={t('note.find.title')}
             enterKeyHint="search"
             maxLength={MAX_QUERY_LENGTH}
+            onFocus={() => editor.postMessage({ type: 'blur' })}
             onChangeText={setQuery}
             onSubmitEditing={() => stepMatch('next')}
             style={[styles.input, styles.findInput]}

@@ -83,6 +83,22 @@ test('the Create suggestion makes the note and links to it', async ({ note, open
     .toEqual(['[[예산]]', '']);
 });
 
+test('suggestions leave the typed line visible', async ({ app, note, openNote, page }) => {
+  await openNote({ 'Note.md': 'line\n'.repeat(40), 'Plan A.md': '', 'Plan B.md': '' });
+  // The area above the keyboard of the smallest phone.
+  await page.setViewportSize({ width: 375, height: 400 });
+
+  await note.typeAtEnd('[[Plan');
+  await expect(note.getSuggestions()).toContainText('Create “Plan”');
+
+  await expect(async () => {
+    const typedBox = await app.getEditor().getByText('Plan').boundingBox();
+    const suggestionsBox = await note.getSuggestions().boundingBox();
+    expect(typedBox.y + typedBox.height).toBeLessThan(suggestionsBox.y);
+  }).toPass();
+  await expect(app.getEditor().getByText('Plan')).toBeInViewport({ ratio: 1 });
+});
+
 test('Replace all changes every match', async ({ app, openNote, page, server }) => {
   await openNote({ 'Note.md': 'Cat, cat, dog' });
   await app.getButton('Find in note').click();

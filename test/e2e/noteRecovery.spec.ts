@@ -42,6 +42,19 @@ test('a note that was deleted at the source can be recovered', async ({ app, ser
   await expect.poll(() => server.readText('Note.md')).toBe('소중한 글');
 });
 
+test('an open note that was deleted at the source can be kept', async ({ app, note, server }) => {
+  server.writeFiles({ 'Note.md': '소중한 글', 'Other.md': '' });
+  await app.page.setViewportSize({ width: 1180, height: 820 });
+  await app.connectWebDav(server.url);
+  await note.open('Note');
+  server.deleteEntry('Note.md');
+  await app.startSync();
+
+  await app.getButton('Keep it').click();
+
+  await expect.poll(() => server.readText('Note.md')).toBe('소중한 글');
+});
+
 const MINE_TEXT = 'top\n\nbottom mine';
 const THEIRS_TEXT = 'top theirs\n\nbottom';
 
