@@ -28,7 +28,7 @@ export function VaultListScreen() {
 
   return (
     <Screen hasGradient>
-      <ScrollView contentContainerStyle={contentStyle}>
+      <ScrollView contentContainerStyle={contentStyle} keyboardShouldPersistTaps="handled">
         {records.length === 0 ? (
           <Welcome onAddVault={showAddSheet} />
         ) : (

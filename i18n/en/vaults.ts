@@ -46,7 +46,8 @@ export const vaults = {
       unsupportedAuthentication:
         'This server doesn’t accept Basic authentication. Turn it on in the server’s WebDAV settings.',
       forbidden: 'This account isn’t allowed to open that folder.',
-      unreachable: 'The server is unreachable. Check the address and your connection.',
+      unreachable:
+        'The server is unreachable. Check the address and your connection. For a server at home or work, allow Local Network for Galpi in Settings.',
       certificate:
         'A secure connection couldn’t be made. Check that this device trusts the server’s certificate.',
       notFound: 'That folder was not found on the server. Check the path.',

@@ -48,7 +48,8 @@ export const vaults: Translation<typeof english> = {
       unsupportedAuthentication:
         '서버가 Basic 인증을 받지 않아요. 서버의 WebDAV 설정에서 켜 주세요.',
       forbidden: '이 계정에는 폴더를 열 권한이 없어요.',
-      unreachable: '서버에 연결할 수 없어요. 주소와 네트워크를 확인해 주세요.',
+      unreachable:
+        '서버에 연결할 수 없어요. 주소와 네트워크를 확인해 주세요. 집이나 회사 안의 서버라면 설정에서 갈피의 로컬 네트워크 접근을 허용해야 해요.',
       certificate: '보안 연결에 실패했어요. 이 기기가 서버 인증서를 신뢰하는지 확인해 주세요.',
       notFound: '서버에서 폴더를 찾지 못했어요. 경로를 확인해 주세요.',
       notWebDav: 'WebDAV 주소가 아니에요. 서버 설정에서 WebDAV 주소를 확인해 주세요.',

@@ -2,6 +2,10 @@ import { Mutex } from 'async-mutex';
 
 import type { SqlConnection, SqlExecutor, SqliteProvider, SqlValue } from '@/platform/sqlite';
 
+// The default cache of 2 MB cannot hold the rows that a search ranks; a negative size is in KiB.
+const CONNECTION_PRAGMAS =
+  'PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; PRAGMA cache_size = -16000';
+
 /**
  * One SQLite connection behind a mutex. Native calls run concurrently, so without it a statement
  * could join another caller's open transaction.
@@ -51,7 +55,7 @@ export async function openDatabase(
   migrations: readonly string[],
 ): Promise<Database> {
   const database = new Database(await sqlite.openDatabase(databaseName));
-  await database.runScript('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON');
+  await database.runScript(CONNECTION_PRAGMAS);
   const [row] = await database.selectRows<{ user_version: number }>('PRAGMA user_version');
   const storedVersion = row?.user_version ?? 0;
 

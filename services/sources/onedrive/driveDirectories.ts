@@ -29,7 +29,10 @@ export async function listDriveDirectories(
   itemId: string,
 ): Promise<DriveDirectory[]> {
   const items = await listChildItems(graph, getItemUrl(itemId));
-  return items.filter((item) => item.folder).map(toDriveDirectory);
+  return items
+    .filter((item) => item.folder)
+    .map(toDriveDirectory)
+    .sort((first, second) => first.name.localeCompare(second.name));
 }
 
 function toDriveDirectory({ id, name, folder }: DriveItem): DriveDirectory {
