@@ -2,7 +2,7 @@ import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
 import { GalpiSystem } from '@/modules/galpi-system';
 
-import type { Sandbox, SandboxFile, SandboxPath } from '../sandbox';
+import type { Sandbox, SandboxPath } from '../sandbox';
 import { getSandboxUri } from './sandboxUri';
 
 function resolveFile(path: SandboxPath): File {
@@ -16,23 +16,21 @@ export function prepareDestination(path: SandboxPath): File {
   return file;
 }
 
-function describeFile(path: SandboxPath): SandboxFile | null {
-  const { exists, size = 0, modificationTime = 0 } = resolveFile(path).info();
-  return exists ? { path, sizeBytes: size, modifiedAt: modificationTime } : null;
-}
-
-function collectFiles(directoryPath: SandboxPath): SandboxFile[] {
-  const directory = new Directory(getSandboxUri(directoryPath));
-  if (!directory.exists) return [];
-  return directory.list().flatMap((child) => {
-    const childPath: SandboxPath = `${directoryPath}/${child.name}`;
-    return child instanceof Directory ? collectFiles(childPath) : (describeFile(childPath) ?? []);
-  });
-}
-
 export const sandbox: Sandbox = {
-  getFile: async (path) => describeFile(path),
-  listFiles: async (directoryPath) => collectFiles(directoryPath),
+  async getFile(path) {
+    const { exists, size = 0, modificationTime = 0 } = resolveFile(path).info();
+    return exists ? { path, sizeBytes: size, modifiedAt: modificationTime } : null;
+  },
+
+  // expo-file-system's listing blocks the JavaScript thread, with several native calls per file.
+  async listFiles(directoryPath) {
+    const files = await GalpiSystem.listFiles(getSandboxUri(directoryPath));
+    return files.map(({ relativePath, ...attributes }) => ({
+      path: `${directoryPath}/${relativePath}` as const,
+      ...attributes,
+    }));
+  },
+
   readFile: async (path) => resolveFile(path).bytes(),
 
   async readRange(path, byteOffset, byteLength) {

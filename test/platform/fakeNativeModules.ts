@@ -22,6 +22,7 @@ export async function openDatabaseAsync(databaseName) {
 export const GalpiSystem = {
   beginBackgroundTask: async () => 1,
   endBackgroundTask: async () => undefined,
+  listFiles: async () => [],
   excludeFromBackup: async () => undefined,
 };
 
