@@ -36,7 +36,7 @@ export function encodeLinkDestination(path: string): string {
   );
 }
 
-export function unescapePunctuation(text: string): string {
+function unescapePunctuation(text: string): string {
   return text.includes('\\') ? text.replace(ESCAPED_PUNCTUATION_PATTERN, '$1') : text;
 }
 

@@ -7,7 +7,7 @@ const TAG_NAME_PATTERN =
 const MAX_TAG_LENGTH = 190;
 
 /** `from` is the offset of the `#`; `name` excludes it. */
-export interface TagMatch extends TextRange {
+interface TagMatch extends TextRange {
   name: string;
 }
 

@@ -29,11 +29,11 @@ export function createSnippet(
   terms: readonly string[],
   title: string,
 ): Snippet | null {
-  const line = findBestLine(excerpt, terms, title)?.normalize('NFC');
-  const match = line && findFirstMatch(line, terms);
+  const line = findBestLine(excerpt, terms, title);
+  const match = line && findFirstMatch(line.text, terms, line.normalizedText);
   if (!match) return null;
 
-  const source = line.slice(
+  const source = line.text.slice(
     Math.max(0, match.from - SOURCE_LENGTH_BEFORE),
     match.to + SOURCE_LENGTH_AFTER,
   );
@@ -46,16 +46,16 @@ export function createSnippet(
 }
 
 /** The first line with the most distinct terms. A result row already shows the title. */
-function findBestLine(excerpt: string, terms: readonly string[], title: string): string | null {
-  let bestLine: string | null = null;
+function findBestLine(excerpt: string, terms: readonly string[], title: string) {
+  let bestLine: { text: string; normalizedText: string } | null = null;
   let bestTermCount = 0;
-  for (const line of splitLines(excerpt)) {
+  for (const text of splitLines(excerpt)) {
     if (bestTermCount === terms.length) break;
-    if (line === '') continue;
-    const normalizedLine = normalizeText(line);
-    const termCount = terms.filter((term) => normalizedLine.includes(term)).length;
-    if (termCount <= bestTermCount || isTitleHeading(line, title)) continue;
-    bestLine = line;
+    if (text === '') continue;
+    const normalizedText = normalizeText(text);
+    const termCount = terms.filter((term) => normalizedText.includes(term)).length;
+    if (termCount <= bestTermCount || isTitleHeading(text, title)) continue;
+    bestLine = { text: text.normalize('NFC'), normalizedText };
     bestTermCount = termCount;
   }
   return bestLine;

@@ -10,7 +10,7 @@ interface TagsDependencies {
   config: Pick<VaultConfig, 'getSettings'>;
 }
 
-export interface TagSummary {
+interface TagSummary {
   /** Without `#`, in the first spelling that the vault used. */
   name: string;
   /** Includes the notes of nested tags, so it equals the result count of a `tag:` search. */

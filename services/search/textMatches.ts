@@ -2,8 +2,11 @@ import { normalizeText } from '@/services/markdown/normalizeText';
 import type { TextRange } from '@/services/markdown/textRange';
 
 /** The earliest occurrence of any of the normalised `terms`, in offsets of `text`. */
-export function findFirstMatch(text: string, terms: readonly string[]): TextRange | null {
-  const normalizedText = normalizeText(text);
+export function findFirstMatch(
+  text: string,
+  terms: readonly string[],
+  normalizedText = normalizeText(text),
+): TextRange | null {
   let firstMatch: TextRange | null = null;
   for (const term of terms) {
     const from = normalizedText.indexOf(term);

@@ -1,7 +1,7 @@
 import type { SearchOptions } from '@/services/search/searchQuery';
 import type { VaultServices } from '@/services/vaults/createVaultServices';
 
-export const DEFAULT_OPTIONS: SearchOptions = { titleOnly: false, exact: false, sort: 'relevance' };
+const DEFAULT_OPTIONS: SearchOptions = { titleOnly: false, exact: false, sort: 'relevance' };
 
 export async function findResults(
   { search }: VaultServices,
