@@ -5,6 +5,7 @@ export function applyOpacity(hexColor: string, opacity: number): string {
 }
 
 const ORANGE = '#EC5C39';
+const AMBER = '#F5A623';
 const WHITE = '#FFFFFF';
 const NEAR_BLACK = '#171213';
 const BLACK = '#000000';
@@ -36,7 +37,7 @@ export const darkColors = {
 
   error: '#FF5555',
   success: '#33A646',
-  warning: '#F5A623',
+  warning: AMBER,
 
   gradientStart: applyOpacity(ORANGE, 0.19),
   gradientEnd: applyOpacity(ORANGE, 0),
@@ -88,3 +89,8 @@ export type Tone = 'accent' | 'error' | 'success' | 'warning';
 
 export const BADGE_FILL_OPACITY = 0.13;
 export const NOTICE_FILL_OPACITY = 0.08;
+
+export function getToneFill(colors: Colors, tone: Tone, opacity: number): string {
+  // The light palette's warning text is brown, which turns gray at a low opacity.
+  return applyOpacity(tone === 'warning' ? AMBER : colors[tone], opacity);
+}

@@ -46,7 +46,10 @@ export function NoteSettingsScreen() {
   return (
     <Screen>
       <PushedHeader title={t('settings.notes.title')} />
-      <ScrollView contentContainerStyle={[styles.content, { paddingBottom: bottom }]}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, { paddingBottom: bottom }]}
+      >
         <NoteSettingsForm />
       </ScrollView>
     </Screen>

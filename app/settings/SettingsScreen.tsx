@@ -26,6 +26,7 @@ export function SettingsScreen() {
     <Screen hasGradient>
       <VaultHeader />
       <ScrollView
+        keyboardShouldPersistTaps="handled"
         ref={scrollViewRef}
         contentContainerStyle={{ paddingHorizontal: spacing.screenMargin, paddingBottom }}
       >

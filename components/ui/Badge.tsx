@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { applyOpacity, BADGE_FILL_OPACITY, type Tone } from '@/constants/colors';
+import { getToneFill, BADGE_FILL_OPACITY, type Tone } from '@/constants/colors';
 import { radii, spacing } from '@/constants/spacing';
 import { BAR_MAX_FONT_SCALE } from '@/constants/typography';
 import { useTheme } from '@/hooks/useTheme';
@@ -11,7 +11,7 @@ export function Badge({ label, tone = 'accent' }: { label: string; tone?: Tone }
   const { colors } = useTheme();
   return (
     <View
-      style={[styles.badge, { backgroundColor: applyOpacity(colors[tone], BADGE_FILL_OPACITY) }]}
+      style={[styles.badge, { backgroundColor: getToneFill(colors, tone, BADGE_FILL_OPACITY) }]}
     >
       <Text
         variant="badge"

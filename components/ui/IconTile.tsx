@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
 
-import { applyOpacity, type Colors, type Tone } from '@/constants/colors';
+import { getToneFill, type Colors, type Tone } from '@/constants/colors';
 import { iconSizes, radii } from '@/constants/spacing';
 import { useTheme } from '@/hooks/useTheme';
 
@@ -17,7 +17,7 @@ interface IconTileProps {
 
 function getTileFill(colors: Colors, tone: TileTone): string {
   if (tone === 'muted') return colors.mutedFill;
-  return tone === 'accent' ? colors.tint : applyOpacity(colors[tone], 0.1);
+  return tone === 'accent' ? colors.tint : getToneFill(colors, tone, 0.1);
 }
 
 export function IconTile({ icon, tone = 'accent', isLarge = false }: IconTileProps) {

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { applyOpacity, NOTICE_FILL_OPACITY, type Tone } from '@/constants/colors';
+import { getToneFill, NOTICE_FILL_OPACITY, type Tone } from '@/constants/colors';
 import { iconSizes, radii, spacing } from '@/constants/spacing';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
@@ -22,7 +22,7 @@ interface NoticeProps {
 }
 
 export function Notice({ message, tone = 'accent', icon, action, style }: NoticeProps) {
-  const toneColor = useTheme().colors[tone];
+  const { colors } = useTheme();
   const isLargeText = useIsLargeText();
   // A paragraph in the accent color would read as an error.
   const isInformational = tone === 'accent';
@@ -35,8 +35,8 @@ export function Notice({ message, tone = 'accent', icon, action, style }: Notice
         styles.notice,
         isLargeText && styles.stacked,
         {
-          backgroundColor: applyOpacity(toneColor, NOTICE_FILL_OPACITY),
-          borderColor: applyOpacity(toneColor, 0.2),
+          backgroundColor: getToneFill(colors, tone, NOTICE_FILL_OPACITY),
+          borderColor: getToneFill(colors, tone, 0.2),
         },
         style,
       ]}

@@ -11,6 +11,8 @@ import { createThemedStyles } from '@/hooks/useTheme';
 import { ToastHost } from './ToastHost';
 import { useSheetAnimation } from './useSheetAnimation';
 
+const PRESENTATION_RETRY_MS = 1000;
+
 interface SheetModalProps {
   label: string;
   isVisible: boolean;
@@ -38,6 +40,14 @@ export function SheetModal({
   const { hasExited, panelHeight, dragGesture, backdropStyle, slideStyle, bottomSpacerStyle } =
     useSheetAnimation(isVisible, onClose);
   const [wasShown, setWasShown] = useState(false);
+  const [retryCount, setRetryCount] = useState(0);
+
+  useEffect(() => {
+    // iOS refuses a modal while a system picker is up, and only a new Modal presents again.
+    if (wasShown) return;
+    const timer = setInterval(() => setRetryCount((count) => count + 1), PRESENTATION_RETRY_MS);
+    return () => clearInterval(timer);
+  }, [wasShown]);
 
   useEffect(() => {
     // iOS presents no modal from a covered screen, and then reports no dismissal either.
@@ -52,6 +62,7 @@ export function SheetModal({
 
   return (
     <Modal
+      key={retryCount}
       transparent
       aria-label={label}
       visible={!hasExited}

@@ -13,7 +13,9 @@ import { Icon } from './Icon';
 import { Pressable } from './Pressable';
 import { Text } from './Text';
 
-const ACTION_WIDTH = 64;
+const MAX_ACTION_WIDTH = 88;
+const MAX_TOTAL_WIDTH = 256;
+const OPEN_THRESHOLD = 32;
 
 /** At most one row in the app is open. */
 const openRow: { current: SwipeableMethods | null } = { current: null };
@@ -42,6 +44,7 @@ export function SwipeRow({ actions, itemKey, renderRow }: SwipeRowProps) {
   const [revealedItem, setRevealedItem] = useState<{ key: typeof itemKey } | null>(null);
   if (revealedItem && (revealedItem.key !== itemKey || actions.length === 0)) setRevealedItem(null);
   const isRevealed = revealedItem !== null;
+  const totalWidth = Math.min(actions.length * MAX_ACTION_WIDTH, MAX_TOTAL_WIDTH);
 
   useLayoutEffect(() => {
     if (!isRevealed) return;
@@ -86,13 +89,13 @@ export function SwipeRow({ actions, itemKey, renderRow }: SwipeRowProps) {
       ref={swipeableRef}
       enabled={actions.length > 0}
       overshootRight={false}
-      rightThreshold={ACTION_WIDTH / 2}
+      rightThreshold={OPEN_THRESHOLD}
       childrenContainerStyle={styles.content}
       onSwipeableOpenStartDrag={revealActions}
       onSwipeableWillOpen={revealActions}
       onSwipeableClose={() => setRevealedItem(null)}
       renderRightActions={(_progress, _translation, row) => (
-        <View style={[styles.actions, { width: actions.length * ACTION_WIDTH }]}>
+        <View style={[styles.actions, { width: totalWidth }]}>
           {isRevealed && actions.map((action) => renderAction(action, row))}
         </View>
       )}
@@ -106,7 +109,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   content: { backgroundColor: colors.card },
   actions: { flexDirection: 'row' },
   action: {
-    width: ACTION_WIDTH,
+    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,

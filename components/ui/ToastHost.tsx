@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Pressable } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
@@ -16,7 +16,8 @@ import { TONE_ICONS } from './toneIcons';
 function ToastMessage({ message, tone = 'success', action }: ToastContent) {
   const styles = useStyles();
   return (
-    <View role="status" style={styles.toast}>
+    // The toast covers the header, so a tap dismisses it.
+    <Pressable accessible={false} role="status" onPress={hideToast} style={styles.toast}>
       <Icon icon={TONE_ICONS[tone]} color={tone} />
       <Text variant="label" numberOfLines={4} style={styles.message}>
         {message}
@@ -30,7 +31,7 @@ function ToastMessage({ message, tone = 'success', action }: ToastContent) {
           }}
         />
       )}
-    </View>
+    </Pressable>
   );
 }
 

@@ -41,3 +41,21 @@ test('searching', async ({ app, page, saveScreenshot }) => {
   await expect(app.getEditor()).toContainText('새찬송가');
   await saveScreenshot('search-opened-result');
 });
+
+test('searching during the first sync', async ({ app, page, server, saveScreenshot }) => {
+  const longTitle = '2027 봄 음악회 준비 Spring concert planning, budget and rehearsal schedule';
+  server.writeSampleVault();
+  server.writeFiles({
+    [`Projects/Choir and orchestra/2027 봄 음악회/Planning/${longTitle}.md`]:
+      'The budget covers the hall, two rehearsals and printed programs.',
+  });
+  server.writeFiles({ 'Slow.md': 'Never answered' }, 0);
+  await page.route('**/Slow.md', () => undefined);
+  await app.testWebDavConnection(server.url);
+  await app.getButton(app.t('common.save')).click();
+  await app.getButton(app.t('vaults.indexing.browse')).click();
+
+  await new SearchDriver(app).enterQuery('budget');
+  await expect(app.getRow(longTitle)).toBeVisible();
+  await saveScreenshot('search-incomplete-long-names');
+});

@@ -1,5 +1,5 @@
 import {
-  applyOpacity,
+  getToneFill,
   BADGE_FILL_OPACITY,
   darkColors,
   lightColors,
@@ -62,12 +62,12 @@ describe.each([
   });
 
   test.each(TONES)('%s meets AA in a badge', (tone) => {
-    const fill = applyOpacity(colors[tone], BADGE_FILL_OPACITY);
+    const fill = getToneFill(colors, tone, BADGE_FILL_OPACITY);
     expect(getMinContrast(colors[tone], fill)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
   });
 
   test.each(TONES)('%s meets AA in a notice', (tone) => {
-    const fill = applyOpacity(colors[tone], NOTICE_FILL_OPACITY);
+    const fill = getToneFill(colors, tone, NOTICE_FILL_OPACITY);
     expect(getMinContrast(colors[tone], fill)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
   });
 
