@@ -34,7 +34,7 @@ export function TrashScreen() {
   const [itemToDelete, setItemToDelete] = useState<TrashItem | null>(null);
   const items = query.data ?? [];
 
-  function getItemActions(item: TrashItem, deleteLabel: string): Action[] {
+  function getItemActions(item: TrashItem): Action[] {
     return [
       {
         label: t('files.trash.restore'),
@@ -42,7 +42,7 @@ export function TrashScreen() {
         onPress: () => restoreEntries([item.entry]),
       },
       {
-        label: deleteLabel,
+        label: t('files.trash.deletePermanently'),
         icon: Trash2,
         isDestructive: true,
         onPress: () => setItemToDelete(item),
@@ -72,7 +72,7 @@ export function TrashScreen() {
         renderItem={({ item, index }) => (
           <TrashRow
             item={item}
-            swipeActions={getItemActions(item, t('common.delete'))}
+            swipeActions={getItemActions(item)}
             onPress={() => setMenuItem(item)}
             {...getRowPosition(index, items.length)}
           />
@@ -97,7 +97,7 @@ export function TrashScreen() {
             ? t('files.trash.deletedAt', { date: formatDateTime(menuItem.sidecar.deletedAt) })
             : t('files.trash.unknownOrigin')
         }
-        actions={menuItem ? getItemActions(menuItem, t('files.trash.deletePermanently')) : []}
+        actions={menuItem ? getItemActions(menuItem) : []}
         onClose={() => setMenuItem(null)}
       />
       <ConfirmSheet

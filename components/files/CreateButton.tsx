@@ -7,6 +7,7 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import type { Action } from '@/components/ui/action';
 import { Icon } from '@/components/ui/Icon';
 import { Pressable } from '@/components/ui/Pressable';
+import { closeOpenSwipeRow } from '@/components/ui/SwipeRow';
 import { layout, radii, spacing } from '@/constants/spacing';
 import { durationsMs } from '@/constants/theme';
 import { useHideTabBar, useTabBarInset } from '@/hooks/useTabBar';
@@ -53,6 +54,7 @@ export function CreateButton({ actions }: { actions: readonly Action[] }) {
           aria-label={t(isOpen ? 'common.close' : 'files.createMenu.open')}
           aria-expanded={isOpen}
           pressedScale={0.94}
+          onPressIn={closeOpenSwipeRow}
           onPress={() => setIsOpen(!isOpen)}
           style={styles.button}
         >

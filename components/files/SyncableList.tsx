@@ -2,6 +2,7 @@ import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useRef, useState } from 'react';
 
+import { closeOpenSwipeRow } from '@/components/ui/SwipeRow';
 import { spacing } from '@/constants/spacing';
 import { useAppServices } from '@/hooks/useAppServices';
 import { useTabBarInset } from '@/hooks/useTabBar';
@@ -40,6 +41,7 @@ export function SyncableList<Item>({
       ref={listRef}
       contentContainerStyle={{ paddingHorizontal: spacing.screenMargin, paddingBottom }}
       maintainVisibleContentPosition={MAINTAIN_POSITION_OPTIONS}
+      onScrollBeginDrag={closeOpenSwipeRow}
       refreshControl={
         <RefreshControl refreshing={isRefreshing} tintColor={colors.accent} onRefresh={syncVault} />
       }

@@ -28,7 +28,6 @@ export function TemplateSheets({ directoryPath, isVisible, onClose }: TemplateSh
   return (
     <>
       <Sheet
-        isFullHeight
         isScrollable={false}
         isVisible={isVisible}
         title={t('files.templates.title')}

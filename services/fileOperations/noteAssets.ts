@@ -1,5 +1,11 @@
 import type { FileTree, VaultEntry } from '@/services/files/fileStore';
-import { getAssetsPath, getBaseName, getPathKey, joinPath } from '@/services/files/paths';
+import {
+  getAssetsPath,
+  getBaseName,
+  getPathKey,
+  joinPath,
+  splitExtension,
+} from '@/services/files/paths';
 import { rewriteLinkPaths } from '@/services/links/rewriteLinkPaths';
 
 /** The `<title>.assets` directory of a note, or null for any other entry. */
@@ -12,12 +18,14 @@ export async function findAssetsDirectory(
   if (assets?.kind !== 'directory') return null;
 
   // A case-sensitive source can hold `a.md` and `A.md`. Only the first owns `a.assets`.
-  const owner = await files.findEntry(assets.path.replace(/\.assets$/i, '.md'));
+  const owner = await files.findEntry(`${splitExtension(assets.path).stem}.md`);
   return owner?.id === entry.id ? assets : null;
 }
 
 /** Drops each assets directory whose note is also in `entries`. */
 export function omitOwnedAssets<Entry extends VaultEntry>(entries: readonly Entry[]): Entry[] {
+  if (!entries.some((entry) => entry.kind === 'directory')) return [...entries];
+
   const notes = entries.filter((entry) => entry.kind === 'note');
   const assetsKeys = new Set(notes.map((note) => getPathKey(getAssetsPath(note.path))));
   return entries.filter(

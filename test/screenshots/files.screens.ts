@@ -86,6 +86,10 @@ test('an empty vault', async ({ app, server, saveScreenshot }) => {
   await saveScreenshot('files-empty');
   await app.getTab('Recent').click();
   await saveScreenshot('recent-empty');
+  await app.getTab('Files').click();
+  await new FilesDriver(app).chooseCreateAction('fromTemplate');
+  await app.getText(app.t('files.templates.emptyTitle')).hover();
+  await saveScreenshot('files-templates-empty');
 });
 
 test('long names while offline', async ({ app, server, saveScreenshot }) => {
