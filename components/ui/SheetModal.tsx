@@ -39,13 +39,14 @@ export function SheetModal({
   const { top: topInset } = useSafeAreaInsets();
   const { hasExited, panelHeight, dragGesture, backdropStyle, slideStyle, bottomSpacerStyle } =
     useSheetAnimation(isVisible, onClose);
-  const [wasShown, setWasShown] = useState(false);
-  const [retryCount, setRetryCount] = useState(0);
+  const [modalKey, setModalKey] = useState(0);
+  const [shownModalKey, setShownModalKey] = useState<number | null>(null);
+  const wasShown = shownModalKey === modalKey;
 
   useEffect(() => {
     // iOS refuses a modal while a system picker is up, and only a new Modal presents again.
     if (wasShown) return;
-    const timer = setInterval(() => setRetryCount((count) => count + 1), PRESENTATION_RETRY_MS);
+    const timer = setInterval(() => setModalKey((key) => key + 1), PRESENTATION_RETRY_MS);
     return () => clearInterval(timer);
   }, [wasShown]);
 
@@ -62,13 +63,13 @@ export function SheetModal({
 
   return (
     <Modal
-      key={retryCount}
+      key={modalKey}
       transparent
       aria-label={label}
       visible={!hasExited}
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}
-      onShow={() => setWasShown(true)}
+      onShow={() => setShownModalKey(modalKey)}
       onDismiss={onDismissed}
     >
       <GestureHandlerRootView style={[styles.root, { paddingTop: topInset + spacing.xl }]}>
