@@ -58,9 +58,12 @@ const TABLES_SQL = `
   CREATE VIRTUAL TABLE text_search
     USING fts4(body, title, aliases, content=deleted_tokens, matchinfo=fts3, ${TOKENIZER_OPTION});
   INSERT INTO text_search (text_search) VALUES ('automerge=8');
+
+  -- Serves suggestions and Title only without reading the hits in every body. title and aliases
+  -- have the same positions as in text_search.
   DROP TABLE IF EXISTS name_search;
   CREATE VIRTUAL TABLE name_search
-    USING fts4(names, content=deleted_tokens, matchinfo=fts3, ${TOKENIZER_OPTION});
+    USING fts4(names, title, aliases, content=deleted_tokens, matchinfo=fts3, ${TOKENIZER_OPTION});
 
   DROP TABLE IF EXISTS indexed_notes;
   CREATE TABLE indexed_notes (

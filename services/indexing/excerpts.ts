@@ -1,7 +1,7 @@
 // A snippet is built from an excerpt that SQLite cuts out of a note, so that the whole body does
 // not cross to JS.
 
-export const EXCERPT_BYTES_BEFORE = 200;
+export const EXCERPT_BYTES_BEFORE = 150;
 /** More than the longest query, at three bytes for each UTF-16 unit. */
 export const EXCERPT_BYTES_AFTER = 720;
 

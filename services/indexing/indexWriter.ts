@@ -31,7 +31,7 @@ async function deleteNotes(transaction: SqlExecutor, rows: readonly TokenRow[]) 
 
 async function insertNotes(transaction: SqlExecutor, records: readonly NoteRecord[]) {
   await insertTokens(transaction, 'text_search', ['body', 'title', 'aliases'], records);
-  await insertTokens(transaction, 'name_search', ['names'], records);
+  await insertTokens(transaction, 'name_search', ['names', 'title', 'aliases'], records);
   await insertRows(
     transaction,
     'indexed_notes (entry_id, size_bytes, sort_key, title, preview)',

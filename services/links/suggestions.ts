@@ -54,7 +54,7 @@ function selectMatchingNames(
   return database.selectRows<SuggestionRow>(
     `SELECT id AS entryId, path, alias
      FROM name_search CROSS JOIN note_names ON entry_id = docid CROSS JOIN entries ON id = docid
-     WHERE name_search MATCH ? ${'AND instr(match_key, ?) > 0 '.repeat(terms.length)}
+     WHERE names MATCH ? ${'AND instr(match_key, ?) > 0 '.repeat(terms.length)}
      ORDER BY
        CASE
          ${'WHEN instr(path_key, ?) = 1 THEN 4 '.repeat(excludedKeyPrefixes.length)}

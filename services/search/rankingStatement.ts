@@ -29,12 +29,13 @@ export function createRankingStatement(request: RankingRequest) {
   const parameters: SqlValue[] = [];
   const bindValue = (value: SqlValue) => `?${parameters.push(value)}`;
 
+  const table = options.titleOnly ? 'name_search' : 'text_search';
   // LIMIT keeps SQLite from inlining the subquery, which would repeat `matchinfo` for each use.
   const matches =
     query.terms.length === 0
       ? 'SELECT entry_id AS docid FROM indexed_notes'
-      : `SELECT docid, matchinfo(text_search, 'y') AS hits FROM text_search
-         WHERE text_search MATCH ${bindValue(createMatchExpression(query.terms))} LIMIT -1`;
+      : `SELECT docid, matchinfo(${table}, 'y') AS hits FROM ${table}
+         WHERE ${table} MATCH ${bindValue(createMatchExpression(query.terms))} LIMIT -1`;
 
   const conditions = [
     ...(options.titleOnly ? query.terms : []).map(
