@@ -39,5 +39,11 @@ export function ActiveRecordingBar({ children }: { children: ReactNode }) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   fill: { flex: 1 },
-  bar: { zIndex: 1, backgroundColor: colors.page },
+  bar: {
+    zIndex: 1,
+    paddingBottom: spacing.xs,
+    borderBottomWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.page,
+  },
 }));

@@ -31,7 +31,8 @@ export function SeekSlider({ positionMs, durationMs, onSeek }: SeekSliderProps) 
   return (
     <View
       accessible
-      role="slider"
+      // On iOS, role="slider" does not set the trait that enables VoiceOver's adjust gesture.
+      accessibilityRole="adjustable"
       aria-label={t('recording.player.position')}
       aria-valuetext={t('recording.player.positionValue', {
         elapsed,

@@ -1,5 +1,10 @@
 import { Mutex } from 'async-mutex';
-import { requestRecordingPermissionsAsync, setAudioModeAsync, type AudioMode } from 'expo-audio';
+import {
+  requestRecordingPermissionsAsync,
+  setAudioModeAsync,
+  setIsAudioActiveAsync,
+  type AudioMode,
+} from 'expo-audio';
 
 import { GalpiAudio } from '@/modules/galpi-audio';
 
@@ -24,27 +29,40 @@ const CAPTURE_MODE: AudioMode = {
   allowsBackgroundRecording: true,
 };
 
+async function activateSession(mode: AudioMode): Promise<void> {
+  await setAudioModeAsync(mode);
+  // After `deactivateSession` the library ignores `play` until this call.
+  await setIsAudioActiveAsync(true);
+}
+
+/** Lets other apps resume their audio, and takes a Bluetooth headset out of its call profile. */
+async function deactivateSession(): Promise<void> {
+  await setAudioModeAsync(PLAYBACK_MODE);
+  await setIsAudioActiveAsync(false);
+}
+
 export function createAudioEngine(): AudioEngine {
   const modeMutex = new Mutex();
   let isCapturing = false;
 
   async function prepareCapture(onInterruption: () => void): Promise<AudioCapture> {
-    await setAudioModeAsync(CAPTURE_MODE);
+    await activateSession(CAPTURE_MODE);
     const capture = await createAudioCapture(onInterruption);
     isCapturing = true;
-    return {
-      ...capture,
-      stop: () =>
-        capture.stop().finally(() => {
-          isCapturing = false;
-        }),
-    };
+    return { ...capture, stop: () => modeMutex.runExclusive(() => stopCapture(capture)) };
+  }
+
+  async function stopCapture(capture: AudioCapture): Promise<void> {
+    isCapturing = false;
+    await capture.stop();
+    // This can fail during a call, which has already deactivated the session.
+    await deactivateSession().catch(() => undefined);
   }
 
   async function createPlayer(options: PlayerOptions): Promise<AudioPlayer> {
     // `allowsRecording: false` stops a running recorder.
     if (isCapturing) throw new Error(`Cannot play "${options.path}" during a capture`);
-    await setAudioModeAsync(PLAYBACK_MODE);
+    await activateSession(PLAYBACK_MODE);
     return loadAudioPlayer(options);
   }
 

@@ -2,6 +2,7 @@ import {
   AudioModule,
   createAudioPlayer,
   setAudioModeAsync,
+  setIsAudioActiveAsync,
   type AudioPlayer,
   type AudioRecorder,
   type RecorderState,
@@ -23,6 +24,7 @@ jest.mock('expo-audio', () => ({
   IOSOutputFormat: { MPEG4AAC: 'aac ' },
   createAudioPlayer: jest.fn(() => mockPlayer),
   setAudioModeAsync: jest.fn(),
+  setIsAudioActiveAsync: jest.fn(),
 }));
 
 function createNativeRecorder() {
@@ -119,6 +121,14 @@ describe('capture', () => {
     expect(capture.getStatus().durationMs).toBe(60_000);
   });
 
+  test('deactivates the audio session when it stops', async () => {
+    const { capture } = await startCapture();
+
+    await capture.stop();
+
+    expect(setIsAudioActiveAsync).toHaveBeenLastCalledWith(false);
+  });
+
   test.each([
     [-160, 0],
     [-27.5, 0.5],
@@ -173,6 +183,15 @@ describe('player', () => {
     await engine.createPlayer(playerOptions);
 
     expect(createAudioPlayer).toHaveBeenCalledWith({ uri: 'file:///Caches/a%20b.m4a' });
+  });
+
+  test('reactivates the audio session that a capture deactivated', async () => {
+    const { engine, capture } = await startCapture();
+    await capture.stop();
+
+    await engine.createPlayer(playerOptions);
+
+    expect(setIsAudioActiveAsync).toHaveBeenLastCalledWith(true);
   });
 
   test('seeks with zero tolerance', async () => {

@@ -38,12 +38,15 @@ export class RecordingDriver {
     return parseOffset(await this.getTimer().innerText());
   }
 
-  async getPlaybackPositionMs() {
-    return parseOffset(
-      await this.getSlider()
-        .getByText(/^\d+:\d\d$/)
-        .innerText(),
-    );
+  /** Returns a function that resolves with the position at which the audio next starts. */
+  async observePlaybackStart() {
+    const { promise, resolve } = Promise.withResolvers<number>();
+    await this.app.page.exposeFunction('reportPlaybackStart', resolve);
+    await this.app.page.evaluate(`void (HTMLAudioElement.prototype.play = function () {
+      reportPlaybackStart(this.currentTime * 1000);
+      return HTMLMediaElement.prototype.play.call(this);
+    })`);
+    return () => promise;
   }
 
   async focusEditor() {
