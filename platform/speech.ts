@@ -1,6 +1,6 @@
 import type { SandboxPath } from './sandbox';
 
-export interface AudioRange {
+interface AudioRange {
   startMs: number;
   endMs: number;
 }

@@ -47,7 +47,7 @@ interface ActiveRecording {
 
 type StopReason = 'interrupted' | 'stoppedForStorage';
 type StartFailure = 'permissionDenied' | 'storageFull' | 'startFailed';
-export type RecorderOutcome = SaveResult | StopReason | StartFailure;
+type RecorderOutcome = SaveResult | StopReason | StartFailure;
 
 interface RecorderState {
   status: 'idle' | 'recording' | 'paused' | 'saving';
