@@ -1,4 +1,4 @@
-import { MAX_BLOCK_LENGTH } from '@/editor/syntax/syntaxWindow';
+import { MAX_BLOCK_LENGTH } from '@/editor/syntax/parseRange';
 import { createTapAttributes } from '@/editor/taps/tapAction';
 import { renderMath } from '@/editor/widgets/math';
 import { MemoizedWidget } from '@/editor/widgets/memoizedWidget';

@@ -77,13 +77,14 @@ function isLazyLine(line: Line, container: Container): boolean {
 export function layOutContainers(collector: DecorationCollector, containers: Container[]): void {
   const containersByLine = new Map<Line, Container[]>();
   for (const container of containers) {
-    for (const line of collector.listLines(container)) {
-      containersByLine.set(line, [...(containersByLine.get(line) ?? []), container]);
+    const lines = collector.listLines(container).filter((line) => !isLazyLine(line, container));
+    const drawnContainer = { ...container, to: lines.at(-1)?.to ?? container.to };
+    for (const line of lines) {
+      containersByLine.set(line, [...(containersByLine.get(line) ?? []), drawnContainer]);
     }
   }
   for (const [line, lineContainers] of containersByLine) {
-    const [outermost] = lineContainers;
-    if (!outermost || outermost.kind === 'code' || isLazyLine(line, outermost)) continue;
+    if (lineContainers[0]?.kind === 'code') continue;
     indentLine(collector, line, lineContainers);
     drawQuotes(collector, line, lineContainers);
   }

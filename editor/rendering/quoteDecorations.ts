@@ -1,7 +1,7 @@
 import type { SyntaxNode } from '@lezer/common';
 
 import { parseCallout, type Callout } from '@/editor/syntax/callouts';
-import { MAX_BLOCK_LENGTH } from '@/editor/syntax/syntaxWindow';
+import { MAX_BLOCK_LENGTH } from '@/editor/syntax/parseRange';
 import { createTapAttributes } from '@/editor/taps/tapAction';
 import { createElement, createIcon } from '@/editor/widgets/dom';
 import { MemoizedWidget } from '@/editor/widgets/memoizedWidget';

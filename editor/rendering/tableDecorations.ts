@@ -1,7 +1,7 @@
 import type { SyntaxNode } from '@lezer/common';
 
 import { resourceField } from '@/editor/host/resources';
-import { MAX_BLOCK_LENGTH } from '@/editor/syntax/syntaxWindow';
+import { MAX_BLOCK_LENGTH } from '@/editor/syntax/parseRange';
 import { listCellRanges, listColumnAlignments, listTableRows } from '@/editor/syntax/tableCells';
 import { MemoizedWidget } from '@/editor/widgets/memoizedWidget';
 import { renderChildren } from '@/editor/widgets/readOnlyMarkdown';

@@ -2,6 +2,8 @@ import type { Text } from '@codemirror/state';
 
 import { listBlocks, type Block } from '@/services/markdown/blocks';
 
+import { getBodyStart } from './frontMatterRange';
+
 /** The positions from which parsing gives the same result as parsing from the top of the note. */
 export interface BlockIndex {
   /** Ascending. */
@@ -41,9 +43,9 @@ function listBlockStarts(text: string): number[] {
   return starts;
 }
 
-export function extendBlockIndex(index: BlockIndex, doc: Text, bodyFrom: number, to: number) {
+export function extendBlockIndex(index: BlockIndex, doc: Text, to: number): BlockIndex {
   if (to <= index.scannedTo) return index;
-  const scanFrom = Math.max(bodyFrom, index.starts.at(-1) ?? 0);
+  const scanFrom = Math.max(getBodyStart(doc), index.starts.at(-1) ?? 0);
   // The leading newline keeps a rule on the first scanned line from opening front matter.
   const offsets = listBlockStarts(`\n${doc.sliceString(scanFrom, to)}`);
   const newStarts = offsets.map((offset) => scanFrom + offset - 1);

@@ -2,17 +2,15 @@
  * Only a window around the viewport is parsed, so that the cost of a keystroke or a jump does not
  * depend on the length of the note.
  */
-import { DocInput } from '@codemirror/language';
 import {
   StateEffect,
   StateField,
   type EditorState,
-  type Line,
   type Text,
   type Transaction,
 } from '@codemirror/state';
 import { EditorView } from '@codemirror/view';
-import { NodeType, Tree, type SyntaxNode } from '@lezer/common';
+import type { SyntaxNode, Tree } from '@lezer/common';
 
 import type { TextRange } from '@/editor/messages';
 
@@ -22,78 +20,32 @@ import {
   truncateBlockIndex,
   type BlockIndex,
 } from './blockIndex';
-import { getBodyStart } from './frontMatterRange';
-import { markdownParser } from './markdownParser';
+import { parseRange, type ParsedRange } from './parseRange';
 
-const WINDOW_MARGIN_LENGTH = 4000;
-/** The window grows by up to this much on each side in order to hold a block whole. */
-export const MAX_BLOCK_LENGTH = 20_000;
-/** Lezer is superlinear within a paragraph, so longer lines stay unstyled. */
-const MAX_LINE_LENGTH = 10_000;
+const WINDOW_MARGIN_LENGTH = 2500;
+const BLOCK_DELIMITER_PATTERN = /```|\$\$|%%|-->|^[^\p{L}]*<|<\//u;
 
-interface SyntaxWindow extends TextRange {
-  /** The range that was asked for; `from` and `to` extend it to whole blocks. */
+interface SyntaxWindow extends ParsedRange {
+  /** The range whose decorations are up to date. It covers the viewport. */
   target: TextRange;
-  blockIndex: BlockIndex;
-  /** The lines that `tree` describes, in order. */
-  lines: Line[];
-  tree: Tree;
+  /** Only the block that the user typed in was parsed, because the rest of `target` is unchanged. */
+  isPartial: boolean;
 }
 
-/** Lists the lines from `from` to `to`, and the rest of a table or quote that `to` is in. */
-function listWindowLines(doc: Text, from: number, to: number): Line[] {
-  const lines: Line[] = [];
-  for (let position = from; position <= Math.min(doc.length, to + MAX_BLOCK_LENGTH);) {
-    const line = doc.lineAt(position);
-    if (position > to && !/^\s*>|\|/.test(line.text)) break;
-    if (line.from >= from) lines.push(line);
-    position = line.to + 1;
-  }
-  return lines;
+function parseWindow(doc: Text, target: TextRange, blockIndex: BlockIndex): SyntaxWindow {
+  return { ...parseRange(doc, target, blockIndex), target, isPartial: false };
 }
 
-function parseLines(doc: Text, lines: Line[]): Tree {
-  const ranges: TextRange[] = [];
-  for (const line of lines) {
-    const to = line === lines.at(-1) ? line.to : line.to + 1;
-    const lastRange = ranges.at(-1);
-    if (lastRange?.to === line.from) lastRange.to = to;
-    else ranges.push({ from: line.from, to });
-  }
-  const from = ranges[0]?.from;
-  if (from === undefined) return Tree.empty;
-  const tree = markdownParser.parse(new DocInput(doc), [], ranges);
-  // The parser counts from its first range; the outer tree restores positions in the note.
-  return new Tree(NodeType.none, [tree], [from], from + tree.length);
-}
-
-function isParseable(line: Line): boolean {
-  return line.length <= MAX_LINE_LENGTH;
-}
-
-function parseWindow(doc: Text, target: TextRange, previousIndex: BlockIndex): SyntaxWindow {
-  const bodyFrom = getBodyStart(doc);
-  const firstLine = doc.lineAt(Math.max(target.from, bodyFrom));
-  const blockIndex = extendBlockIndex(previousIndex, doc, bodyFrom, firstLine.to);
-  const lastStart = blockIndex.starts.findLast((start) => start <= firstLine.from) ?? 0;
-  const blockFrom = Math.max(bodyFrom, lastStart);
-  const from = firstLine.from - blockFrom > MAX_BLOCK_LENGTH ? firstLine.from : blockFrom;
-  const lines = listWindowLines(doc, from, Math.max(from, target.to));
-  // Inside a longer block, its first two lines tell the parser which code fence or table it is.
-  const contextLines = listFirstTwoLines(doc, blockFrom).filter((line) => line.to < from);
-  return {
-    from,
-    to: lines.at(-1)?.to ?? from,
-    target,
-    blockIndex,
-    lines: lines.filter(isParseable),
-    tree: parseLines(doc, [...contextLines, ...lines].filter(isParseable)),
-  };
-}
-
-function listFirstTwoLines(doc: Text, position: number): Line[] {
-  const line = doc.lineAt(position);
-  return line.number < doc.lines ? [line, doc.line(line.number + 1)] : [line];
+function parseOneBlock(
+  doc: Text,
+  target: TextRange,
+  index: BlockIndex,
+  position: number,
+): SyntaxWindow {
+  const blockIndex = extendBlockIndex(index, doc, doc.lineAt(target.to).to);
+  const nextStart = blockIndex.starts.find((start) => start > position);
+  const range = { from: position, to: nextStart === undefined ? target.to : nextStart - 1 };
+  return { ...parseRange(doc, range, blockIndex), target, isPartial: true };
 }
 
 function addMargin(doc: Text, { from, to }: TextRange): TextRange {
@@ -103,16 +55,47 @@ function addMargin(doc: Text, { from, to }: TextRange): TextRange {
   };
 }
 
-function reparseWindow({ target, blockIndex }: SyntaxWindow, transaction: Transaction) {
+/** The range of the new text that covers every change. */
+function getChangedRange({ changes }: Transaction): TextRange {
+  const range = { from: changes.newLength, to: 0 };
+  changes.iterChangedRanges((_oldFrom, _oldTo, from, to) => {
+    range.from = Math.min(range.from, from);
+    range.to = to;
+  });
+  return range;
+}
+
+/** Whether an edit stays in the text of the caret's line, where it cannot start or end a block. */
+function isInlineEdit(transaction: Transaction, changedRange: TextRange): boolean {
+  const { startState, newDoc, newSelection } = transaction;
+  const oldLine = startState.doc.lineAt(changedRange.from);
+  const newLine = newDoc.lineAt(changedRange.from);
+  return (
+    newDoc.lines === startState.doc.lines &&
+    containsRange(newLine, changedRange) &&
+    containsRange(oldLine, startState.selection.main) &&
+    containsRange(newLine, newSelection.main) &&
+    // Block markers come before the first letter of a line.
+    /\p{L}/u.test(newDoc.sliceString(newLine.from, changedRange.from)) &&
+    ![oldLine, newLine].some((line) => BLOCK_DELIMITER_PATTERN.test(line.text))
+  );
+}
+
+function containsRange(outer: TextRange, inner: TextRange): boolean {
+  return outer.from <= inner.from && inner.to <= outer.to;
+}
+
+function reparseWindow(previous: SyntaxWindow, transaction: Transaction): SyntaxWindow {
   const { changes, newDoc } = transaction;
-  let firstChangeFrom = newDoc.length;
-  changes.iterChangedRanges((from) => (firstChangeFrom = Math.min(firstChangeFrom, from)));
-  const from = changes.mapPos(target.from, -1);
+  const from = changes.mapPos(previous.target.from, -1);
   // A large paste must not make the window large.
-  const maxTo = from + target.to - target.from + WINDOW_MARGIN_LENGTH;
-  const to = Math.min(changes.mapPos(target.to, 1), maxTo);
-  const validIndex = truncateBlockIndex(blockIndex, newDoc.lineAt(firstChangeFrom).from);
-  return parseWindow(newDoc, { from, to }, validIndex);
+  const maxTo = from + previous.target.to - previous.target.from + WINDOW_MARGIN_LENGTH;
+  const target = { from, to: Math.min(changes.mapPos(previous.target.to, 1), maxTo) };
+  const changedRange = getChangedRange(transaction);
+  const blockIndex = truncateBlockIndex(previous.blockIndex, newDoc.lineAt(changedRange.from).from);
+  return containsRange(target, changedRange) && isInlineEdit(transaction, changedRange)
+    ? parseOneBlock(newDoc, target, blockIndex, changedRange.from)
+    : parseWindow(newDoc, target, blockIndex);
 }
 
 /** Makes the window cover a range. */
@@ -122,17 +105,16 @@ export const syntaxWindow = StateField.define<SyntaxWindow>({
   create: ({ doc }) => parseWindow(doc, addMargin(doc, { from: 0, to: 0 }), EMPTY_BLOCK_INDEX),
   update(previous, transaction) {
     const { newDoc, docChanged, effects } = transaction;
-    const current = docChanged ? reparseWindow(previous, transaction) : previous;
+    if (docChanged) return reparseWindow(previous, transaction);
     const move = effects.find((effect) => effect.is(moveSyntaxWindow));
-    return move ? parseWindow(newDoc, addMargin(newDoc, move.value), current.blockIndex) : current;
+    if (!move && !previous.isPartial) return previous;
+    const target = move ? addMargin(newDoc, move.value) : previous.target;
+    return parseWindow(newDoc, target, previous.blockIndex);
   },
   provide: (field) =>
     EditorView.updateListener.of(({ view }) => {
-      const { from, to } = view.viewport;
-      const { target } = view.state.field(field);
-      if (from < target.from || to > target.to) {
-        view.dispatch({ effects: moveSyntaxWindow.of({ from, to }) });
-      }
+      if (containsRange(view.state.field(field).target, view.viewport)) return;
+      view.dispatch({ effects: moveSyntaxWindow.of(view.viewport) });
     }),
 });
 
@@ -145,7 +127,7 @@ function getSelectionTree(state: EditorState): Tree {
   if (from >= current.from && from <= current.to) return current.tree;
   const tree =
     offscreenSelectionTrees.get(state) ??
-    parseWindow(state.doc, addMargin(state.doc, { from, to: from }), current.blockIndex).tree;
+    parseRange(state.doc, addMargin(state.doc, { from, to: from }), current.blockIndex).tree;
   offscreenSelectionTrees.set(state, tree);
   return tree;
 }

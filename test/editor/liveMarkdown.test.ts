@@ -23,6 +23,7 @@ test.each([
   ['checkbox', '- [ ] \n1. [x] a\n- [ab] c', ['- [ ]', '[x]']],
   ['task-completed', '- [ ] a\n- [x] b\n- [-] c', ['b', 'c']],
   ['callout', '> [!NOTE]\n> a\n\n> b', ['> [!NOTE]', '> a']],
+  ['callout-last', '> [!note]\n> a\nb', ['> a']],
   ['quote', '> a\nb', ['> a']],
   ['strong', '| a |\n| - |\n**under the table**', ['**under the table**']],
   ['strong', '$5 **and** $10', ['**and**']],

@@ -1,5 +1,7 @@
 import type { EditorState } from '@codemirror/state';
 
+import { Random } from '@/bench/support/random';
+import { liveMarkdown } from '@/editor/rendering/liveMarkdown';
 import { moveSyntaxWindow, syntaxWindow } from '@/editor/syntax/syntaxWindow';
 
 import { createState, listStyledTexts } from './editorState';
@@ -58,4 +60,41 @@ test('parses only the start of a large paste', () => {
   const { state } = createState('').update({ changes: { from: 0, insert: PARAGRAPHS } });
 
   expect(state.field(syntaxWindow).to).toBeLessThan(PARAGRAPHS.length / 10);
+});
+
+function describeDecorations(state: EditorState): string[] {
+  const descriptions: string[] = [];
+  state.field(liveMarkdown).between(0, state.doc.length, (from, to, { spec }) => {
+    descriptions.push(JSON.stringify([from, to, (spec as { attributes?: object }).attributes]));
+  });
+  return descriptions.sort();
+}
+
+const BLOCKS = [
+  '# heading',
+  'one **two\nthree** four',
+  'title\n===',
+  '- item\n\t- [ ] task\n\n  more',
+  '> [!tip] title\n> quote',
+  '| a | b |\n| - | - |\n| c | d |',
+  '```js\nlet a\n\nlet b\n```',
+  '$$\na\n\nb\n$$',
+  '%%\na\n\nb %%',
+];
+
+test.each([1, 2, 3])('typing gives the same styles as opening the result (seed %i)', (seed) => {
+  const random = new Random(seed);
+  for (let round = 0; round < 30; round++) {
+    let state = createState(random.sampleItems(BLOCKS, 5).join(random.pickItem(['\n', '\n\n'])));
+    const anchor = random.nextInteger(0, state.doc.length);
+    state = state.update({ selection: { anchor } }).state;
+
+    for (const text of random.sampleItems(['가', ' ', '**', '|', '`', '%%', '/*', '\n'], 3)) {
+      state = state.update(state.replaceSelection(text)).state;
+    }
+
+    expect(describeDecorations(state)).toEqual(
+      describeDecorations(createState(state.doc.toString())),
+    );
+  }
 });
