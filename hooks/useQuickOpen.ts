@@ -4,7 +4,6 @@ import { getPathKey } from '@/services/files/paths';
 import { hideQuickOpen } from '@/store/useQuickOpenStore';
 
 import { showFailureToast } from './toast';
-import { useCreateNote } from './useCreateNote';
 import { useOpenNote } from './useOpenNote';
 import { useOpenSearch } from './useOpenSearch';
 import { useVault } from './useVault';
@@ -15,7 +14,6 @@ export function useQuickOpen(query: string) {
   const { links } = useVault();
   const openNote = useOpenNote();
   const openSearch = useOpenSearch();
-  const { createNamedNote } = useCreateNote();
   const suggestionQuery = useVaultQuery(['quickOpen', query], () => links.suggestNotes(query), {
     placeholderData: keepPreviousData,
   });
@@ -35,11 +33,6 @@ export function useQuickOpen(query: string) {
       .then(([best]) => best && openSuggestion(best.entryId), showFailureToast);
   }
 
-  function createNote(): void {
-    hideQuickOpen();
-    void createNamedNote(query, '');
-  }
-
   function searchText(): void {
     hideQuickOpen();
     openSearch(query);
@@ -50,7 +43,6 @@ export function useQuickOpen(query: string) {
     canCreateNote,
     openSuggestion,
     openBestSuggestion,
-    createNote,
     searchText,
   };
 }

@@ -1,6 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -13,22 +13,17 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { spacing } from '@/constants/spacing';
+import { useCreateNote } from '@/hooks/useCreateNote';
 import { useQuickOpen } from '@/hooks/useQuickOpen';
 import { MAX_QUERY_LENGTH } from '@/services/search/searchQuery';
 import { hideQuickOpen, useQuickOpenStore } from '@/store/useQuickOpenStore';
 
-function QuickOpenForm() {
+function QuickOpenForm({ onCreateNote }: { onCreateNote(title: string): void }) {
   const { t } = useTranslation();
   const [text, setText] = useState('');
   const query = text.trim();
-  const {
-    suggestionQuery,
-    canCreateNote,
-    openSuggestion,
-    openBestSuggestion,
-    createNote,
-    searchText,
-  } = useQuickOpen(query);
+  const { suggestionQuery, canCreateNote, openSuggestion, openBestSuggestion, searchText } =
+    useQuickOpen(query);
   const suggestions = suggestionQuery.data;
 
   return (
@@ -77,7 +72,7 @@ function QuickOpenForm() {
                 icon={Plus}
                 iconTone="accent"
                 title={t('search.quickOpen.create', { name: query })}
-                onPress={createNote}
+                onPress={() => onCreateNote(query)}
               />
             )}
           </View>
@@ -90,6 +85,20 @@ function QuickOpenForm() {
 export function QuickOpenSheet() {
   const { t } = useTranslation();
   const isVisible = useQuickOpenStore((quickOpen) => quickOpen.isVisible);
+  const { createNamedNote } = useCreateNote();
+  const requestedTitleRef = useRef<string>(null);
+
+  // The new note can raise the keyboard only after the sheet has been dismissed.
+  function requestNewNote(title: string) {
+    requestedTitleRef.current = title;
+    hideQuickOpen();
+  }
+
+  function createRequestedNote() {
+    if (requestedTitleRef.current) void createNamedNote(requestedTitleRef.current, '');
+    requestedTitleRef.current = null;
+  }
+
   return (
     <Sheet
       isFullHeight
@@ -98,8 +107,9 @@ export function QuickOpenSheet() {
       title={t('search.quickOpen.title')}
       headerAction={<TextButton label={t('common.cancel')} onPress={hideQuickOpen} />}
       onClose={hideQuickOpen}
+      onDismissed={createRequestedNote}
     >
-      <QuickOpenForm />
+      <QuickOpenForm onCreateNote={requestNewNote} />
     </Sheet>
   );
 }

@@ -39,7 +39,7 @@ function ResultSummary({ result }: { result: SearchResult }) {
             <HighlightedText text={result.title} ranges={result.titleRanges} />
           )}
         </Text>
-        <Text variant="caption" color="textTertiary">
+        <Text variant="caption" color="textTertiary" style={styles.date}>
           {formatDate(result.modifiedAt)}
         </Text>
       </View>
@@ -102,6 +102,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'space-between',
     gap: spacing.md,
   },
+  date: { flexShrink: 0 },
   shrinkable: { flexShrink: 1 },
   location: { flexDirection: 'row', alignItems: 'center', gap: 5 },
   skeleton: { height: 111, justifyContent: 'space-evenly', paddingHorizontal: spacing.lg },

@@ -55,7 +55,7 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  track: { padding: 2, borderRadius: radii.pill, backgroundColor: colors.controlOutline },
+  track: { padding: 2, borderRadius: radii.pill, backgroundColor: colors.floatingBorder },
   activeTrack: { backgroundColor: colors.accentFill },
   thumb: {
     width: THUMB_SIZE,
@@ -63,5 +63,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     marginRight: THUMB_TRAVEL,
     borderRadius: radii.pill,
     backgroundColor: colors.switchThumb,
+    boxShadow: `0px 1px 3px ${colors.shadow}`,
   },
 }));

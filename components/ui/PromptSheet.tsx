@@ -90,12 +90,25 @@ function PromptForm({
 interface PromptSheetProps extends SheetControlProps, PromptFormProps {
   title: string;
   subtitle?: string;
+  onDismissed?(): void;
 }
 
 /** A sheet with one input, which starts from `initialValue` each time it opens. */
-export function PromptSheet({ isVisible, title, subtitle, ...formProps }: PromptSheetProps) {
+export function PromptSheet({
+  isVisible,
+  title,
+  subtitle,
+  onDismissed,
+  ...formProps
+}: PromptSheetProps) {
   return (
-    <Sheet isVisible={isVisible} title={title} subtitle={subtitle} onClose={formProps.onClose}>
+    <Sheet
+      isVisible={isVisible}
+      title={title}
+      subtitle={subtitle}
+      onClose={formProps.onClose}
+      onDismissed={onDismissed}
+    >
       <PromptForm {...formProps} />
     </Sheet>
   );

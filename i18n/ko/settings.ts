@@ -18,7 +18,7 @@ export const settings: Translation<typeof english> = {
     title: '노트',
     textSize: '편집기 글자 크기',
     textSizeValue: '{{size}}pt',
-    textSizeSample: '노트가 이렇게 보여요.',
+    textSizeSample: '이렇게 보여요',
     smallerText: '글자 작게',
     largerText: '글자 크게',
     sourceMode: '일반 텍스트 편집기',
