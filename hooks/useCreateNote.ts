@@ -54,13 +54,7 @@ export function useCreateNote() {
 
   async function createFromTemplate(template: VaultEntry, browsedPath: string, name: string) {
     const directoryPath = await getTargetDirectoryPath(browsedPath);
-    const note = await templates.createFromTemplate(
-      template,
-      directoryPath,
-      name,
-      getDateContext(),
-    );
-    openNote({ entryId: note.id, startEditing: true });
+    return templates.createFromTemplate(template, directoryPath, name, getDateContext());
   }
 
   async function validateNoteName(browsedPath: string, name: string) {
@@ -74,7 +68,7 @@ export function useCreateNote() {
     createNamedNote: (linkPath: string, currentDirectoryPath: string) =>
       createNamedNote(linkPath, currentDirectoryPath).catch(showFileErrorToast),
     openDailyNote: () => openDailyNote().catch(showFileErrorToast),
-    /** Rejects, so that the name prompt can show the failure beside the typed text. */
+    /** Leaves opening the note, and reporting a failure, to the name prompt. */
     createFromTemplate,
     validateNoteName,
   };

@@ -2,7 +2,7 @@ import { create } from 'zustand';
 
 import type { VaultEntry } from '@/services/files/fileStore';
 
-export interface MoveRequest {
+interface MoveRequest {
   entries: readonly VaultEntry[];
   /** Runs when the user has chosen a destination. */
   onConfirm?(): void;

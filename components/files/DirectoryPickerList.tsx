@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -7,6 +6,7 @@ import { ErrorState } from '@/components/ui/ErrorState';
 import { ListRow } from '@/components/ui/ListRow';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { Text } from '@/components/ui/Text';
+import { VirtualList } from '@/components/ui/VirtualList';
 import { spacing } from '@/constants/spacing';
 import { useDirectoryListing } from '@/hooks/useDirectoryListing';
 import { getBaseName } from '@/services/files/paths';
@@ -29,7 +29,7 @@ export function DirectoryPickerList({ directoryPath, canOpen, onOpen }: Director
 
   const directories = listing.data?.directories ?? [];
   return (
-    <FlashList
+    <VirtualList
       data={directories}
       keyExtractor={(directory) => String(directory.id)}
       getItemType={(_directory, index) => getRowType(getRowPosition(index, directories.length))}

@@ -1,8 +1,9 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { useRef, useState } from 'react';
 
 import { closeOpenSwipeRow } from '@/components/ui/SwipeRow';
+import { VirtualList } from '@/components/ui/VirtualList';
 import { spacing } from '@/constants/spacing';
 import { useAppServices } from '@/hooks/useAppServices';
 import { useTabBarInset } from '@/hooks/useTabBar';
@@ -37,7 +38,7 @@ export function SyncableList<Item>({
   }
 
   return (
-    <FlashList
+    <VirtualList
       ref={listRef}
       contentContainerStyle={{ paddingHorizontal: spacing.screenMargin, paddingBottom }}
       maintainVisibleContentPosition={MAINTAIN_POSITION_OPTIONS}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import LayoutTemplate from 'lucide-react-native/icons/layout-template';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -7,6 +6,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { MenuRow } from '@/components/ui/MenuRow';
+import { VirtualList } from '@/components/ui/VirtualList';
 import { spacing } from '@/constants/spacing';
 import { useVaultQuery } from '@/hooks/useVaultQuery';
 import { formatDirectoryPath } from '@/i18n/formatters';
@@ -49,7 +49,7 @@ export function TemplateList({ onSelect }: { onSelect(template: VaultEntry): voi
 
   return (
     <View style={[styles.list, { height: templates.length * rowHeight }]}>
-      <FlashList
+      <VirtualList
         data={templates}
         keyExtractor={({ id }) => String(id)}
         renderItem={renderTemplate}

@@ -1,10 +1,11 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PromptSheet } from '@/components/ui/PromptSheet';
 import { Sheet, type SheetControlProps } from '@/components/ui/Sheet';
 import { getFileErrorMessage } from '@/hooks/fileErrors';
 import { useCreateNote } from '@/hooks/useCreateNote';
+import { useOpenNote } from '@/hooks/useOpenNote';
 import type { VaultEntry } from '@/services/files/fileStore';
 import { getNoteTitle } from '@/services/files/paths';
 
@@ -18,11 +19,24 @@ interface TemplateSheetsProps extends SheetControlProps {
 export function TemplateSheets({ directoryPath, isVisible, onClose }: TemplateSheetsProps) {
   const { t } = useTranslation();
   const { createFromTemplate, validateNoteName } = useCreateNote();
+  const openNote = useOpenNote();
+  const createdNoteRef = useRef<VaultEntry>(null);
   const [template, setTemplate] = useState<VaultEntry | null>(null);
 
   function selectTemplate(selectedTemplate: VaultEntry) {
     onClose();
     setTemplate(selectedTemplate);
+  }
+
+  async function createNote(name: string) {
+    if (template) createdNoteRef.current = await createFromTemplate(template, directoryPath, name);
+  }
+
+  // The editor cannot take the keyboard until the prompt has been dismissed.
+  function openCreatedNote() {
+    const note = createdNoteRef.current;
+    createdNoteRef.current = null;
+    if (note) openNote({ entryId: note.id, startEditing: true });
   }
 
   return (
@@ -43,7 +57,8 @@ export function TemplateSheets({ directoryPath, isVisible, onClose }: TemplateSh
         confirmLabel={t('files.create')}
         validate={(name) => validateNoteName(directoryPath, name)}
         getErrorMessage={getFileErrorMessage}
-        onSubmit={(name) => template && createFromTemplate(template, directoryPath, name)}
+        onSubmit={createNote}
+        onDismissed={openCreatedNote}
         onClose={() => setTemplate(null)}
       />
     </>

@@ -8,7 +8,7 @@ const MAX_NAME_BYTES = 255;
 const FORBIDDEN_CHARACTER_PATTERN = /[/\\:*?"<>|#^[\]\p{Cc}\p{Cs}]|%%/u;
 const WINDOWS_DEVICE_NAME_PATTERN = /^(?:con|prn|aux|nul|com[1-9]|lpt[1-9])(?:\.|$)/i;
 
-export type NameErrorCode =
+type NameErrorCode =
   | 'empty'
   | 'forbiddenCharacter'
   | 'leadingPeriod'

@@ -19,7 +19,7 @@ interface FileTaskQueueDependencies {
   flushOpenNotes(): Promise<void>;
 }
 
-export interface FileTaskProgress {
+interface FileTaskProgress {
   type: FileTask['type'];
   completedCount: number;
   totalCount: number;

@@ -125,3 +125,20 @@ test('a pinned note is listed under Pinned in Recent', async ({ app, server }) =
   await expect(app.getText('Pinned')).toBeVisible();
   await expect(app.getText('Today')).toBeHidden();
 });
+
+test('an open directory that is deleted at the source offers the way back', async ({
+  app,
+  server,
+}) => {
+  server.writeFiles({ 'Kept.md': '', 'Work/Plan.md': '' });
+  await app.connectWebDav(server.url);
+  await app.getRow('Work').click();
+  server.deleteEntry('Work');
+
+  await app.getTab('Recent').click();
+  await app.startSync();
+  await app.getTab('Files').click();
+  await app.getButton('Back to Files').click();
+
+  await expect(app.getRow('Trash')).toBeVisible();
+});
