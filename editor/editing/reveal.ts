@@ -2,6 +2,7 @@ import { StateEffect, StateField, type EditorState } from '@codemirror/state';
 import { Decoration, EditorView } from '@codemirror/view';
 
 import type { TextRange } from '@/editor/messages';
+import { moveSyntaxWindow } from '@/editor/syntax/syntaxWindow';
 
 import { isFocused } from './focus';
 
@@ -34,7 +35,11 @@ export function revealRange(view: EditorView, range: TextRange): void {
     y: 'start',
     yMargin: window.innerHeight / 4,
   });
-  view.dispatch({ selection: { anchor: range.to }, effects: [setRevealedRange.of(range), scroll] });
+  const moveWindow = moveSyntaxWindow.of({ from: range.from, to: range.from });
+  view.dispatch({
+    selection: { anchor: range.to },
+    effects: [setRevealedRange.of(range), moveWindow, scroll],
+  });
   // Near the end of a note, lines that had only estimated heights can push the range out of view.
   requestAnimationFrame(() => {
     if (view.state.field(revealedRange) === range) view.dispatch({ effects: scroll });

@@ -58,5 +58,6 @@ export function extendBlockIndex(index: BlockIndex, doc: Text, to: number): Bloc
 /** Drops what an edit of the line that starts at `lineFrom` can invalidate. */
 export function truncateBlockIndex(index: BlockIndex, lineFrom: number): BlockIndex {
   if (lineFrom > index.scannedTo) return index;
-  return { starts: index.starts.filter((start) => start < lineFrom), scannedTo: lineFrom };
+  const keptCount = index.starts.findLastIndex((start) => start < lineFrom) + 1;
+  return { starts: index.starts.slice(0, keptCount), scannedTo: lineFrom };
 }

@@ -60,7 +60,7 @@ export function parseRange(doc: Text, target: TextRange, previousIndex: BlockInd
   const blockFrom = Math.max(bodyFrom, lastStart);
   const from = firstLine.from - blockFrom > MAX_BLOCK_LENGTH ? firstLine.from : blockFrom;
   const to = Math.max(from, target.to);
-  const isBlockEnd = blockIndex.starts.includes(to + 1);
+  const isBlockEnd = blockIndex.starts.lastIndexOf(to + 1) !== -1;
   const lines = listRangeLines(doc, from, to, isBlockEnd ? to : to + MAX_BLOCK_LENGTH);
   // Inside a longer block, its first two lines tell the parser which code fence or table it is.
   const contextLines = listFirstTwoLines(doc, blockFrom).filter((line) => line.to < from);

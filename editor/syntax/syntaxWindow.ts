@@ -43,7 +43,8 @@ function parseOneBlock(
   position: number,
 ): SyntaxWindow {
   const blockIndex = extendBlockIndex(index, doc, doc.lineAt(target.to).to);
-  const nextStart = blockIndex.starts.find((start) => start > position);
+  const { starts } = blockIndex;
+  const nextStart = starts[starts.findLastIndex((start) => start <= position) + 1];
   const range = { from: position, to: nextStart === undefined ? target.to : nextStart - 1 };
   return { ...parseRange(doc, range, blockIndex), target, isPartial: true };
 }
@@ -112,7 +113,10 @@ export const syntaxWindow = StateField.define<SyntaxWindow>({
     return parseWindow(newDoc, target, previous.blockIndex);
   },
   provide: (field) =>
-    EditorView.updateListener.of(({ view }) => {
+    EditorView.updateListener.of(({ view, transactions }) => {
+      // After a jump the viewport is a poor estimate until CodeMirror has measured it.
+      const effects = transactions.flatMap((transaction) => transaction.effects);
+      if (effects.some((effect) => effect.is(moveSyntaxWindow))) return;
       if (containsRange(view.state.field(field).target, view.viewport)) return;
       view.dispatch({ effects: moveSyntaxWindow.of(view.viewport) });
     }),
