@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +9,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { SectionHeader } from '@/components/ui/SectionHeader';
+import { VirtualList } from '@/components/ui/VirtualList';
 import { spacing } from '@/constants/spacing';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useSearchMatches } from '@/hooks/useSearchResults';
@@ -61,7 +62,7 @@ export function SearchResultList() {
   if (!matches) return <LoadingState />;
   return (
     <View role="region" aria-label={t('search.results')} style={styles.results}>
-      <FlashList
+      <VirtualList
         ref={listRef}
         data={matches.entryIds}
         keyExtractor={String}

@@ -20,7 +20,7 @@ export const search: Translation<typeof english> = {
   incomplete: '아직 읽지 못한 노트가 있어 일부 결과만 보여요.',
   noResultsTitle: '찾는 노트가 없어요',
   noResultsMessage: '맞춤법을 확인하거나 더 짧은 검색어로 찾아보세요.',
-  noResultsWithOptionsMessage: '‘제목만’이나 ‘정확한 구문’을 켜면 검색 범위가 좁아져요.',
+  noResultsWithOptionsMessage: '위의 옵션이 검색 범위를 좁히고 있어요.',
   clearOptions: '전체에서 검색',
   failedTitle: '검색하지 못했어요',
   recentSearches: '최근 검색어',
