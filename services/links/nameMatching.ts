@@ -7,16 +7,19 @@ import { normalizeText } from '@/services/markdown/normalizeText';
 import type { TextRange } from '@/services/markdown/textRange';
 import { mergeRanges } from '@/services/search/textMatches';
 
+/** Encloses each spelling in a match key, so that a substring search can test for a prefix. */
+export const NAME_BOUNDARY = '\u007f';
+
 const HANGUL_PATTERN = /[ㄱ-ㅣ가-힣]/g;
 const VOWEL_PATTERN = /[ㅏ-ㅣ]/;
 
 // At most 11,223 entries. `disassemble` is too slow to call for each character of each suggestion.
 const keystrokesByCharacter = new Map<string, string>();
 
-/** The distinct spellings of `name`, each between line breaks, so `\n` + term tests for a prefix. */
+/** The distinct spellings of `name`: its keystrokes and its initial consonants. */
 export function createNameMatchKey(name: string): string {
   const spellings = new Set([spellKeystrokes(name), spellInitials(name)]);
-  return `\n${[...spellings].join('\n')}\n`;
+  return ['', ...spellings, ''].join(NAME_BOUNDARY);
 }
 
 /** A name matches `queryText` when its match key contains every one of these. */

@@ -5,9 +5,10 @@ import { createMatchExpression } from '@/services/indexing/tokenizer';
 import type { TextRange } from '@/services/markdown/textRange';
 import { MAX_QUERY_LENGTH } from '@/services/search/searchQuery';
 
-import { findNameMatches, listNameTerms } from './nameMatching';
+import { findNameMatches, listNameTerms, NAME_BOUNDARY } from './nameMatching';
 
 const MAX_SUGGESTION_COUNT = 20;
+const MAX_CANDIDATES_PER_SOURCE = 60;
 
 export interface NoteSuggestion {
   entryId: number;
@@ -43,18 +44,30 @@ export async function findSuggestions(
   });
 }
 
-/** Orders by: not excluded, whole name, start of the name, start of a word, recently modified. */
+/**
+ * Orders by: not excluded, whole name, start of the name, start of a word, recently modified. One
+ * letter matches most of a vault, so only a bounded number of candidates is ranked: the recent
+ * notes, and the first matches of the whole name, of its start and of the terms.
+ */
 function selectMatchingNames(
   database: SqlExecutor,
   terms: readonly string[],
   excludedKeyPrefixes: readonly string[],
 ): Promise<SuggestionRow[]> {
   const phrase = terms.join(' ');
-  const rankedTexts = [`\n${phrase}\n`, `\n${phrase}`, ` ${phrase}`];
+  const prefix = NAME_BOUNDARY + phrase;
+  const wholeName = prefix + NAME_BOUNDARY;
+  const matchExpressions = [[wholeName], [prefix], terms].map(createMatchExpression);
+  const rankedTexts = [wholeName, prefix, ` ${phrase}`];
+  const candidateSources = [
+    `SELECT id FROM entries WHERE ${VISIBLE_NOTE_CONDITION} ORDER BY modified_at DESC`,
+    ...matchExpressions.map(() => 'SELECT docid FROM name_search WHERE names MATCH ?'),
+  ].map((source) => `SELECT * FROM (${source} LIMIT ${MAX_CANDIDATES_PER_SOURCE})`);
+
   return database.selectRows<SuggestionRow>(
-    `SELECT id AS entryId, path, alias
-     FROM name_search CROSS JOIN note_names ON entry_id = docid CROSS JOIN entries ON id = docid
-     WHERE names MATCH ? ${'AND instr(match_key, ?) > 0 '.repeat(terms.length)}
+    `SELECT id AS entryId, path, alias FROM note_names CROSS JOIN entries ON id = entry_id
+     WHERE entry_id IN (${candidateSources.join(' UNION ALL ')})
+       ${'AND instr(match_key, ?) > 0 '.repeat(terms.length)}
      ORDER BY
        CASE
          ${'WHEN instr(path_key, ?) = 1 THEN 4 '.repeat(excludedKeyPrefixes.length)}
@@ -62,6 +75,6 @@ function selectMatchingNames(
          ELSE 3
        END, modified_at DESC, path_key, alias
      LIMIT ${MAX_SUGGESTION_COUNT}`,
-    [createMatchExpression(terms), ...terms, ...excludedKeyPrefixes, ...rankedTexts],
+    [...matchExpressions, ...terms, ...excludedKeyPrefixes, ...rankedTexts],
   );
 }

@@ -1,5 +1,5 @@
 import type { SqlExecutor } from '@/platform/sqlite';
-import { createNameMatchKey, listNameTerms } from '@/services/links/nameMatching';
+import { createNameMatchKey, listNameTerms, NAME_BOUNDARY } from '@/services/links/nameMatching';
 import type { VaultConfig } from '@/services/vaultConfig/vaultConfig';
 import { getExcludedKeyPrefixes } from '@/services/vaultConfig/vaultSettings';
 
@@ -46,7 +46,7 @@ export class Tags {
     for (const tag of await this.listTags()) {
       if (prefixMatches.length === MAX_SUGGESTION_COUNT) break;
       const matchKey = createNameMatchKey(tag.name);
-      if (matchKey.includes(`\n${term}`)) prefixMatches.push(tag);
+      if (matchKey.includes(NAME_BOUNDARY + term)) prefixMatches.push(tag);
       else if (matchKey.includes(term)) innerMatches.push(tag);
     }
     return [...prefixMatches, ...innerMatches].slice(0, MAX_SUGGESTION_COUNT);

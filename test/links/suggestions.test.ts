@@ -61,6 +61,17 @@ test('orders by whole name, prefix, word start, inner match, then excluded files
   ]);
 });
 
+test('ranks a whole name, then the newest note, first among hundreds of matches', async () => {
+  const titles = Array.from({ length: 300 }, (_, index) =>
+    index === 150 ? '회의' : `회의 ${index}`,
+  );
+  const vault = await createTestVault(
+    Object.fromEntries(titles.map((title) => [`${title}.md`, ''])),
+  );
+
+  expect((await suggestNames(vault, '회의')).slice(0, 2)).toEqual(['«회의»', '«회의» 299']);
+});
+
 test('suggests recently modified notes for an empty query', async () => {
   const vault = await createTestVault({ 'older.md': '', 'newer.md': '', '.trash/deleted.md': '' });
 
