@@ -64,6 +64,15 @@ module.exports = defineConfig([
     rules: {
       // tsc checks namespace members, and this rule misreads expo-audio's default export.
       'import/namespace': 'off',
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', ['parent', 'sibling']],
+          pathGroups: [{ pattern: '@/**', group: 'internal' }],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+          'newlines-between': 'always',
+        },
+      ],
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones: boundaryZones }],
     },
   },

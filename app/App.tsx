@@ -9,10 +9,10 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { ErrorScreen } from '@/components/ui/ErrorScreen';
 import { ScreenErrorBoundary } from '@/components/ui/ScreenErrorBoundary';
 import { ToastHost } from '@/components/ui/ToastHost';
+import { dispatchKeyCommand } from '@/hooks/navigation/useKeyCommand';
 import { AppServicesContext, useAppServices } from '@/hooks/useAppServices';
-import { dispatchKeyCommand } from '@/hooks/useKeyCommand';
 import { createThemedStyles, useTheme } from '@/hooks/useTheme';
-import { useVaultQueryRefresh } from '@/hooks/useVaultQueryRefresh';
+import { useVaultQueryRefresh } from '@/hooks/vaults/useVaultQueryRefresh';
 import type { DevicePlatform } from '@/platform/devicePlatform';
 
 import { RootNavigator } from './navigation/RootNavigator';

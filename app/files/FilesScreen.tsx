@@ -17,9 +17,9 @@ import { SyncNotice } from '@/components/sync/SyncNotice';
 import { Screen } from '@/components/ui/Screen';
 import { VaultHeader } from '@/components/vaults/VaultHeader';
 import { spacing } from '@/constants/spacing';
-import type { FilesScreenProps } from '@/hooks/useAppNavigation';
-import { useDirectoryListing } from '@/hooks/useDirectoryListing';
-import { useEntrySelection } from '@/hooks/useEntrySelection';
+import { useDirectoryListing } from '@/hooks/files/useDirectoryListing';
+import { useEntrySelection } from '@/hooks/files/useEntrySelection';
+import type { FilesScreenProps } from '@/hooks/navigation/useAppNavigation';
 
 export function FilesScreen({ route }: FilesScreenProps<'Directory'>) {
   const { directoryPath } = route.params;

@@ -18,10 +18,10 @@ import { ErrorState } from '@/components/ui/ErrorState';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
-import { useEntryActions } from '@/hooks/useEntryActions';
+import { useEntryActions } from '@/hooks/files/useEntryActions';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useVault } from '@/hooks/useVault';
-import { useVaultQuery } from '@/hooks/useVaultQuery';
+import { useVault } from '@/hooks/vaults/useVault';
+import { useVaultQuery } from '@/hooks/vaults/useVaultQuery';
 import type { TrashItem } from '@/services/trash/trash';
 
 export function TrashScreen() {

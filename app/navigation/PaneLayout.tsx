@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { layout } from '@/constants/spacing';
-import { useIsTwoPane } from '@/hooks/useIsTwoPane';
+import { useIsTwoPane } from '@/hooks/navigation/useIsTwoPane';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { useNotePaneStore } from '@/store/useNotePaneStore';
 

@@ -20,9 +20,9 @@ import { VaultListScreen } from '@/app/vaults/VaultListScreen';
 import { WebDavFormScreen } from '@/app/vaults/WebDavFormScreen';
 import { ActiveRecordingBar } from '@/components/recording/ActiveRecordingBar';
 import type { Theme } from '@/constants/theme';
-import type { RootStackParams } from '@/hooks/useAppNavigation';
+import type { RootStackParams } from '@/hooks/navigation/useAppNavigation';
 import { useTheme } from '@/hooks/useTheme';
-import { useActiveVault } from '@/hooks/useVault';
+import { useActiveVault } from '@/hooks/vaults/useVault';
 
 import { PaneLayout } from './PaneLayout';
 import { renderScreenLayout, renderVaultScreenLayout, STACK_SCREEN_OPTIONS } from './screenLayout';

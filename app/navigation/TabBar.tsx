@@ -15,7 +15,7 @@ import { Text } from '@/components/ui/Text';
 import { radii } from '@/constants/spacing';
 import { durationsMs } from '@/constants/theme';
 import { BAR_MAX_FONT_SCALE } from '@/constants/typography';
-import type { TabParams } from '@/hooks/useAppNavigation';
+import type { TabParams } from '@/hooks/navigation/useAppNavigation';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { useTabBarStore } from '@/store/useTabBarStore';
 

@@ -6,7 +6,7 @@ import { TrashScreen } from '@/app/files/TrashScreen';
 import { RecentScreen } from '@/app/recent/RecentScreen';
 import { SearchScreen } from '@/app/search/SearchScreen';
 import { SettingsScreen } from '@/app/settings/SettingsScreen';
-import type { FilesStackParams, TabParams } from '@/hooks/useAppNavigation';
+import type { FilesStackParams, TabParams } from '@/hooks/navigation/useAppNavigation';
 
 import { renderScreenLayout, STACK_SCREEN_OPTIONS } from './screenLayout';
 import { TabBar } from './TabBar';

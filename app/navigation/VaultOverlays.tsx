@@ -2,9 +2,9 @@ import { useEffect } from 'react';
 
 import { FileDialogs } from '@/components/files/FileDialogs';
 import { QuickOpenSheet } from '@/components/search/QuickOpenSheet';
-import { useCreateNote } from '@/hooks/useCreateNote';
-import { useKeyCommand } from '@/hooks/useKeyCommand';
-import { useOpenSearch } from '@/hooks/useOpenSearch';
+import { useCreateNote } from '@/hooks/files/useCreateNote';
+import { useKeyCommand } from '@/hooks/navigation/useKeyCommand';
+import { useOpenSearch } from '@/hooks/navigation/useOpenSearch';
 import { setPaneTargets } from '@/store/useNotePaneStore';
 import { showQuickOpen } from '@/store/useQuickOpenStore';
 import { resetSearch } from '@/store/useSearchStore';

@@ -2,8 +2,8 @@ import type { NativeStackNavigationOptions } from '@react-navigation/native-stac
 import { useState, type ReactElement } from 'react';
 
 import { ScreenErrorBoundary } from '@/components/ui/ScreenErrorBoundary';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useActiveVault } from '@/hooks/useVault';
+import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
+import { useActiveVault } from '@/hooks/vaults/useVault';
 
 export const STACK_SCREEN_OPTIONS: NativeStackNavigationOptions = {
   headerShown: false,

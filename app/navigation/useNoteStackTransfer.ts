@@ -1,7 +1,7 @@
 import { CommonActions, useNavigation, type Route } from '@react-navigation/native';
 import { useEffect } from 'react';
 
-import type { RootScreenProps } from '@/hooks/useAppNavigation';
+import type { RootScreenProps } from '@/hooks/navigation/useAppNavigation';
 import { setPaneTargets, useNotePaneStore, type NoteTarget } from '@/store/useNotePaneStore';
 
 type RootNavigation = RootScreenProps<'Tabs'>['navigation'];

@@ -12,10 +12,10 @@ import { Notice } from '@/components/ui/Notice';
 import { PushedHeader } from '@/components/ui/PushedHeader';
 import { Screen } from '@/components/ui/Screen';
 import { spacing } from '@/constants/spacing';
+import type { RootScreenProps } from '@/hooks/navigation/useAppNavigation';
 import { useResolveConflict } from '@/hooks/note/useResolveConflict';
-import type { RootScreenProps } from '@/hooks/useAppNavigation';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
-import { useVaultQuery } from '@/hooks/useVaultQuery';
+import { useVaultQuery } from '@/hooks/vaults/useVaultQuery';
 import type { ConflictComparison, ConflictResolution } from '@/services/conflicts/conflicts';
 import { getNoteTitle } from '@/services/files/paths';
 

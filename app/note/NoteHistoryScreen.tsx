@@ -11,11 +11,11 @@ import { VersionList } from '@/components/note/VersionList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PushedHeader } from '@/components/ui/PushedHeader';
 import { Screen } from '@/components/ui/Screen';
+import type { RootScreenProps } from '@/hooks/navigation/useAppNavigation';
 import { useVaultEntry } from '@/hooks/note/useVaultEntry';
 import { showToast } from '@/hooks/toast';
-import type { RootScreenProps } from '@/hooks/useAppNavigation';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useVaultQuery } from '@/hooks/useVaultQuery';
+import { useVaultQuery } from '@/hooks/vaults/useVaultQuery';
 import { getNoteTitle } from '@/services/files/paths';
 import { MAX_VERSION_AGE_DAYS } from '@/services/history/versionTable';
 

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { NoteView } from '@/components/note/NoteView';
 import { BackButton } from '@/components/ui/BackButton';
-import type { RootScreenProps } from '@/hooks/useAppNavigation';
+import type { RootScreenProps } from '@/hooks/navigation/useAppNavigation';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 export function NoteScreen({ route, navigation }: RootScreenProps<'Note'>) {

@@ -15,8 +15,8 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { VaultHeader } from '@/components/vaults/VaultHeader';
 import { spacing } from '@/constants/spacing';
-import { useCreateNote } from '@/hooks/useCreateNote';
-import { useVaultQuery } from '@/hooks/useVaultQuery';
+import { useCreateNote } from '@/hooks/files/useCreateNote';
+import { useVaultQuery } from '@/hooks/vaults/useVaultQuery';
 
 const MAX_RECENT_NOTE_COUNT = 100;
 

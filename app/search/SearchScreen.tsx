@@ -11,7 +11,7 @@ import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { VaultHeader } from '@/components/vaults/VaultHeader';
 import { spacing } from '@/constants/spacing';
-import { useSearchActions } from '@/hooks/useSearchActions';
+import { useSearchActions } from '@/hooks/search/useSearchActions';
 import { MAX_QUERY_LENGTH } from '@/services/search/searchQuery';
 import { updateSearch, useSearchStore } from '@/store/useSearchStore';
 

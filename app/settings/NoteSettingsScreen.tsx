@@ -17,7 +17,7 @@ import { Notice } from '@/components/ui/Notice';
 import { PushedHeader } from '@/components/ui/PushedHeader';
 import { Screen } from '@/components/ui/Screen';
 import { spacing } from '@/constants/spacing';
-import { useVaultSettings } from '@/hooks/useVaultSettings';
+import { useVaultSettings } from '@/hooks/vaults/useVaultSettings';
 
 function NoteSettingsForm() {
   const { t } = useTranslation();

@@ -14,7 +14,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { VaultHeader } from '@/components/vaults/VaultHeader';
 import { spacing } from '@/constants/spacing';
-import { useTabBarInset } from '@/hooks/useTabBar';
+import { useTabBarInset } from '@/hooks/navigation/useTabBar';
 
 export function SettingsScreen() {
   const { t } = useTranslation();

@@ -6,11 +6,11 @@ import { SyncNotice } from '@/components/sync/SyncNotice';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { IndexingCard } from '@/components/vaults/IndexingCard';
-import type { RootScreenProps } from '@/hooks/useAppNavigation';
+import type { RootScreenProps } from '@/hooks/navigation/useAppNavigation';
+import { useSyncValue } from '@/hooks/sync/useSyncStatus';
 import { usePageContentStyle } from '@/hooks/usePageContentStyle';
-import { useSyncValue } from '@/hooks/useSyncStatus';
-import { useVault } from '@/hooks/useVault';
-import { useVaultQuery } from '@/hooks/useVaultQuery';
+import { useVault } from '@/hooks/vaults/useVault';
+import { useVaultQuery } from '@/hooks/vaults/useVaultQuery';
 
 export function IndexingScreen({ navigation }: RootScreenProps<'Indexing'>) {
   const { t } = useTranslation();

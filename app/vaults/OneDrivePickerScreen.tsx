@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import FolderIcon from 'lucide-react-native/icons/folder';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -13,11 +12,12 @@ import { LoadingState } from '@/components/ui/LoadingState';
 import { Notice } from '@/components/ui/Notice';
 import { PushedHeader } from '@/components/ui/PushedHeader';
 import { Screen } from '@/components/ui/Screen';
+import { VirtualList } from '@/components/ui/VirtualList';
 import { Footnote } from '@/components/vaults/Footnote';
 import { spacing } from '@/constants/spacing';
-import type { RootScreenProps } from '@/hooks/useAppNavigation';
-import { useDrivePicker } from '@/hooks/useDrivePicker';
+import type { RootScreenProps } from '@/hooks/navigation/useAppNavigation';
 import { usePageContentStyle } from '@/hooks/usePageContentStyle';
+import { useDrivePicker } from '@/hooks/vaults/useDrivePicker';
 
 export function OneDrivePickerScreen({ route }: RootScreenProps<'OneDrivePicker'>) {
   const { t } = useTranslation();
@@ -45,7 +45,7 @@ export function OneDrivePickerScreen({ route }: RootScreenProps<'OneDrivePicker'
         subtitle={picker.pathNames.slice(-2).join(' / ')}
         onBack={picker.isAtRoot ? undefined : picker.openParent}
       />
-      <FlashList
+      <VirtualList
         key={picker.directoryId}
         data={directories}
         keyExtractor={({ id }) => id}

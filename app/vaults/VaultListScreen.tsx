@@ -15,8 +15,8 @@ import { VaultCard } from '@/components/vaults/VaultCard';
 import { Welcome } from '@/components/vaults/Welcome';
 import { spacing } from '@/constants/spacing';
 import { usePageContentStyle } from '@/hooks/usePageContentStyle';
-import { useShowVault } from '@/hooks/useShowVault';
-import { useVaultManagerState } from '@/hooks/useVault';
+import { useShowVault } from '@/hooks/vaults/useShowVault';
+import { useVaultManagerState } from '@/hooks/vaults/useVault';
 import type { VaultRecord } from '@/services/vaults/vaultRegistry';
 
 export function VaultListScreen() {

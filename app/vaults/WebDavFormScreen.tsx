@@ -14,9 +14,9 @@ import { Screen } from '@/components/ui/Screen';
 import { TextField } from '@/components/ui/TextField';
 import { Footnote } from '@/components/vaults/Footnote';
 import { spacing } from '@/constants/spacing';
-import type { RootScreenProps } from '@/hooks/useAppNavigation';
+import type { RootScreenProps } from '@/hooks/navigation/useAppNavigation';
 import { usePageContentStyle } from '@/hooks/usePageContentStyle';
-import { useWebDavForm } from '@/hooks/useWebDavForm';
+import { useWebDavForm } from '@/hooks/vaults/useWebDavForm';
 
 const VERBATIM_INPUT_PROPS = {
   autoCapitalize: 'none',

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { BackButton } from '@/components/ui/BackButton';
 import { layout, spacing } from '@/constants/spacing';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 
 import { Breadcrumbs } from './Breadcrumbs';
 

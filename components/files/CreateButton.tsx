@@ -10,7 +10,7 @@ import { Pressable } from '@/components/ui/Pressable';
 import { closeOpenSwipeRow } from '@/components/ui/SwipeRow';
 import { layout, radii, spacing } from '@/constants/spacing';
 import { durationsMs } from '@/constants/theme';
-import { useHideTabBar, useTabBarInset } from '@/hooks/useTabBar';
+import { useHideTabBar, useTabBarInset } from '@/hooks/navigation/useTabBar';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 import { CreatePanel } from './CreatePanel';

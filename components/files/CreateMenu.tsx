@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Action } from '@/components/ui/action';
-import { useCreateNote } from '@/hooks/useCreateNote';
+import { useCreateNote } from '@/hooks/files/useCreateNote';
 
 import { CreateButton } from './CreateButton';
 import { NewDirectorySheet } from './NewDirectorySheet';

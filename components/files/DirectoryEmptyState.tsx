@@ -10,10 +10,10 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { spacing } from '@/constants/spacing';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useCreateNote } from '@/hooks/useCreateNote';
-import { useSyncStatus } from '@/hooks/useSyncStatus';
-import { useVault } from '@/hooks/useVault';
+import { useCreateNote } from '@/hooks/files/useCreateNote';
+import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
+import { useSyncStatus } from '@/hooks/sync/useSyncStatus';
+import { useVault } from '@/hooks/vaults/useVault';
 import type { DirectoryListing } from '@/services/browsing/vaultBrowser';
 
 interface DirectoryEmptyStateProps {

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ListRowProps } from '@/components/ui/ListRow';
 import { spacing } from '@/constants/spacing';
+import { useOpenEntry } from '@/hooks/files/useOpenEntry';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useOpenEntry } from '@/hooks/useOpenEntry';
 
 import type { EntryItem } from './entryItems';
 import { EntryRow } from './EntryRow';

@@ -8,7 +8,7 @@ import { LoadingState } from '@/components/ui/LoadingState';
 import { Text } from '@/components/ui/Text';
 import { VirtualList } from '@/components/ui/VirtualList';
 import { spacing } from '@/constants/spacing';
-import { useDirectoryListing } from '@/hooks/useDirectoryListing';
+import { useDirectoryListing } from '@/hooks/files/useDirectoryListing';
 import { getBaseName } from '@/services/files/paths';
 
 import { formatDirectoryCounts, getEntryTile } from './entryAppearance';

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { PickerSheet } from '@/components/ui/PickerSheet';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { TextButton } from '@/components/ui/TextButton';
-import { useSyncLabel } from '@/hooks/useSyncLabel';
+import { useSyncLabel } from '@/hooks/sync/useSyncLabel';
 import { getBaseName } from '@/services/files/paths';
 import { updateSettings, useSettingsStore } from '@/store/useSettingsStore';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { TextButton } from '@/components/ui/TextButton';
-import { useVault } from '@/hooks/useVault';
+import { useVault } from '@/hooks/vaults/useVault';
 
 export function EmptyTrashButton({ itemCount }: { itemCount: number }) {
   const { t } = useTranslation();

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
+import { useNotePreview } from '@/hooks/files/useNotePreview';
+import { usePaneEntryId } from '@/hooks/navigation/useOpenNote';
+import { useSyncValue } from '@/hooks/sync/useSyncStatus';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useNotePreview } from '@/hooks/useNotePreview';
-import { usePaneEntryId } from '@/hooks/useOpenNote';
-import { useSyncValue } from '@/hooks/useSyncStatus';
-import { useVault } from '@/hooks/useVault';
+import { useVault } from '@/hooks/vaults/useVault';
 import type { ListedEntry } from '@/services/browsing/vaultBrowser';
 import { getDisplayName } from '@/services/fileOperations/entryNames';
 import { getBaseName, getParentPath } from '@/services/files/paths';

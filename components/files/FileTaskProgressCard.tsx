@@ -5,9 +5,9 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { radii, spacing } from '@/constants/spacing';
 import { BAR_MAX_FONT_SCALE } from '@/constants/typography';
-import { useTabBarInset } from '@/hooks/useTabBar';
+import { useTabBarInset } from '@/hooks/navigation/useTabBar';
 import { createThemedStyles } from '@/hooks/useTheme';
-import { useVaultQuery } from '@/hooks/useVaultQuery';
+import { useVaultQuery } from '@/hooks/vaults/useVaultQuery';
 
 import { CREATE_BUTTON_HEIGHT } from './CreateButton';
 

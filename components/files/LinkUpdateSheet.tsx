@@ -5,8 +5,8 @@ import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { showFailureToast, showToast } from '@/hooks/toast';
-import { useVault } from '@/hooks/useVault';
-import { useVaultQuery } from '@/hooks/useVaultQuery';
+import { useVault } from '@/hooks/vaults/useVault';
+import { useVaultQuery } from '@/hooks/vaults/useVaultQuery';
 
 /** Offers to update the links that a rename or move broke. The offer survives a restart. */
 export function LinkUpdateSheet() {

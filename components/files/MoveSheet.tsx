@@ -7,7 +7,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Sheet } from '@/components/ui/Sheet';
 import { SheetButtons } from '@/components/ui/SheetButtons';
 import { spacing } from '@/constants/spacing';
-import { useEntryActions } from '@/hooks/useEntryActions';
+import { useEntryActions } from '@/hooks/files/useEntryActions';
 import { getDisplayName } from '@/services/fileOperations/entryNames';
 import { canMoveInto } from '@/services/fileOperations/planMoves';
 import { getParentPath, joinPath } from '@/services/files/paths';

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { PromptSheet } from '@/components/ui/PromptSheet';
 import type { SheetControlProps } from '@/components/ui/Sheet';
-import { getFileErrorMessage, getValidationMessage } from '@/hooks/fileErrors';
-import { useVault } from '@/hooks/useVault';
+import { getFileErrorMessage, getValidationMessage } from '@/hooks/files/fileErrors';
+import { useVault } from '@/hooks/vaults/useVault';
 
 interface NewDirectorySheetProps extends SheetControlProps {
   parentPath: string;

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import type { Action } from '@/components/ui/action';
 import { SectionHeader } from '@/components/ui/SectionHeader';
+import { useOpenNote } from '@/hooks/navigation/useOpenNote';
 import { showFailureToast } from '@/hooks/toast';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useOpenNote } from '@/hooks/useOpenNote';
-import { useVault } from '@/hooks/useVault';
+import { useVault } from '@/hooks/vaults/useVault';
 
 import { EntryRow } from './EntryRow';
 import type { RecentItem } from './recentItems';

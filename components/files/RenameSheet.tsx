@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { PromptSheet } from '@/components/ui/PromptSheet';
-import { getFileErrorMessage, getValidationMessage } from '@/hooks/fileErrors';
-import { useSyncValue } from '@/hooks/useSyncStatus';
-import { useVault } from '@/hooks/useVault';
+import { getFileErrorMessage, getValidationMessage } from '@/hooks/files/fileErrors';
+import { useSyncValue } from '@/hooks/sync/useSyncStatus';
+import { useVault } from '@/hooks/vaults/useVault';
 import { splitEntryName } from '@/services/fileOperations/entryNames';
 import { closeFileDialogs, useFileDialogStore } from '@/store/useFileDialogStore';
 

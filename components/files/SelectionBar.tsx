@@ -10,9 +10,9 @@ import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import { iconSizes, spacing } from '@/constants/spacing';
 import { BAR_MAX_FONT_SCALE } from '@/constants/typography';
-import { useEntryActions } from '@/hooks/useEntryActions';
-import type { EntrySelection } from '@/hooks/useEntrySelection';
-import { useHideTabBar } from '@/hooks/useTabBar';
+import { useEntryActions } from '@/hooks/files/useEntryActions';
+import type { EntrySelection } from '@/hooks/files/useEntrySelection';
+import { useHideTabBar } from '@/hooks/navigation/useTabBar';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 function BarButton({

@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { layout, spacing } from '@/constants/spacing';
 import { BAR_MAX_FONT_SCALE } from '@/constants/typography';
-import type { EntrySelection } from '@/hooks/useEntrySelection';
+import type { EntrySelection } from '@/hooks/files/useEntrySelection';
 
 export function SelectionHeader({ selection }: { selection: EntrySelection }) {
   const { t } = useTranslation();

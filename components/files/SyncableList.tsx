@@ -5,10 +5,10 @@ import { useRef, useState } from 'react';
 import { closeOpenSwipeRow } from '@/components/ui/SwipeRow';
 import { VirtualList } from '@/components/ui/VirtualList';
 import { spacing } from '@/constants/spacing';
+import { useTabBarInset } from '@/hooks/navigation/useTabBar';
 import { useAppServices } from '@/hooks/useAppServices';
-import { useTabBarInset } from '@/hooks/useTabBar';
 import { useTheme } from '@/hooks/useTheme';
-import { useVault } from '@/hooks/useVault';
+import { useVault } from '@/hooks/vaults/useVault';
 
 /** FlashList would otherwise keep a note that sorts to the top just out of view. */
 const MAINTAIN_POSITION_OPTIONS = { disabled: true };

@@ -8,7 +8,7 @@ import { LoadingState } from '@/components/ui/LoadingState';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { VirtualList } from '@/components/ui/VirtualList';
 import { spacing } from '@/constants/spacing';
-import { useVaultQuery } from '@/hooks/useVaultQuery';
+import { useVaultQuery } from '@/hooks/vaults/useVaultQuery';
 import { formatDirectoryPath } from '@/i18n/formatters';
 import type { VaultEntry } from '@/services/files/fileStore';
 import { getNoteTitle, getParentPath } from '@/services/files/paths';

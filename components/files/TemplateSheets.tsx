@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { PromptSheet } from '@/components/ui/PromptSheet';
 import { Sheet, type SheetControlProps } from '@/components/ui/Sheet';
-import { getFileErrorMessage } from '@/hooks/fileErrors';
-import { useCreateNote } from '@/hooks/useCreateNote';
-import { useOpenNote } from '@/hooks/useOpenNote';
+import { getFileErrorMessage } from '@/hooks/files/fileErrors';
+import { useCreateNote } from '@/hooks/files/useCreateNote';
+import { useOpenNote } from '@/hooks/navigation/useOpenNote';
 import type { VaultEntry } from '@/services/files/fileStore';
 import { getNoteTitle } from '@/services/files/paths';
 

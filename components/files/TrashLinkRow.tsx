@@ -2,8 +2,8 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ui/ListRow';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useVaultQuery } from '@/hooks/useVaultQuery';
+import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
+import { useVaultQuery } from '@/hooks/vaults/useVaultQuery';
 
 export function TrashLinkRow() {
   const { t } = useTranslation();

@@ -5,7 +5,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
 
 import type { Action } from '@/components/ui/action';
-import { useEntryActions } from '@/hooks/useEntryActions';
+import { useEntryActions } from '@/hooks/files/useEntryActions';
 import type { VaultEntry } from '@/services/files/fileStore';
 
 export function useSwipeActions(entry: VaultEntry) {

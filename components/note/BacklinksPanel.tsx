@@ -16,10 +16,10 @@ import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import { iconSizes, layout, spacing } from '@/constants/spacing';
 import { BAR_MAX_FONT_SCALE } from '@/constants/typography';
+import { useOpenNote } from '@/hooks/navigation/useOpenNote';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useOpenNote } from '@/hooks/useOpenNote';
 import { createThemedStyles } from '@/hooks/useTheme';
-import { useVaultQuery } from '@/hooks/useVaultQuery';
+import { useVaultQuery } from '@/hooks/vaults/useVaultQuery';
 
 import { BacklinkSnippet } from './BacklinkSnippet';
 import { NoteColumn } from './NoteColumn';

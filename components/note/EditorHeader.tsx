@@ -9,9 +9,9 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 
 import { IconButton } from '@/components/ui/IconButton';
+import { useEntryActions } from '@/hooks/files/useEntryActions';
 import { useEditorShortcuts } from '@/hooks/note/useEditorShortcuts';
-import { useEntryActions } from '@/hooks/useEntryActions';
-import type { NoteRecording } from '@/hooks/useNoteRecording';
+import type { NoteRecording } from '@/hooks/recording/useNoteRecording';
 import { isTrashedPath } from '@/services/files/paths';
 import type { EditorConnection } from '@/services/notes/editorConnection';
 import type { NoteState } from '@/services/notes/noteSession';

@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 
 import { spacing } from '@/constants/spacing';
 import { useInsertAttachment } from '@/hooks/note/useInsertAttachment';
-import type { NoteRecording } from '@/hooks/useNoteRecording';
+import type { NoteRecording } from '@/hooks/recording/useNoteRecording';
 import { createThemedStyles } from '@/hooks/useTheme';
 import type { EditorConnection } from '@/services/notes/editorConnection';
 

@@ -5,8 +5,8 @@ import { useLinkActions } from '@/hooks/note/useLinkActions';
 import { useLinkedContent } from '@/hooks/note/useLinkedContent';
 import { usePageMessage } from '@/hooks/note/usePageMessage';
 import { usePageStamps } from '@/hooks/note/usePageStamps';
+import type { NoteRecording } from '@/hooks/recording/useNoteRecording';
 import { useAppServices } from '@/hooks/useAppServices';
-import type { NoteRecording } from '@/hooks/useNoteRecording';
 import type { EditorConnection } from '@/services/notes/editorConnection';
 
 import { EditorWebView } from './EditorWebView';

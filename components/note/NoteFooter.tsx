@@ -5,8 +5,8 @@ import { useStore } from 'zustand';
 
 import { NotePlayer } from '@/components/recording/NotePlayer';
 import { spacing } from '@/constants/spacing';
-import type { NoteRecording } from '@/hooks/useNoteRecording';
-import { useFloatingBarOffset } from '@/hooks/useTabBar';
+import { useFloatingBarOffset } from '@/hooks/navigation/useTabBar';
+import type { NoteRecording } from '@/hooks/recording/useNoteRecording';
 import type { EditorConnection } from '@/services/notes/editorConnection';
 
 import { BacklinksPanel } from './BacklinksPanel';

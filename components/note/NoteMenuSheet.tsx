@@ -13,10 +13,10 @@ import { useStore } from 'zustand';
 
 import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
 import type { SheetControlProps } from '@/components/ui/Sheet';
+import { useEntryActions } from '@/hooks/files/useEntryActions';
+import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useNoteActions } from '@/hooks/note/useNoteActions';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useEntryActions } from '@/hooks/useEntryActions';
-import type { NoteRecording } from '@/hooks/useNoteRecording';
+import type { NoteRecording } from '@/hooks/recording/useNoteRecording';
 import { useFormatters } from '@/hooks/useFormatters';
 import { getNoteTitle, isTrashedPath } from '@/services/files/paths';
 import type { NoteSession } from '@/services/notes/noteSession';

@@ -7,10 +7,10 @@ import { useStore } from 'zustand';
 
 import { Notice } from '@/components/ui/Notice';
 import { spacing } from '@/constants/spacing';
+import { useEntryActions } from '@/hooks/files/useEntryActions';
+import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { showFailureToast } from '@/hooks/toast';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useEntryActions } from '@/hooks/useEntryActions';
-import { useVaultQuery } from '@/hooks/useVaultQuery';
+import { useVaultQuery } from '@/hooks/vaults/useVaultQuery';
 import { isTrashedPath } from '@/services/files/paths';
 import type { NoteSession } from '@/services/notes/noteSession';
 

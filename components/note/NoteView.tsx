@@ -7,7 +7,7 @@ import { RecordingSheets } from '@/components/recording/RecordingSheets';
 import { useEditorConnection } from '@/hooks/note/useEditorConnection';
 import { useInitialTarget } from '@/hooks/note/useInitialTarget';
 import { useNoteSession } from '@/hooks/note/useNoteSession';
-import { useNoteRecording } from '@/hooks/useNoteRecording';
+import { useNoteRecording } from '@/hooks/recording/useNoteRecording';
 import type { NoteSession } from '@/services/notes/noteSession';
 import { MAX_PLAIN_TEXT_LENGTH } from '@/services/notes/plainTextInput';
 import type { NoteTarget } from '@/store/useNotePaneStore';

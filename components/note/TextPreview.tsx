@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { VirtualList } from '@/components/ui/VirtualList';
 import { spacing } from '@/constants/spacing';
 import type { DiffBlock } from '@/services/conflicts/lineDiff';
 import { type DiffSide, listDiffRows } from '@/services/notes/diffRows';
@@ -23,7 +23,7 @@ function DiffList({ blocks, sideLabels }: Comparison) {
   const [expandedIndexes, setExpandedIndexes] = useState<number[]>([]);
   const rows = useMemo(() => listDiffRows(blocks, expandedIndexes), [blocks, expandedIndexes]);
   return (
-    <FlashList
+    <VirtualList
       data={rows}
       getItemType={(row) => row.type}
       maintainVisibleContentPosition={{ disabled: true }}

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { Action } from '@/components/ui/action';
 import { LoadingState } from '@/components/ui/LoadingState';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useOpenAttachment } from '@/hooks/useOpenAttachment';
+import { useOpenAttachment } from '@/hooks/files/useOpenAttachment';
+import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useVaultEntry } from '@/hooks/note/useVaultEntry';
 import type { ReadFailure } from '@/services/notes/readFailure';
 

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { LucideIcon } from 'lucide-react-native';
 import { type ReactElement, useState } from 'react';
@@ -10,6 +9,7 @@ import { ErrorState } from '@/components/ui/ErrorState';
 import { ListRow } from '@/components/ui/ListRow';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { Text } from '@/components/ui/Text';
+import { VirtualList } from '@/components/ui/VirtualList';
 import { spacing } from '@/constants/spacing';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { VaultEntry } from '@/services/files/fileStore';
@@ -44,7 +44,7 @@ export function VersionList({
 
   return (
     <>
-      <FlashList
+      <VirtualList
         data={versions}
         keyExtractor={({ id }) => String(id)}
         contentContainerStyle={{

@@ -4,8 +4,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { spacing } from '@/constants/spacing';
+import { useRecoveredRecordingToast } from '@/hooks/recording/useRecoveredRecordingToast';
 import { useAppServices } from '@/hooks/useAppServices';
-import { useRecoveredRecordingToast } from '@/hooks/useRecoveredRecordingToast';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { useRecordingBannerStore } from '@/store/useRecordingBannerStore';
 

@@ -8,10 +8,10 @@ import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import { layout, spacing } from '@/constants/spacing';
 import { BAR_MAX_FONT_SCALE } from '@/constants/typography';
+import type { NoteRecording } from '@/hooks/recording/useNoteRecording';
+import type { LabeledJob } from '@/hooks/recording/useTranscriptionJob';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useFormatters } from '@/hooks/useFormatters';
-import type { NoteRecording } from '@/hooks/useNoteRecording';
-import type { LabeledJob } from '@/hooks/useTranscriptionJob';
 import type { PlaybackState } from '@/services/recording/playback';
 import type { Recording } from '@/services/recording/recording';
 

@@ -10,10 +10,10 @@ import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import { layout, radii, spacing } from '@/constants/spacing';
 import { BAR_MAX_FONT_SCALE } from '@/constants/typography';
+import type { NoteRecording } from '@/hooks/recording/useNoteRecording';
+import { useTranscriptionJob } from '@/hooks/recording/useTranscriptionJob';
 import { useAppServices } from '@/hooks/useAppServices';
-import type { NoteRecording } from '@/hooks/useNoteRecording';
 import { createThemedStyles, useTheme } from '@/hooks/useTheme';
-import { useTranscriptionJob } from '@/hooks/useTranscriptionJob';
 import { IDLE_PLAYBACK_STATE } from '@/services/recording/playback';
 import type { Recording } from '@/services/recording/recording';
 

@@ -9,8 +9,12 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { iconSizes, layout, radii, spacing } from '@/constants/spacing';
 import { BAR_MAX_FONT_SCALE } from '@/constants/typography';
+import {
+  useCaptureMeter,
+  useRecorderStatus,
+  useStopRecording,
+} from '@/hooks/recording/useRecorder';
 import { useAppServices } from '@/hooks/useAppServices';
-import { useCaptureMeter, useRecorderStatus, useStopRecording } from '@/hooks/useRecorder';
 import { createThemedStyles, useTheme } from '@/hooks/useTheme';
 import { formatOffset } from '@/services/recording/offsetFormat';
 

@@ -5,9 +5,9 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 
 import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
+import type { NoteRecording } from '@/hooks/recording/useNoteRecording';
+import { useRecordingActions } from '@/hooks/recording/useRecordingActions';
 import { useFormatters } from '@/hooks/useFormatters';
-import type { NoteRecording } from '@/hooks/useNoteRecording';
-import { useRecordingActions } from '@/hooks/useRecordingActions';
 import type { Recording } from '@/services/recording/recording';
 
 interface RecordingActionSheetProps {

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useLayoutEffect } from 'react';
 
-import { useIsRecordingIn } from '@/hooks/useRecorder';
+import { useIsRecordingIn } from '@/hooks/recording/useRecorder';
 import type { NoteSession } from '@/services/notes/noteSession';
 import { registerVisibleBanner } from '@/store/useRecordingBannerStore';
 

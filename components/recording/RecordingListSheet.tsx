@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { CardRow, getRowPosition } from '@/components/ui/CardRow';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Sheet } from '@/components/ui/Sheet';
-import type { NoteRecording } from '@/hooks/useNoteRecording';
+import type { NoteRecording } from '@/hooks/recording/useNoteRecording';
 import type { Recording } from '@/services/recording/recording';
 
 import { RecordingActionSheet } from './RecordingActionSheet';

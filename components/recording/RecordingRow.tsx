@@ -8,8 +8,8 @@ import { IconTile } from '@/components/ui/IconTile';
 import { RowPressable } from '@/components/ui/RowPressable';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/spacing';
+import { useTranscriptionJob } from '@/hooks/recording/useTranscriptionJob';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useTranscriptionJob } from '@/hooks/useTranscriptionJob';
 import { formatOffset } from '@/services/recording/offsetFormat';
 import type { Recording } from '@/services/recording/recording';
 

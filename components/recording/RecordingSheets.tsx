@@ -1,4 +1,4 @@
-import type { NoteRecording } from '@/hooks/useNoteRecording';
+import type { NoteRecording } from '@/hooks/recording/useNoteRecording';
 
 import { RecordingListSheet } from './RecordingListSheet';
 import { TranscriptSheet } from './TranscriptSheet';

@@ -8,7 +8,7 @@ import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import { iconSizes, layout, spacing } from '@/constants/spacing';
 import { BAR_MAX_FONT_SCALE } from '@/constants/typography';
-import { useReturnToNote } from '@/hooks/useReturnToNote';
+import { useReturnToNote } from '@/hooks/recording/useReturnToNote';
 import { getNoteTitle } from '@/services/files/paths';
 import type { NoteSession } from '@/services/notes/noteSession';
 

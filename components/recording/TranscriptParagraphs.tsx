@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,9 +10,10 @@ import { LoadingState } from '@/components/ui/LoadingState';
 import { Notice } from '@/components/ui/Notice';
 import { RowPressable } from '@/components/ui/RowPressable';
 import { Text } from '@/components/ui/Text';
+import { VirtualList } from '@/components/ui/VirtualList';
 import { radii, spacing } from '@/constants/spacing';
 import { useAppServices } from '@/hooks/useAppServices';
-import { useVaultQuery } from '@/hooks/useVaultQuery';
+import { useVaultQuery } from '@/hooks/vaults/useVaultQuery';
 import { formatOffset } from '@/services/recording/offsetFormat';
 import { findCurrentItem } from '@/services/recording/recording';
 import type { TranscriptParagraph } from '@/services/recording/transcripts/transcriptFormat';
@@ -60,7 +61,7 @@ export function TranscriptParagraphs({
 
   return (
     <View style={styles.list}>
-      <FlashList
+      <VirtualList
         ref={listRef}
         data={paragraphs}
         extraData={currentParagraph}

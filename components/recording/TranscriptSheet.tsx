@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui/IconButton';
 import { Sheet } from '@/components/ui/Sheet';
 import { iconSizes } from '@/constants/spacing';
+import { useOpenNote } from '@/hooks/navigation/useOpenNote';
+import type { NoteRecording } from '@/hooks/recording/useNoteRecording';
+import { useRecordingActions } from '@/hooks/recording/useRecordingActions';
+import { useTranscriptionJob } from '@/hooks/recording/useTranscriptionJob';
 import { useFormatters } from '@/hooks/useFormatters';
-import type { NoteRecording } from '@/hooks/useNoteRecording';
-import { useOpenNote } from '@/hooks/useOpenNote';
-import { useRecordingActions } from '@/hooks/useRecordingActions';
-import { useTranscriptionJob } from '@/hooks/useTranscriptionJob';
 import type { Recording } from '@/services/recording/recording';
 
 import { PlayerControls } from './PlayerControls';

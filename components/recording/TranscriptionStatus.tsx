@@ -10,9 +10,9 @@ import { Notice } from '@/components/ui/Notice';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/spacing';
+import type { LabeledJob } from '@/hooks/recording/useTranscriptionJob';
 import { showFailureToast } from '@/hooks/toast';
 import { useAppServices } from '@/hooks/useAppServices';
-import type { LabeledJob } from '@/hooks/useTranscriptionJob';
 
 interface TranscriptionStatusProps {
   job: LabeledJob | null;

@@ -9,8 +9,8 @@ import { ActionSheet } from '@/components/ui/ActionSheet';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Notice } from '@/components/ui/Notice';
 import { spacing } from '@/constants/spacing';
+import { useUnsavedCapture } from '@/hooks/recording/useUnsavedCapture';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useUnsavedCapture } from '@/hooks/useUnsavedCapture';
 import { getNoteTitle } from '@/services/files/paths';
 
 /** Appears in every note of the vault, because the recorded note may no longer open. */

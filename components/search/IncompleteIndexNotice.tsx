@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { Notice } from '@/components/ui/Notice';
 import { spacing } from '@/constants/spacing';
-import { useIsSearchIncomplete } from '@/hooks/useSearchResults';
+import { useIsSearchIncomplete } from '@/hooks/search/useSearchResults';
 
 export function IncompleteIndexNotice() {
   const { t } = useTranslation();

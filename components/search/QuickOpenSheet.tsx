@@ -13,8 +13,8 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { spacing } from '@/constants/spacing';
-import { useCreateNote } from '@/hooks/useCreateNote';
-import { useQuickOpen } from '@/hooks/useQuickOpen';
+import { useCreateNote } from '@/hooks/files/useCreateNote';
+import { useQuickOpen } from '@/hooks/search/useQuickOpen';
 import { MAX_QUERY_LENGTH } from '@/services/search/searchQuery';
 import { hideQuickOpen, useQuickOpenStore } from '@/store/useQuickOpenStore';
 

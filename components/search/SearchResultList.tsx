@@ -11,9 +11,9 @@ import { LoadingState } from '@/components/ui/LoadingState';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { VirtualList } from '@/components/ui/VirtualList';
 import { spacing } from '@/constants/spacing';
+import { useTabBarInset } from '@/hooks/navigation/useTabBar';
+import { useSearchMatches } from '@/hooks/search/useSearchResults';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useSearchMatches } from '@/hooks/useSearchResults';
-import { useTabBarInset } from '@/hooks/useTabBar';
 import { resetSearch, useSearchStore } from '@/store/useSearchStore';
 import { useSettingsStore } from '@/store/useSettingsStore';
 

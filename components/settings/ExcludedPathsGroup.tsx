@@ -8,8 +8,8 @@ import { getRowPosition } from '@/components/ui/CardRow';
 import { IconButton } from '@/components/ui/IconButton';
 import { PromptSheet } from '@/components/ui/PromptSheet';
 import { iconSizes } from '@/constants/spacing';
-import { useVault } from '@/hooks/useVault';
-import type { BindSetting } from '@/hooks/useVaultSettings';
+import { useVault } from '@/hooks/vaults/useVault';
+import type { BindSetting } from '@/hooks/vaults/useVaultSettings';
 import { normalizeSettingPath } from '@/services/vaultConfig/vaultSettings';
 
 import { SettingsGroup } from './SettingsGroup';

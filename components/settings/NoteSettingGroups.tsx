@@ -8,8 +8,8 @@ import ListIndentIncrease from 'lucide-react-native/icons/list-indent-increase';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import { useTranslation } from 'react-i18next';
 
-import { useVaultQuery } from '@/hooks/useVaultQuery';
-import type { BindSetting } from '@/hooks/useVaultSettings';
+import { useVaultQuery } from '@/hooks/vaults/useVaultQuery';
+import type { BindSetting } from '@/hooks/vaults/useVaultSettings';
 import { getNoteTitle } from '@/services/files/paths';
 import {
   ATTACHMENT_MODES,

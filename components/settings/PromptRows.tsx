@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { RowPosition } from '@/components/ui/CardRow';
 import { PromptSheet } from '@/components/ui/PromptSheet';
-import { getFileErrorMessage } from '@/hooks/fileErrors';
+import { getFileErrorMessage } from '@/hooks/files/fileErrors';
 import { formatDirectoryPath } from '@/i18n/formatters';
 import { parseEntryName } from '@/services/fileOperations/entryNames';
 import { formatMomentDate } from '@/services/templates/renderTemplate';

@@ -3,9 +3,9 @@ import DatabaseZap from 'lucide-react-native/icons/database-zap';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import { useTranslation } from 'react-i18next';
 
+import { useIndexPendingCount } from '@/hooks/search/useSearchResults';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useIndexPendingCount } from '@/hooks/useSearchResults';
-import { useVaultStorage } from '@/hooks/useVaultStorage';
+import { useVaultStorage } from '@/hooks/vaults/useVaultStorage';
 
 import { SettingsGroup } from './SettingsGroup';
 import { SettingsRow } from './SettingsRow';

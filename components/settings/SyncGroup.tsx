@@ -2,9 +2,9 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Wifi from 'lucide-react-native/icons/wifi';
 import { useTranslation } from 'react-i18next';
 
-import { useSyncLabel } from '@/hooks/useSyncLabel';
-import { useSyncValue } from '@/hooks/useSyncStatus';
-import { useVault, useVaultManagerState } from '@/hooks/useVault';
+import { useSyncLabel } from '@/hooks/sync/useSyncLabel';
+import { useSyncValue } from '@/hooks/sync/useSyncStatus';
+import { useVault, useVaultManagerState } from '@/hooks/vaults/useVault';
 import { updateSettings, useSettingsStore } from '@/store/useSettingsStore';
 
 import { SettingsGroup } from './SettingsGroup';

@@ -7,9 +7,9 @@ import { useTranslation } from 'react-i18next';
 import { DisconnectVaultSheet } from '@/components/vaults/DisconnectVaultSheet';
 import { SignOutSheet } from '@/components/vaults/SignOutSheet';
 import { SOURCE_ICONS } from '@/components/vaults/sourceIcons';
-import { useReconnectVault } from '@/hooks/useReconnectVault';
-import { useSyncValue } from '@/hooks/useSyncStatus';
-import { useVault, useVaultRecord } from '@/hooks/useVault';
+import { useSyncValue } from '@/hooks/sync/useSyncStatus';
+import { useReconnectVault } from '@/hooks/vaults/useReconnectVault';
+import { useVault, useVaultRecord } from '@/hooks/vaults/useVault';
 
 import { SettingsGroup } from './SettingsGroup';
 import { SettingsRow } from './SettingsRow';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { useVault } from '@/hooks/useVault';
+import { useVault } from '@/hooks/vaults/useVault';
 import type { MassDeletion } from '@/services/sync/syncStatus';
 
 import { PathList } from './PathList';

@@ -11,9 +11,9 @@ import Animated, {
 
 import { IconButton } from '@/components/ui/IconButton';
 import { radii } from '@/constants/spacing';
-import { useSyncValue } from '@/hooks/useSyncStatus';
+import { useSyncValue } from '@/hooks/sync/useSyncStatus';
 import { createThemedStyles } from '@/hooks/useTheme';
-import { useVault } from '@/hooks/useVault';
+import { useVault } from '@/hooks/vaults/useVault';
 import { getVaultCondition } from '@/services/vaults/vaultCondition';
 
 import { CONDITION_STYLES } from './conditionStyles';

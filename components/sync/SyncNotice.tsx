@@ -5,8 +5,8 @@ import { StyleSheet } from 'react-native';
 
 import { Notice } from '@/components/ui/Notice';
 import { spacing } from '@/constants/spacing';
-import { useConflictList } from '@/hooks/useConflictList';
-import { useSyncProblem } from '@/hooks/useSyncProblem';
+import { useConflictList } from '@/hooks/sync/useConflictList';
+import { useSyncProblem } from '@/hooks/sync/useSyncProblem';
 
 import { CONDITION_STYLES } from './conditionStyles';
 import { SyncStatusSheet } from './SyncStatusSheet';

@@ -8,12 +8,12 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Sheet, type SheetControlProps } from '@/components/ui/Sheet';
 import { TextButton } from '@/components/ui/TextButton';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useConflictList } from '@/hooks/useConflictList';
-import { useReconnectVault } from '@/hooks/useReconnectVault';
-import { useSyncValue } from '@/hooks/useSyncStatus';
-import { useVault, useVaultRecord } from '@/hooks/useVault';
-import { useVaultQuery } from '@/hooks/useVaultQuery';
+import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
+import { useConflictList } from '@/hooks/sync/useConflictList';
+import { useSyncValue } from '@/hooks/sync/useSyncStatus';
+import { useReconnectVault } from '@/hooks/vaults/useReconnectVault';
+import { useVault, useVaultRecord } from '@/hooks/vaults/useVault';
+import { useVaultQuery } from '@/hooks/vaults/useVaultQuery';
 
 import { MassDeletionChoice } from './MassDeletionChoice';
 import { PathList } from './PathList';

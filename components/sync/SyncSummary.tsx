@@ -6,9 +6,9 @@ import { IconTile } from '@/components/ui/IconTile';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/spacing';
-import { useLastSyncTime, useSyncLabel } from '@/hooks/useSyncLabel';
-import { useSyncStatus } from '@/hooks/useSyncStatus';
-import { useVault, useVaultRecord } from '@/hooks/useVault';
+import { useLastSyncTime, useSyncLabel } from '@/hooks/sync/useSyncLabel';
+import { useSyncStatus } from '@/hooks/sync/useSyncStatus';
+import { useVault, useVaultRecord } from '@/hooks/vaults/useVault';
 import { getVaultCondition } from '@/services/vaults/vaultCondition';
 
 import { CONDITION_STYLES } from './conditionStyles';

@@ -3,7 +3,7 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { applyOpacity } from '@/constants/colors';
 import { layout, radii } from '@/constants/spacing';
-import { useFloatingBarOffset } from '@/hooks/useTabBar';
+import { useFloatingBarOffset } from '@/hooks/navigation/useTabBar';
 import { createThemedStyles, useTheme } from '@/hooks/useTheme';
 
 /** A pill that floats above the bottom edge of its parent. Content fades out behind it. */

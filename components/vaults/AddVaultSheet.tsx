@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ChoiceCard } from '@/components/ui/ChoiceCard';
 import { Sheet, type SheetControlProps } from '@/components/ui/Sheet';
-import { useAddVault } from '@/hooks/useAddVault';
+import { useAddVault } from '@/hooks/vaults/useAddVault';
 import type { SourceType } from '@/services/vaults/vaultRegistry';
 
 import { SOURCE_ICONS } from './sourceIcons';

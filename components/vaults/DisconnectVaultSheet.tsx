@@ -8,7 +8,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { SheetButtons } from '@/components/ui/SheetButtons';
 import { Text } from '@/components/ui/Text';
-import { useDisconnectVault } from '@/hooks/useDisconnectVault';
+import { useDisconnectVault } from '@/hooks/vaults/useDisconnectVault';
 
 import type { VaultSheetProps } from './vaultSheetProps';
 

@@ -6,11 +6,11 @@ import { IconTile } from '@/components/ui/IconTile';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { radii, spacing } from '@/constants/spacing';
+import { useSyncStatus } from '@/hooks/sync/useSyncStatus';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useSyncStatus } from '@/hooks/useSyncStatus';
 import { createThemedStyles } from '@/hooks/useTheme';
-import { useVaultRecord } from '@/hooks/useVault';
-import { useVaultQuery } from '@/hooks/useVaultQuery';
+import { useVaultRecord } from '@/hooks/vaults/useVault';
+import { useVaultQuery } from '@/hooks/vaults/useVaultQuery';
 
 import { SOURCE_ICONS } from './sourceIcons';
 

@@ -12,8 +12,8 @@ import { SyncStatusSheet } from '@/components/sync/SyncStatusSheet';
 import { ActionSheet } from '@/components/ui/ActionSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { layout, spacing } from '@/constants/spacing';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useVault, useVaultRecord } from '@/hooks/useVault';
+import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
+import { useVault, useVaultRecord } from '@/hooks/vaults/useVault';
 import { showQuickOpen } from '@/store/useQuickOpenStore';
 
 import { AddVaultSheet } from './AddVaultSheet';

@@ -9,7 +9,7 @@ import { applyOpacity } from '@/constants/colors';
 import { iconSizes, layout, radii, spacing } from '@/constants/spacing';
 import { BAR_MAX_FONT_SCALE } from '@/constants/typography';
 import { createThemedStyles } from '@/hooks/useTheme';
-import { useVaultRecord } from '@/hooks/useVault';
+import { useVaultRecord } from '@/hooks/vaults/useVault';
 
 import { SOURCE_ICONS } from './sourceIcons';
 

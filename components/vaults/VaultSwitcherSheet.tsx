@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Sheet, type SheetControlProps } from '@/components/ui/Sheet';
 import { TextButton } from '@/components/ui/TextButton';
-import { useShowVault } from '@/hooks/useShowVault';
-import { useVault, useVaultManagerState } from '@/hooks/useVault';
+import { useShowVault } from '@/hooks/vaults/useShowVault';
+import { useVault, useVaultManagerState } from '@/hooks/vaults/useVault';
 
 import { VaultCard } from './VaultCard';
 

@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
-import { useVault } from '@/hooks/useVault';
-import { useVaultQuery } from '@/hooks/useVaultQuery';
+import { useVault } from '@/hooks/vaults/useVault';
+import { useVaultQuery } from '@/hooks/vaults/useVaultQuery';
 import { isTrashedPath } from '@/services/files/paths';
 import { EditorConnection } from '@/services/notes/editorConnection';
 import type { NoteSession } from '@/services/notes/noteSession';

@@ -1,5 +1,5 @@
 import type { EditorCommand } from '@/editor/messages';
-import { dispatchKeyCommand, useKeyCommand } from '@/hooks/useKeyCommand';
+import { dispatchKeyCommand, useKeyCommand } from '@/hooks/navigation/useKeyCommand';
 import type { EditorConnection } from '@/services/notes/editorConnection';
 
 import { usePageMessage } from './usePageMessage';

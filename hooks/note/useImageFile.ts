@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import { showFailureToast } from '@/hooks/toast';
 import { useAppServices } from '@/hooks/useAppServices';
-import { useVault } from '@/hooks/useVault';
+import { useVault } from '@/hooks/vaults/useVault';
 
 /** Fetches an image into the cache. Unlike a vault query, it does not run again on every change. */
 export function useImageFile(entryId: number) {

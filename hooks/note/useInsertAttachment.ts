@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { showToast } from '@/hooks/toast';
 import { useAppServices } from '@/hooks/useAppServices';
-import { useVault } from '@/hooks/useVault';
+import { useVault } from '@/hooks/vaults/useVault';
 import type { EditorConnection } from '@/services/notes/editorConnection';
 
 /** Picks a photo or a file, adds it to the vault, and embeds it at the caret. */

@@ -2,13 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { EditorLink } from '@/editor/messages';
+import { useCreateNote } from '@/hooks/files/useCreateNote';
+import { useOpenAttachment } from '@/hooks/files/useOpenAttachment';
+import { useOpenNote } from '@/hooks/navigation/useOpenNote';
+import { useOpenSearch } from '@/hooks/navigation/useOpenSearch';
 import { showFailureToast, showToast } from '@/hooks/toast';
 import { useAppServices } from '@/hooks/useAppServices';
-import { useCreateNote } from '@/hooks/useCreateNote';
-import { useOpenAttachment } from '@/hooks/useOpenAttachment';
-import { useOpenNote } from '@/hooks/useOpenNote';
-import { useOpenSearch } from '@/hooks/useOpenSearch';
-import { useVault } from '@/hooks/useVault';
+import { useVault } from '@/hooks/vaults/useVault';
 import { hasAttachmentExtension, isAudioPath } from '@/services/attachments/attachmentTypes';
 import type { VaultEntry } from '@/services/files/fileStore';
 import { getParentPath } from '@/services/files/paths';

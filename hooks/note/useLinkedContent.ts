@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import type { EditorLink } from '@/editor/messages';
-import { useVault } from '@/hooks/useVault';
+import { useVault } from '@/hooks/vaults/useVault';
 import type { EditorConnection } from '@/services/notes/editorConnection';
 import type { OpenVault } from '@/services/vaults/openVault';
 

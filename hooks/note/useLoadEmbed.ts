@@ -1,6 +1,6 @@
 import type { EditorLink, EmbedContent } from '@/editor/messages';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useVault } from '@/hooks/useVault';
+import { useVault } from '@/hooks/vaults/useVault';
 import { getBaseName } from '@/services/files/paths';
 
 /** Answers a page that shows the note at `notePath` and asks for an embed. */

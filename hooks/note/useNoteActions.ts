@@ -3,8 +3,8 @@ import { useStore } from 'zustand';
 
 import { showFailureToast, showToast } from '@/hooks/toast';
 import { useAppServices } from '@/hooks/useAppServices';
-import { useVault } from '@/hooks/useVault';
-import { useVaultQuery } from '@/hooks/useVaultQuery';
+import { useVault } from '@/hooks/vaults/useVault';
+import { useVaultQuery } from '@/hooks/vaults/useVaultQuery';
 import type { NoteSession } from '@/services/notes/noteSession';
 
 /** Pinning and sharing. Each command reports its own failure. */

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { showToast } from '@/hooks/toast';
-import { useVault } from '@/hooks/useVault';
+import { useVault } from '@/hooks/vaults/useVault';
 import { i18n } from '@/i18n/i18n';
 import type { NoteSession } from '@/services/notes/noteSession';
 import { getReadFailure, type ReadFailure } from '@/services/notes/readFailure';

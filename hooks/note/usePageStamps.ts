@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
-import type { NoteRecording } from '@/hooks/useNoteRecording';
+import type { NoteRecording } from '@/hooks/recording/useNoteRecording';
 import type { EditorConnection } from '@/services/notes/editorConnection';
 
 import { usePageMessage } from './usePageMessage';

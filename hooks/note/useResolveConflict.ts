@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { showFailureToast, showToast } from '@/hooks/toast';
-import { useVault } from '@/hooks/useVault';
+import { useVault } from '@/hooks/vaults/useVault';
 import type { Conflict, ConflictResolution } from '@/services/conflicts/conflicts';
 
 interface ResolutionRequest {

@@ -1,9 +1,9 @@
 import { keepPreviousData } from '@tanstack/react-query';
 
 import type { SuggestionQuery } from '@/editor/messages';
-import { showFileErrorToast } from '@/hooks/fileErrors';
-import { useVault } from '@/hooks/useVault';
-import { useVaultQuery } from '@/hooks/useVaultQuery';
+import { showFileErrorToast } from '@/hooks/files/fileErrors';
+import { useVault } from '@/hooks/vaults/useVault';
+import { useVaultQuery } from '@/hooks/vaults/useVaultQuery';
 import { parseEntryName } from '@/services/fileOperations/entryNames';
 import { getBaseName, getParentPath } from '@/services/files/paths';
 import type { EditorConnection } from '@/services/notes/editorConnection';

@@ -1,4 +1,4 @@
-import { useVaultQuery } from '@/hooks/useVaultQuery';
+import { useVaultQuery } from '@/hooks/vaults/useVaultQuery';
 import type { VaultEntry } from '@/services/files/fileStore';
 
 /** Undefined while loading, and null when the entry does not exist. */

@@ -2,8 +2,8 @@ import { useMutation } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { showFailureToast } from '@/hooks/toast';
-import { useVault } from '@/hooks/useVault';
-import { useVaultQuery } from '@/hooks/useVaultQuery';
+import { useVault } from '@/hooks/vaults/useVault';
+import { useVaultQuery } from '@/hooks/vaults/useVaultQuery';
 import { compareLines } from '@/services/conflicts/lineDiff';
 import { decodeText } from '@/services/files/bytes';
 import type { NoteVersion } from '@/services/history/versionHistory';

@@ -1,6 +1,6 @@
 import { renderHook } from '@testing-library/react-native';
 
-import { dispatchKeyCommand, useKeyCommand } from '@/hooks/useKeyCommand';
+import { dispatchKeyCommand, useKeyCommand } from '@/hooks/navigation/useKeyCommand';
 
 let handledCommands: string[] = [];
 

@@ -88,6 +88,22 @@ export class AppDriver {
     await expect(this.getTab('Files')).toBeVisible();
   }
 
+  /** Opens the listed note, types `text` at its end, and goes back unless it opened in a pane. */
+  async appendToNote(title: string, text: string) {
+    await this.getRow(title).click();
+    await this.getEditor().press('ControlOrMeta+End');
+    await this.page.keyboard.insertText(text);
+    await expect(this.getEditor()).toContainText(text);
+    const backButton = this.getButton(this.t('common.back'));
+    if (await backButton.isVisible()) await backButton.click();
+  }
+
+  async showVaultList() {
+    await this.getButton(this.t('vaults.header.menu')).first().click();
+    await this.getText(this.t('vaults.header.manage')).click();
+    await expect(this.getTab('Files')).toBeHidden();
+  }
+
   async openSyncSheet() {
     await this.page.getByRole('button', { name: this.t('sync.button', { status: '' }) }).click();
   }

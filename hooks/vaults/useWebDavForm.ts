@@ -1,0 +1,86 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
+import { useAppServices } from '@/hooks/useAppServices';
+import { testWebDavConnection } from '@/services/sources/webdav/testConnection';
+import { normalizeWebDavUrl } from '@/services/sources/webdav/webDavUrl';
+
+import { useShowVault } from './useShowVault';
+
+/** With a `vaultId`, the form replaces that vault's credentials and keeps its address. */
+export function useWebDavForm(vaultId: string | undefined) {
+  const { t } = useTranslation();
+  const { platform, vaults, connector } = useAppServices();
+  const navigation = useAppNavigation();
+  const showVault = useShowVault();
+
+  const [values, setValues] = useState(() => ({
+    address: vaultId ? vaults.getRecord(vaultId).rootRef : '',
+    username: '',
+    password: '',
+  }));
+  const [confirmedHttpUrl, setConfirmedHttpUrl] = useState(values.address);
+  const [isHttpPromptVisible, setIsHttpPromptVisible] = useState(false);
+  const [isAddressInvalid, setIsAddressInvalid] = useState(false);
+
+  const typedUrl = normalizeWebDavUrl(values.address);
+  const credentials = { username: values.username.trim(), password: values.password };
+
+  const connectionTest = useMutation({
+    mutationFn: (url: string) => testWebDavConnection(platform.http, url, credentials),
+  });
+  const saving = useMutation({
+    async mutationFn(rootUrl: string) {
+      if (vaultId) {
+        await connector.reconnectWebDavVault(vaultId, credentials);
+        navigation.goBack();
+      } else {
+        const vault = await connector.addWebDavVault(
+          { rootUrl, ...credentials },
+          t('vaults.defaultName'),
+        );
+        await showVault(vault.id, 'Indexing');
+      }
+    },
+  });
+
+  function updateValues(changes: Partial<typeof values>) {
+    setValues((previousValues) => ({ ...previousValues, ...changes }));
+    setIsAddressInvalid(false);
+    connectionTest.reset();
+  }
+
+  function testConnection() {
+    if (!typedUrl) setIsAddressInvalid(true);
+    else if (typedUrl.startsWith('http:') && typedUrl !== confirmedHttpUrl)
+      setIsHttpPromptVisible(true);
+    else connectionTest.mutate(typedUrl);
+  }
+
+  function confirmHttp() {
+    if (!typedUrl) return;
+    setConfirmedHttpUrl(typedUrl);
+    connectionTest.mutate(typedUrl);
+  }
+
+  function saveVault() {
+    if (connectionTest.data?.status === 'connected') saving.mutate(connectionTest.data.rootUrl);
+  }
+
+  return {
+    values,
+    isAddressInvalid,
+    isHttpPromptVisible,
+    testStatus: connectionTest.isError ? ('unreachable' as const) : connectionTest.data?.status,
+    isTesting: connectionTest.isPending,
+    isSaving: saving.isPending,
+    hasSaveFailed: saving.isError,
+    updateValues,
+    testConnection,
+    confirmHttp,
+    closeHttpPrompt: () => setIsHttpPromptVisible(false),
+    saveVault,
+  };
+}
