@@ -1,5 +1,5 @@
-import { BREAK_PATTERN } from '@/services/indexing/tokenizer';
 import { getPathKey } from '@/services/files/paths';
+import { BREAK_PATTERN } from '@/services/indexing/tokenizer';
 import { normalizeText } from '@/services/markdown/normalizeText';
 
 export const MAX_QUERY_LENGTH = 200;
