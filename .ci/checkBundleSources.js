@@ -6,7 +6,8 @@ const { join } = require('node:path');
 const exportDirectory = process.argv[2];
 const sourcePaths = readdirSync(exportDirectory, { recursive: true })
   .filter((path) => path.endsWith('.map'))
-  .flatMap((path) => JSON.parse(readFileSync(join(exportDirectory, path), 'utf8')).sources);
+  .flatMap((path) => JSON.parse(readFileSync(join(exportDirectory, path), 'utf8')).sections)
+  .flatMap((section) => section.map.sources);
 
 assert(sourcePaths.includes('/index.ts'), `No source map in ${exportDirectory} lists /index.ts`);
 assert.deepEqual(
