@@ -24,7 +24,7 @@ export function stripMarkdown(markdown: string): string {
   return collapseWhiteSpace(splitLines(markdown).map(stripLine).join(' '));
 }
 
-/** The start of a note's prose or, when it has none, of its headings other than `title`. */
+/** The first block of a note's prose or, when it has none, its first heading other than `title`. */
 export function createPreview(text: string, title: string): string {
   const bodyOffset = getBodyOffset(text);
   // The leading line break keeps a rule at the start of the body from opening front matter.
@@ -37,7 +37,11 @@ export function createPreview(text: string, title: string): string {
   const headings = blocks.filter(
     ({ kind, from, to }) => kind === 'heading' && !isTitleHeading(source.slice(from, to), title),
   );
-  return joinBlocks(source, prose) || joinBlocks(source, headings);
+  for (const { from, to } of [...prose, ...headings]) {
+    const preview = stripMarkdown(source.slice(from, to));
+    if (preview !== '') return truncateEnd(preview, PREVIEW_LENGTH);
+  }
+  return '';
 }
 
 /** True for a heading line that only repeats `title`. */
@@ -73,15 +77,6 @@ export function truncateStart(text: string, maxLength: number): string {
 
 function alignToCodePoint(text: string, offset: number): number {
   return (text.codePointAt(offset - 1) ?? 0) > 0xffff ? offset - 1 : offset;
-}
-
-function joinBlocks(source: string, blocks: readonly Block[]): string {
-  let text = '';
-  for (const { from, to } of blocks) {
-    if (text.length > PREVIEW_LENGTH) break;
-    text = `${text} ${stripMarkdown(source.slice(from, to))}`.trim();
-  }
-  return truncateEnd(text, PREVIEW_LENGTH);
 }
 
 function stripLine(line: string): string {

@@ -32,6 +32,7 @@ describe('createPreview', () => {
   test.each([
     ['front matter', '---\ntags: [a]\n---\nText'],
     ['headings', '# Old title\n## Decisions\nText'],
+    ['later blocks', 'Text\n\n- item'],
     ['code', '```js\nlet a;\n```\nText'],
     ['comments', '%%\nprivate\n\nlines\n%%\n<!-- hidden -->Text'],
     ['math', '$$\n\\frac{a}{b}\n$$\n\nText'],
@@ -39,7 +40,7 @@ describe('createPreview', () => {
     expect(createPreview(text, 'Plan')).toBe('Text');
   });
 
-  test('uses the headings other than the title when there is no prose', () => {
+  test('uses a heading other than the title when there is no prose', () => {
     expect(createPreview('# PLAN\n## Agenda', 'Plan')).toBe('Agenda');
   });
 
