@@ -124,7 +124,7 @@ test('a conflict and its history', async ({ app, page, server, saveScreenshot })
 test('deleted notes', async ({ app, server, saveScreenshot }) => {
   server.writeSampleVault();
   await app.connectWebDav(server.url);
-  server.deleteEntry('Recipes');
+  server.deleteEntry('Library/Recipes');
   await app.startSync();
 
   await app.getTab('Settings').click();
