@@ -55,7 +55,9 @@ async function readSides(
   if (!row) return null;
   const mine = await files.readFile(copyEntryId);
   const theirs = await files.readFile(row.originalId);
-  return mine && theirs && { mine, theirs, baseBytes: row.baseBytes, createdAt: row.createdAt };
+  if (!mine || !theirs || [mine, theirs].some(({ entry }) => isTrashedPath(entry.path)))
+    return null;
+  return { mine, theirs, baseBytes: row.baseBytes, createdAt: row.createdAt };
 }
 
 function mergeSides({ mine, theirs, baseBytes }: ConflictSides): string | null {
@@ -119,7 +121,7 @@ export class Conflicts {
     });
   }
 
-  /** Null when the conflict no longer exists. */
+  /** Null when the conflict no longer exists, or either note is in the trash. */
   async compareConflict(copyEntryId: number): Promise<ConflictComparison | null> {
     const sides = await this.dependencies.files.runTransaction((files, transaction) =>
       readSides(files, transaction, copyEntryId),

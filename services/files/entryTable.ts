@@ -1,7 +1,7 @@
 import type { SqlExecutor, SqlValue } from '@/platform/sqlite';
 
 import type { EntryKind, VaultEntry } from './fileStore';
-import { getBaseName, getParentPath, getPathKey, isNotePath } from './paths';
+import { getBaseName, getParentPath, getPathKey, isNotePath, TRASH_DIRECTORY_PATH } from './paths';
 
 /** expo-sqlite binds a blob by its base address, which makes an empty blob NULL. */
 export const BLOB_PARAMETER = `coalesce(?, x'')`;
@@ -44,7 +44,10 @@ export async function selectEntries(
   const rows = await executor.selectRows<EntryRow>(
     `SELECT id, path, kind, size_bytes AS sizeBytes, modified_at AS modifiedAt, revision,
        (SELECT is_pending FROM sync_records WHERE entry_id = entries.id) AS isUploadPending,
-       EXISTS (SELECT 1 FROM conflicts WHERE copy_entry_id = entries.id) AS isConflictCopy
+       EXISTS (
+         SELECT 1 FROM conflicts JOIN entries AS original ON original.id = original_entry_id
+         WHERE copy_entry_id = entries.id AND original.path NOT GLOB '${TRASH_DIRECTORY_PATH}/*'
+       ) AS isConflictCopy
      FROM entries WHERE ${condition}`,
     parameters,
   );

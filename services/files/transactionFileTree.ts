@@ -4,6 +4,7 @@ import { recordConflict, swapConflictOriginals } from '@/services/conflicts/conf
 import {
   recordVersionBeforeEdit,
   recordVersions,
+  transferVersions,
   type VersionReason,
 } from '@/services/history/versionTable';
 import {
@@ -30,6 +31,8 @@ import {
   getParentPath,
   getPathKey,
   isDescendantPath,
+  isNotePath,
+  isTrashedPath,
   joinPath,
   OBSIDIAN_DIRECTORY_PATH,
   rebasePath,
@@ -71,7 +74,7 @@ export class TransactionFileTree extends FileReader implements FileTree {
 
   async saveFile(base: FileSnapshot, bytes: Uint8Array): Promise<VaultEntry> {
     const entry = await this.getEntry(base.entry.id);
-    if (!entry) return this.createFile(await findRecoveryPath(this, base.entry.path), bytes);
+    if (!entry) return this.recreateFile(base.entry.id, base.entry.path, bytes);
 
     const storedBytes =
       entry.revision === base.entry.revision
@@ -93,6 +96,14 @@ export class TransactionFileTree extends FileReader implements FileTree {
     if (areBytesEqual(current.bytes, bytes)) return current.entry;
     await recordVersions(this.executor, [current.entry.id], reason);
     return this.storeEdit(current, bytes);
+  }
+
+  /** Creates a deleted file again with its history. A note from the trash goes to the root. */
+  async recreateFile(deletedEntryId: number, oldPath: string, bytes: Uint8Array) {
+    const path = isTrashedPath(oldPath) && isNotePath(oldPath) ? getBaseName(oldPath) : oldPath;
+    const entry = await this.createFile(await findRecoveryPath(this, path), bytes);
+    await transferVersions(this.executor, deletedEntryId, entry.id);
+    return entry;
   }
 
   async createFile(path: string, bytes: Uint8Array): Promise<VaultEntry> {

@@ -1,23 +1,27 @@
 import dayjs from 'dayjs';
 
 import type { FileTree } from './fileStore';
+import { shortenStem } from './nameLength';
 import { getBaseName, getParentPath, joinPath, splitExtension } from './paths';
 
-function appendToStem(path: string, suffix: string): string {
-  const { stem, extension } = splitExtension(getBaseName(path));
-  return joinPath(getParentPath(path), `${stem}${suffix}${extension}`);
+/** Shortens the stem when the name would otherwise be too long to upload. */
+export function appendToStem(path: string, suffix: string, isDirectory = false): string {
+  const name = getBaseName(path);
+  const { stem, extension } = isDirectory ? { stem: name, extension: '' } : splitExtension(name);
+  const ending = suffix + extension;
+  return joinPath(getParentPath(path), shortenStem(stem, ending) + ending);
 }
 
 /** `a.md`, `a 2.md`, `a 3.md` and so on. A directory name has no extension. */
 export function getNumberedPath(path: string, ordinal: number, isDirectory = false): string {
   if (ordinal === 1) return path;
-  return isDirectory ? `${path} ${ordinal}` : appendToStem(path, ` ${ordinal}`);
+  return appendToStem(path, ` ${ordinal}`, isDirectory);
 }
 
 /** `a (conflict 2027-01-09).md`, `a (conflict 2027-01-09) 2.md` and so on. */
 export function getConflictPath(path: string, ordinal: number): string {
-  const conflictPath = appendToStem(path, ` (conflict ${dayjs().format('YYYY-MM-DD')})`);
-  return getNumberedPath(conflictPath, ordinal);
+  const suffix = ` (conflict ${dayjs().format('YYYY-MM-DD')})`;
+  return appendToStem(path, ordinal === 1 ? suffix : `${suffix} ${ordinal}`);
 }
 
 /** The name that an entry has between the two steps of a move. */

@@ -2,10 +2,8 @@ import type { SqlExecutor, SqlValue } from '@/platform/sqlite';
 import type { Database } from '@/services/database/database';
 import type { DatabaseFileStore } from '@/services/files/databaseFileStore';
 import type { VaultEntry } from '@/services/files/fileStore';
-import { getBaseName, isTrashedPath } from '@/services/files/paths';
-import { findRecoveryPath } from '@/services/files/uniquePaths';
 
-import { transferVersions, type VersionReason } from './versionTable';
+import type { VersionReason } from './versionTable';
 
 export interface NoteVersion {
   id: number;
@@ -64,11 +62,7 @@ export class VersionHistory {
       if (!version || !bytes) throw new Error(`Version ${versionId} does not exist`);
       const current = await files.readFile(version.entryId);
       if (current) return files.replaceFile(current, bytes, 'restored');
-
-      const path = isTrashedPath(version.path) ? getBaseName(version.path) : version.path;
-      const entry = await files.createFile(await findRecoveryPath(files, path), bytes);
-      await transferVersions(transaction, version.entryId, entry.id);
-      return entry;
+      return files.recreateFile(version.entryId, version.path, bytes);
     });
   }
 }

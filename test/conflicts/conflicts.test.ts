@@ -28,6 +28,15 @@ test('does not list a conflict whose copy is in the trash', async () => {
   expect(await device.conflicts.listConflicts()).toEqual([]);
 });
 
+test('cannot resolve a conflict into an original that is in the trash', async () => {
+  const { device, copyId } = await createConflict();
+
+  await device.moveEntry('a.md', '.trash/a.md');
+
+  expect(await device.files.getEntry(copyId)).toMatchObject({ isConflictCopy: false });
+  await expect(device.conflicts.resolveConflict(copyId, 'mine')).rejects.toThrow('not a conflict');
+});
+
 test('compares the two texts line by line', async () => {
   const { device, copyId } = await createConflict();
 

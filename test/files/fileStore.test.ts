@@ -82,6 +82,16 @@ test('saves to the vault root when a file has replaced the directory of a delete
   expect(await device.getTexts()).toEqual({ 'a.md': 'typed' });
 });
 
+test('saves a note that was deleted from the trash to the root, with its history', async () => {
+  const device = await createSyncedDevice({ '.trash/a.md': 'v1' });
+  const base = await device.openNote('.trash/a.md');
+  await device.deleteEntry('.trash/a.md');
+
+  await device.files.saveFile(base, encodeText('typed'));
+
+  expect(await device.getVersionTexts('a.md')).toEqual(['v1']);
+});
+
 describe('moving a directory', () => {
   test('keeps the ids of its descendants', async () => {
     const device = await createSyncedDevice({ 'd/e/a.md': 'A' });

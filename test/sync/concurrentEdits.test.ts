@@ -34,6 +34,20 @@ test('leaves the first conflict copy intact after a second conflict on one day',
   });
 });
 
+test('shortens a long name so that its conflict copy fits in 255 bytes', async () => {
+  const path = `${'x'.repeat(252)}.md`;
+  const device = await createSyncedDevice({ [path]: 'A' });
+  device.remote.setText(path, 'theirs');
+  await device.editNote(path, 'mine');
+
+  await device.sync.syncNow();
+
+  expect(device.remote.getTexts()).toEqual({
+    [path]: 'theirs',
+    [getConflictName('x'.repeat(230))]: 'mine',
+  });
+});
+
 test('lets an open editor continue in the flagged conflict copy', async () => {
   const device = await createDivergedNote();
   const openNote = await device.openNote('a.md');
