@@ -1,7 +1,7 @@
 import type { SourceErrorCode } from '@/services/sources/sourceError';
 
 /** A vault is `new` or `indexing` until its first sync completes, then `ready` or `syncing`. */
-export type SyncState = 'new' | 'indexing' | 'ready' | 'syncing' | 'offline' | 'authError';
+type SyncState = 'new' | 'indexing' | 'ready' | 'syncing' | 'offline' | 'authError';
 
 /** `deviceError` is a failure on this device, such as full storage. */
 export type SyncErrorCode = SourceErrorCode | 'deviceError';

@@ -10,9 +10,10 @@ const EXECUTABLE_NAMES = [
 ];
 
 export function findChromium(): string {
+  const searchPath: string = process.env.PATH ?? '';
   const executablePath =
     process.env.CHROMIUM_PATH ??
-    (process.env.PATH ?? '')
+    searchPath
       .split(delimiter)
       .flatMap((directoryPath) => EXECUTABLE_NAMES.map((name) => join(directoryPath, name)))
       .find((candidatePath) => existsSync(candidatePath));
