@@ -59,7 +59,7 @@ export function OneDrivePickerScreen({ route }: RootScreenProps<'OneDrivePicker'
             icon={FolderIcon}
             iconTone="accent"
             title={item.name}
-            subtitle={t('vaults.drivePicker.itemCount', { count: item.childCount })}
+            subtitle={t('files.itemCount', { count: item.childCount })}
             onPress={() => picker.openDirectory(item)}
           />
         )}

@@ -1,3 +1,4 @@
+import MoveLeft from 'lucide-react-native/icons/move-left';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import Unplug from 'lucide-react-native/icons/unplug';
@@ -10,6 +11,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { AddVaultSheet } from '@/components/vaults/AddVaultSheet';
 import { DisconnectVaultSheet } from '@/components/vaults/DisconnectVaultSheet';
+import { Footnote } from '@/components/vaults/Footnote';
 import { RenameVaultSheet } from '@/components/vaults/RenameVaultSheet';
 import { VaultCard } from '@/components/vaults/VaultCard';
 import { Welcome } from '@/components/vaults/Welcome';
@@ -47,6 +49,7 @@ export function VaultListScreen() {
         {records.map((record) => (
           <ManagedVaultCard key={record.id} record={record} />
         ))}
+        {records.length > 0 && <Footnote icon={MoveLeft} text={t('vaults.swipeHint')} />}
       </ScrollView>
       <AddVaultSheet isVisible={isAddSheetVisible} onClose={() => setIsAddSheetVisible(false)} />
     </Screen>

@@ -32,7 +32,7 @@ export function RecordingRow({ recording, isSelected, onPlay, onOpenActions }: R
     formatBytes(audio.sizeBytes),
   ];
   const statusLabel =
-    job?.statusLabel ?? (audio.isUploadPending ? t('recording.list.uploadPending') : null);
+    job?.statusLabel ?? (audio.isUploadPending ? t('files.status.uploadPending') : null);
 
   return (
     <View style={styles.row}>

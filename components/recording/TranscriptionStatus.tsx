@@ -56,21 +56,20 @@ export function TranscriptionStatus({
   const retryAction = { label: t('recording.transcript.retry'), onPress: onTranscribe };
   if (hasTranscript) return <Notice tone="warning" message={message} action={retryAction} />;
 
+  const needsPermission = job.failure === 'permissionDenied';
+  const settingsAction = {
+    label: t('recording.openSettings'),
+    onPress: () => systemUi.openAppSettings().catch(showFailureToast),
+  };
   return (
     <>
       <EmptyState
         icon={CaptionsOff}
         title={job.statusLabel}
         message={message}
-        action={retryAction}
+        action={needsPermission ? settingsAction : retryAction}
       />
-      {job.failure === 'permissionDenied' && (
-        <Button
-          variant="tinted"
-          label={t('recording.openSettings')}
-          onPress={() => systemUi.openAppSettings().catch(showFailureToast)}
-        />
-      )}
+      {needsPermission && <Button variant="tinted" {...retryAction} />}
     </>
   );
 }

@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { NoteColumn } from '@/components/note/NoteColumn';
 import { ActionSheet } from '@/components/ui/ActionSheet';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Notice } from '@/components/ui/Notice';
@@ -27,12 +28,16 @@ export function UnsavedRecordingNotice() {
 
   return (
     <>
-      <Notice
-        tone="warning"
-        message={title}
-        action={{ label: t('recording.unsaved.review'), onPress: () => setVisibleSheet('actions') }}
-        style={styles.notice}
-      />
+      <NoteColumn style={styles.column}>
+        <Notice
+          tone="warning"
+          message={title}
+          action={{
+            label: t('recording.unsaved.review'),
+            onPress: () => setVisibleSheet('actions'),
+          }}
+        />
+      </NoteColumn>
       <ActionSheet
         isVisible={visibleSheet === 'actions'}
         onClose={closeSheet}
@@ -62,6 +67,4 @@ export function UnsavedRecordingNotice() {
   );
 }
 
-const styles = StyleSheet.create({
-  notice: { marginHorizontal: spacing.screenMargin, marginBottom: spacing.sm },
-});
+const styles = StyleSheet.create({ column: { paddingVertical: spacing.xs } });

@@ -126,6 +126,7 @@ export function LinksGroup({ bindSetting }: GroupProps) {
 export function DailyNotesGroup({ bindSetting }: GroupProps) {
   const { t } = useTranslation();
   const { data } = useVaultQuery(['templates'], ({ templates }) => templates.listTemplates());
+  const templateSetting = bindSetting('dailyNoteTemplatePath');
   const templateOptions = (data?.templates ?? []).map(({ path }) => ({
     value: path,
     label: getNoteTitle(path),
@@ -144,10 +145,11 @@ export function DailyNotesGroup({ bindSetting }: GroupProps) {
         title={t('settings.notes.dailyNoteFormat')}
       />
       <PickerRow
-        {...bindSetting('dailyNoteTemplatePath')}
+        {...templateSetting}
         isLast
         icon={LayoutTemplate}
         title={t('settings.notes.dailyNoteTemplate')}
+        subtitle={getNoteTitle(templateSetting.value)}
         sheetSubtitle={t('settings.notes.templatePickerMessage')}
         options={[{ value: '', label: t('settings.notes.noTemplate') }, ...templateOptions]}
       />

@@ -25,7 +25,7 @@ export function PickerRow<Value extends string>({
       <SettingsRow
         {...rowProps}
         hasChevron
-        subtitle={selectedOption?.label ?? value}
+        subtitle={selectedOption?.label ?? rowProps.subtitle ?? value}
         onPress={() => setIsSheetVisible(true)}
       />
       <PickerSheet

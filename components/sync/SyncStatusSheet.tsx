@@ -15,7 +15,7 @@ import { useReconnectVault } from '@/hooks/vaults/useReconnectVault';
 import { useVault, useVaultRecord } from '@/hooks/vaults/useVault';
 import { useVaultQuery } from '@/hooks/vaults/useVaultQuery';
 
-import { MassDeletionChoice } from './MassDeletionChoice';
+import { MassDeletionSheet } from './MassDeletionSheet';
 import { PathList } from './PathList';
 import { SyncSummary } from './SyncSummary';
 
@@ -52,20 +52,23 @@ export function SyncStatusSheet({ isVisible, onClose }: SheetControlProps) {
     );
 
   return (
-    <Sheet
-      isVisible={isVisible}
-      title={t('sync.title')}
-      subtitle={`${record.name} · ${t(`vaults.source.${record.source}`)}`}
-      footer={!massDeletion && footer}
-      onClose={onClose}
-      onDismissed={handleDismissed}
-    >
-      {massDeletion ? (
-        <MassDeletionChoice {...massDeletion} />
-      ) : (
+    <>
+      <Sheet
+        isVisible={isVisible && !massDeletion}
+        title={t('sync.title')}
+        subtitle={`${record.name} · ${t(`vaults.source.${record.source}`)}`}
+        footer={footer}
+        onClose={onClose}
+        onDismissed={handleDismissed}
+      >
         <SyncDetails onNavigate={onClose} />
-      )}
-    </Sheet>
+      </Sheet>
+      <MassDeletionSheet
+        isVisible={isVisible && massDeletion !== null}
+        paths={massDeletion?.paths ?? []}
+        onClose={onClose}
+      />
+    </>
   );
 }
 
@@ -76,6 +79,7 @@ function SyncDetails({ onNavigate }: { onNavigate(): void }) {
   const failures = useSyncValue(vault, (status) => status.failures);
   const conflictCopies = useConflictList();
   const pendingChanges = useVaultQuery(['pendingChanges'], ({ sync }) => sync.listPendingChanges());
+  const failedPaths = new Set(failures.map(({ path }) => path));
 
   function openConflict(entryId: number) {
     onNavigate();
@@ -110,7 +114,7 @@ function SyncDetails({ onNavigate }: { onNavigate(): void }) {
       />
       <PathList
         title={t('sync.sections.pending')}
-        items={pendingChanges.data ?? []}
+        items={pendingChanges.data?.filter(({ path }) => !failedPaths.has(path)) ?? []}
         getRowProps={() => ({ icon: CloudUpload })}
       />
     </>

@@ -2,7 +2,7 @@ import { useState, type ComponentRef, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
 
 import { radii, spacing } from '@/constants/spacing';
-import { fontFamilies } from '@/constants/typography';
+import { fontFamilies, INLINE_MAX_FONT_SCALE } from '@/constants/typography';
 import { createThemedStyles, useTheme } from '@/hooks/useTheme';
 
 export type InputHandle = ComponentRef<typeof TextInput>;
@@ -37,6 +37,7 @@ export function InputBox({
       {leading && <View style={styles.leading}>{leading}</View>}
       <TextInput
         keyboardAppearance={isDark ? 'dark' : 'light'}
+        maxFontSizeMultiplier={INLINE_MAX_FONT_SCALE}
         placeholderTextColor={colors.textTertiary}
         selectionColor={colors.accent}
         style={styles.input}

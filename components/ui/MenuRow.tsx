@@ -34,6 +34,7 @@ export function MenuRow({
   onPress,
 }: MenuRowProps) {
   const tone = isDestructive ? 'error' : 'accent';
+  const isEmphasized = isDestructive || isChecked;
   return (
     <RowPressable
       role={isChecked === undefined ? 'button' : 'radio'}
@@ -45,9 +46,9 @@ export function MenuRow({
       onPress={() => onPress()}
       style={[styles.row, isDisabled && styles.disabled]}
     >
-      {icon && <IconTile icon={icon} tone={tone} />}
+      {icon && <IconTile icon={icon} tone={isEmphasized ? tone : 'muted'} />}
       <View style={styles.labels}>
-        <Text variant="menuItem" color={isDestructive || isChecked ? tone : 'text'}>
+        <Text variant="menuItem" color={isEmphasized ? tone : 'text'}>
           {label}
         </Text>
         {description ? (

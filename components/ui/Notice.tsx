@@ -24,22 +24,20 @@ interface NoticeProps {
 export function Notice({ message, tone = 'accent', icon, action, style }: NoticeProps) {
   const { colors } = useTheme();
   const isLargeText = useIsLargeText();
-  // A paragraph in the accent color would read as an error.
+  // Text or a fill in the accent color would read as an error.
   const isInformational = tone === 'accent';
+  const surfaceStyle = isInformational
+    ? { backgroundColor: colors.mutedFill, borderColor: colors.divider }
+    : {
+        backgroundColor: getToneFill(colors, tone, NOTICE_FILL_OPACITY),
+        borderColor: getToneFill(colors, tone, 0.2),
+      };
   useAnnouncement(tone === 'error' ? message : null);
 
   return (
     <View
       role={tone === 'error' ? 'alert' : 'status'}
-      style={[
-        styles.notice,
-        isLargeText && styles.stacked,
-        {
-          backgroundColor: getToneFill(colors, tone, NOTICE_FILL_OPACITY),
-          borderColor: getToneFill(colors, tone, 0.2),
-        },
-        style,
-      ]}
+      style={[styles.notice, isLargeText && styles.stacked, surfaceStyle, style]}
     >
       <Icon icon={icon ?? TONE_ICONS[tone]} size={iconSizes.md} color={tone} />
       <Text

@@ -5,6 +5,7 @@ import { layout, spacing } from '@/constants/spacing';
 import { BAR_MAX_FONT_SCALE } from '@/constants/typography';
 
 import { BackButton } from './BackButton';
+import { HeaderFade } from './HeaderFade';
 import { Text } from './Text';
 
 interface PushedHeaderProps {
@@ -17,34 +18,37 @@ interface PushedHeaderProps {
 
 export function PushedHeader({ title, subtitle, actions, onBack }: PushedHeaderProps) {
   return (
-    <View style={styles.header}>
-      <View style={styles.side}>
-        <BackButton onPress={onBack} />
-      </View>
-      <View style={styles.titles}>
-        <Text
-          role="heading"
-          variant="section"
-          numberOfLines={1}
-          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
-          style={styles.text}
-        >
-          {title}
-        </Text>
-        {subtitle ? (
+    <>
+      <View style={styles.header}>
+        <View style={styles.side}>
+          <BackButton onPress={onBack} />
+        </View>
+        <View style={styles.titles}>
           <Text
-            variant="caption"
-            color="textTertiary"
+            role="heading"
+            variant="section"
             numberOfLines={1}
             maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
             style={styles.text}
           >
-            {subtitle}
+            {title}
           </Text>
-        ) : null}
+          {subtitle ? (
+            <Text
+              variant="caption"
+              color="textTertiary"
+              numberOfLines={1}
+              maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+              style={styles.text}
+            >
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        <View style={[styles.side, styles.actions]}>{actions}</View>
       </View>
-      <View style={[styles.side, styles.actions]}>{actions}</View>
-    </View>
+      <HeaderFade />
+    </>
   );
 }
 

@@ -2,41 +2,45 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/spacing';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 import { Text } from './Text';
 
 interface ScreenTitleProps {
   title: string;
   caption?: string;
+  /** Shares the caption's line, so that the title has the full width. */
   trailing?: ReactNode;
 }
 
 /** The large title of a top-level screen. */
 export function ScreenTitle({ title, caption, trailing }: ScreenTitleProps) {
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.container}>
-      <View style={styles.titles}>
-        <Text role="heading" variant="largeTitle" numberOfLines={2}>
-          {title}
-        </Text>
+      <Text role="heading" variant="largeTitle" numberOfLines={2}>
+        {title}
+      </Text>
+      <View style={isLargeText ? styles.stacked : styles.captionLine}>
         {caption ? (
-          <Text variant="caption" color="textTertiary">
+          <Text variant="caption" color="textTertiary" style={!isLargeText && styles.caption}>
             {caption}
           </Text>
         ) : null}
+        {trailing}
       </View>
-      {trailing}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: {
+  container: { paddingTop: spacing.xs, paddingBottom: spacing.cardGap },
+  captionLine: {
     flexDirection: 'row',
-    alignItems: 'flex-end',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
     gap: spacing.md,
-    paddingTop: spacing.xs,
-    paddingBottom: spacing.cardGap,
   },
-  titles: { flex: 1, gap: 2 },
+  stacked: { alignItems: 'flex-start', gap: spacing.sm },
+  caption: { flex: 1 },
 });

@@ -3,6 +3,8 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/spacing';
 import { BAR_MAX_FONT_SCALE } from '@/constants/typography';
+import { useIsCompactHeight } from '@/hooks/useIsCompactHeight';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 import { Text } from './Text';
 
@@ -43,11 +45,15 @@ export interface SheetBodyProps {
   children?: ReactNode;
   /** False when the children contain their own list. */
   isScrollable?: boolean;
-  /** Stays in view below the scrolling content. */
+  /** Stays in view below the scrolling content, unless it would leave that too little height. */
   footer?: ReactNode;
 }
 
 export function SheetBody({ children, isScrollable = true, footer }: SheetBodyProps) {
+  const isLargeText = useIsLargeText();
+  const isCompactHeight = useIsCompactHeight();
+  const isFooterInline = isScrollable && (isLargeText || isCompactHeight);
+
   return (
     <>
       {isScrollable ? (
@@ -57,11 +63,12 @@ export function SheetBody({ children, isScrollable = true, footer }: SheetBodyPr
           contentContainerStyle={styles.content}
         >
           {children}
+          {footer && isFooterInline && <View style={styles.inlineFooter}>{footer}</View>}
         </ScrollView>
       ) : (
         <View style={[styles.content, styles.flexibleContent]}>{children}</View>
       )}
-      {footer && <View style={[styles.content, styles.footer]}>{footer}</View>}
+      {footer && !isFooterInline && <View style={[styles.content, styles.footer]}>{footer}</View>}
     </>
   );
 }
@@ -78,4 +85,5 @@ const styles = StyleSheet.create({
   content: { gap: spacing.md, paddingHorizontal: spacing.screenMargin },
   flexibleContent: { flexGrow: 1, flexShrink: 1 },
   footer: { paddingTop: spacing.screenMargin },
+  inlineFooter: { gap: spacing.md, paddingTop: spacing.sm },
 });

@@ -6,6 +6,7 @@ import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { layout, radii, spacing } from '@/constants/spacing';
+import { useIsCompactHeight } from '@/hooks/useIsCompactHeight';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 import { ToastHost } from './ToastHost';
@@ -37,6 +38,7 @@ export function SheetModal({
   const { t } = useTranslation();
   const styles = useStyles();
   const { top: topInset } = useSafeAreaInsets();
+  const topMargin = useIsCompactHeight() ? spacing.xs : spacing.xl;
   const { hasExited, panelHeight, dragGesture, backdropStyle, slideStyle, bottomSpacerStyle } =
     useSheetAnimation(isVisible, onClose);
   const [modalKey, setModalKey] = useState(0);
@@ -72,7 +74,7 @@ export function SheetModal({
       onShow={() => setShownModalKey(modalKey)}
       onDismiss={onDismissed}
     >
-      <GestureHandlerRootView style={[styles.root, { paddingTop: topInset + spacing.xl }]}>
+      <GestureHandlerRootView style={[styles.root, { paddingTop: topInset + topMargin }]}>
         <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, backdropStyle]}>
           <Pressable
             role="button"

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import type { ColorName } from '@/constants/colors';
 import { iconSizes, layout, spacing } from '@/constants/spacing';
+import { INLINE_MAX_FONT_SCALE } from '@/constants/typography';
 
 import { Icon } from './Icon';
 import { Pressable } from './Pressable';
@@ -26,7 +27,7 @@ export function TextButton({
 }: TextButtonProps) {
   return (
     <Pressable aria-label={accessibilityLabel} onPress={() => onPress()} style={styles.button}>
-      <Text variant="rowTitle" color={color}>
+      <Text variant="rowTitle" color={color} maxFontSizeMultiplier={INLINE_MAX_FONT_SCALE}>
         {label}
       </Text>
       {trailingIcon && <Icon icon={trailingIcon} size={iconSizes.sm} color={color} />}

@@ -5,6 +5,7 @@ import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-to
 
 import { layout, radii, spacing } from '@/constants/spacing';
 import { durationsMs } from '@/constants/theme';
+import { INLINE_MAX_FONT_SCALE } from '@/constants/typography';
 import { hideToast, type ToastContent } from '@/hooks/toast';
 import { createThemedStyles } from '@/hooks/useTheme';
 
@@ -19,7 +20,12 @@ function ToastMessage({ message, tone = 'success', action }: ToastContent) {
     // The toast covers the header, so a tap dismisses it.
     <Pressable accessible={false} role="status" onPress={hideToast} style={styles.toast}>
       <Icon icon={TONE_ICONS[tone]} color={tone} />
-      <Text variant="label" numberOfLines={4} style={styles.message}>
+      <Text
+        variant="label"
+        numberOfLines={6}
+        maxFontSizeMultiplier={INLINE_MAX_FONT_SCALE}
+        style={styles.message}
+      >
         {message}
       </Text>
       {action && (

@@ -1,6 +1,7 @@
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { PathList } from '@/components/sync/PathList';
 import { Button } from '@/components/ui/Button';
@@ -8,6 +9,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { SheetButtons } from '@/components/ui/SheetButtons';
 import { Text } from '@/components/ui/Text';
+import { spacing } from '@/constants/spacing';
 import { useDisconnectVault } from '@/hooks/vaults/useDisconnectVault';
 
 import type { VaultSheetProps } from './vaultSheetProps';
@@ -44,7 +46,7 @@ function DisconnectChoices({ vaultId, onCancel }: { vaultId: string; onCancel():
           <Button
             label={t('vaults.disconnect.upload')}
             icon={CloudUpload}
-            variant="outline"
+            variant="tinted"
             isBusy={upload.isPending}
             onPress={upload.mutate}
           />
@@ -52,7 +54,7 @@ function DisconnectChoices({ vaultId, onCancel }: { vaultId: string; onCancel():
             <Button
               label={t('vaults.disconnect.export')}
               icon={Share}
-              variant="outline"
+              variant="tinted"
               isBusy={fileExport.isPending}
               onPress={fileExport.mutate}
             />
@@ -60,16 +62,20 @@ function DisconnectChoices({ vaultId, onCancel }: { vaultId: string; onCancel():
         </>
       )}
       {pendingChanges.isError && <Notice tone="error" message={t('common.actionFailed')} />}
-      <SheetButtons
-        isDestructive
-        confirmLabel={t(
-          changes.length > 0 ? 'vaults.disconnect.discard' : 'vaults.disconnect.action',
-        )}
-        isDisabled={!pendingChanges.isSuccess || upload.isPending || fileExport.isPending}
-        isBusy={disconnection.isPending}
-        onConfirm={disconnection.mutate}
-        onCancel={onCancel}
-      />
+      <View style={styles.buttons}>
+        <SheetButtons
+          isDestructive
+          confirmLabel={t(
+            changes.length > 0 ? 'vaults.disconnect.discard' : 'vaults.disconnect.action',
+          )}
+          isDisabled={!pendingChanges.isSuccess || upload.isPending || fileExport.isPending}
+          isBusy={disconnection.isPending}
+          onConfirm={disconnection.mutate}
+          onCancel={onCancel}
+        />
+      </View>
     </>
   );
 }
+
+const styles = StyleSheet.create({ buttons: { marginTop: spacing.sm } });

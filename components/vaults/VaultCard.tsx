@@ -1,3 +1,4 @@
+import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 
 import { CONDITION_STYLES } from '@/components/sync/conditionStyles';
@@ -21,7 +22,8 @@ export function VaultCard({ record, ...rowProps }: VaultCardProps) {
   const { t } = useTranslation();
   const vault = useVaultManagerState(({ openVaults }) => openVaults[record.id]);
   const sourceName = t(`vaults.source.${record.source}`);
-  const cardProps = { ...rowProps, icon: SOURCE_ICONS[record.source], title: record.name };
+  const icon = rowProps.isSelected ? Check : SOURCE_ICONS[record.source];
+  const cardProps = { ...rowProps, icon, title: record.name };
 
   if (vault) return <OpenVaultCard {...cardProps} vault={vault} sourceName={sourceName} />;
   return (

@@ -1,8 +1,8 @@
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import FileSearch from 'lucide-react-native/icons/file-search';
 import Library from 'lucide-react-native/icons/library';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Zap from 'lucide-react-native/icons/zap';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,6 +10,7 @@ import { StyleSheet, View } from 'react-native';
 import { SyncButton } from '@/components/sync/SyncButton';
 import { SyncStatusSheet } from '@/components/sync/SyncStatusSheet';
 import { ActionSheet } from '@/components/ui/ActionSheet';
+import { HeaderFade } from '@/components/ui/HeaderFade';
 import { IconButton } from '@/components/ui/IconButton';
 import { layout, spacing } from '@/constants/spacing';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
@@ -40,10 +41,10 @@ export function VaultHeader() {
   }
 
   const menuActions = [
-    { label: t('vaults.header.quickOpen'), icon: FileSearch, onPress: showQuickOpen },
+    { label: t('search.quickOpen.title'), icon: Zap, onPress: showQuickOpen },
     { label: t('sync.syncNow'), icon: RefreshCw, onPress: () => void sync.syncNow() },
     {
-      label: t('vaults.header.deletedNotes'),
+      label: t('settings.editor.deletedNotes'),
       icon: ArchiveRestore,
       onPress: () => navigation.navigate('DeletedNotes'),
     },
@@ -62,6 +63,7 @@ export function VaultHeader() {
           onPress={() => setVisibleSheet('menu')}
         />
       </View>
+      <HeaderFade />
       <VaultSwitcherSheet
         {...getSheetProps('switcher')}
         onAddVault={() => setVisibleSheet('addVault')}

@@ -43,7 +43,7 @@ export function Welcome({ onAddVault }: { onAddVault(): void }) {
         action={{ label: t('vaults.add.title'), icon: Plus, onPress: onAddVault }}
       />
       <View style={styles.bottomSpacer} />
-      <Footnote icon={ShieldCheck} text={t('vaults.welcome.privacy')} />
+      <Footnote icon={ShieldCheck} text={t('settings.about.privacySummary')} />
     </>
   );
 }

@@ -19,13 +19,16 @@ export function readVaultFiles(directoryPath: string): VaultFile[] {
     }));
 }
 
-/** Git stores no modification times, so they are spread over the last few weeks. */
+const getDepth = ({ path }: VaultFile) => path.split('/').length;
+
+/** Git stores no modification times, so they are spread over the last months, the top level first. */
 export function readSampleVaultFiles(): VaultFile[] {
   return readVaultFiles(SAMPLE_VAULT_PATH)
     .reverse()
+    .sort((first, second) => getDepth(first) - getDepth(second))
     .map((file, index) => ({
       ...file,
-      modifiedAt: Date.now() - (index + 1) ** 2 * 23 * MINUTE_MS,
+      modifiedAt: Date.now() - (index + 1) ** 2 * 97 * MINUTE_MS,
     }));
 }
 

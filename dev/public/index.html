@@ -16,11 +16,20 @@
         /* Matches lineBreakStrategyIOS="hangul-word". */
         word-break: keep-all;
       }
+      /* iOS positions glyphs at subpixels, without hinting. */
+      * {
+        text-rendering: geometricPrecision;
+      }
+      /* Matches the selectionColor of the inputs. */
+      ::selection {
+        background: #ec5c3947;
+      }
       #root {
         display: flex;
         overflow: clip;
       }
-      /* iOS draws no focus ring around a text input. */
+      /* iOS draws no focus ring around a text input or a sheet's backdrop. */
+      [role='dialog'] button:empty,
       input,
       textarea {
         outline: none;

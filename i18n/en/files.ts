@@ -40,7 +40,7 @@ export const files = {
     open: 'Create',
     note: 'New note',
     directory: 'New folder',
-    dailyNote: 'Today',
+    dailyNote: 'Today’s note',
     fromTemplate: 'From template',
     untitled: 'Untitled',
   },
@@ -58,7 +58,7 @@ export const files = {
     title: 'Choose a template',
     chosen: 'From the “{{name}}” template',
     emptyTitle: 'No templates yet',
-    emptyMessage: 'Notes in the “{{directory}}” folder appear here.',
+    emptyMessage: 'Put a note in the “{{directory}}” folder to use it as a template.',
     noDirectoryMessage: 'Choose a template folder in Settings.',
     notUtf8: 'This template isn’t saved as UTF-8, so Galpi can’t read it.',
     dailyTemplateMissing: 'The daily note template wasn’t found, so today’s note starts blank.',
@@ -78,7 +78,7 @@ export const files = {
     confirm: 'Move here',
     done: 'Moved to “{{directory}}”',
     doneToRoot: 'Moved to the top level',
-    doneNumbered: 'Moved. Names that were already in use got a number.',
+    doneNumbered: 'Moved. Duplicate names were numbered.',
   },
   links: {
     title: 'Update links?',
@@ -114,7 +114,7 @@ export const files = {
     deleteTitle: 'Delete “{{name}}” permanently?',
     deleteMessage: 'It will be removed from this vault on all your devices. This can’t be undone.',
     emptyAction: 'Empty trash',
-    confirmEmptyTitle: 'Empty the trash?',
+    confirmEmptyTitle: 'Empty the Trash?',
     confirmEmptyMessage_one:
       '{{count, number}} item will be removed from this vault on all your devices. This can’t be undone.',
     confirmEmptyMessage_other:
@@ -126,7 +126,7 @@ export const files = {
     pinned: 'Pinned',
     pin: 'Pin',
     unpin: 'Unpin',
-    emptyTitle: 'Nothing here yet',
-    emptyMessage: 'Notes you open, edit or pin show up here.',
+    emptyTitle: 'No recent notes',
+    emptyMessage: 'The notes that you open, edit or pin appear here.',
   },
 };

@@ -51,7 +51,7 @@ export const note = {
   embed: {
     loading: 'Loading…',
     missing: 'Not found in this vault',
-    offline: 'Shows when you’re back online',
+    offline: 'Appears when you’re back online',
     failed: 'Couldn’t show this',
   },
   toolbar: {
@@ -60,6 +60,7 @@ export const note = {
     bold: 'Bold',
     italic: 'Italic',
     strikethrough: 'Strikethrough',
+    table: 'Table',
     highlight: 'Highlight',
     list: 'Bulleted list',
     numberedList: 'Numbered list',
@@ -106,7 +107,7 @@ export const note = {
     untitled: 'Untitled heading',
     levelHint: 'Heading level {{level}}',
     emptyTitle: 'No headings yet',
-    emptyMessage: 'Start a line with # and it shows up here.',
+    emptyMessage: 'Start a line with # and it appears here.',
   },
   menu: {
     title: 'Note options',
@@ -140,10 +141,10 @@ export const note = {
     title: 'Version history',
     retention: 'Versions stay on this device for {{dayCount}} days.',
     emptyTitle: 'No earlier versions',
-    emptyMessage: 'When you or another device changes this note, the text before it is kept here.',
+    emptyMessage: 'When you or another device changes this note, the earlier text is kept here.',
     reasons: {
       edited: 'Before you edited it',
-      synced: 'Before a change from elsewhere',
+      synced: 'Before another device changed it',
       deleted: 'Before it was deleted',
       restored: 'Before you restored a version',
       resolved: 'Before you resolved a conflict',
@@ -166,6 +167,7 @@ export const note = {
   },
   preview: {
     label: 'Preview',
+    emptyLine: '(Empty line)',
     differences: 'Differences',
     notUtf8: 'Text that isn’t UTF-8 can’t be shown, but it can be kept exactly as it is.',
     unchangedLines_one: 'Show {{count, number}} unchanged line',
@@ -174,7 +176,7 @@ export const note = {
   conflict: {
     title: 'Compare versions',
     mine: 'Mine · this device',
-    theirs: 'Theirs · somewhere else',
+    theirs: 'Theirs · another device',
     mergeable: 'The edits don’t overlap, so they can be merged into one note.',
     overlapping: 'These edits can’t be merged. A version you don’t keep stays in the history.',
     merged: 'Merged',

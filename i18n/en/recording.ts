@@ -26,7 +26,7 @@ export const recording = {
     interrupted: {
       title: 'Recording stopped and saved',
       message:
-        'A call or another app took the microphone. Everything up to that moment is saved with your note.',
+        'A call or another app interrupted the recording. Everything up to that moment is saved with your note.',
     },
     stoppedForStorage: {
       title: 'Storage is almost full',
@@ -41,7 +41,7 @@ export const recording = {
   },
   unsaved: { review: 'Review', export: 'Export audio', discard: 'Discard' },
   discardTitle: 'Discard this recording?',
-  discardMessage: 'This is the only copy. It won’t go to the trash.',
+  discardMessage: 'This is the only copy. It won’t go to the Trash.',
 
   player: {
     label: 'Recording player',
@@ -59,7 +59,7 @@ export const recording = {
     stampHint: 'Tap a line to play, again to edit',
     ordinal: 'Recording {{ordinal}} of {{total}}',
   },
-  alreadyRecording: 'Another note is recording. Stop that first.',
+  alreadyRecording: 'You’re recording in another note. Stop that recording first.',
 
   list: {
     title: 'Recordings',
@@ -68,12 +68,11 @@ export const recording = {
     record: 'New recording',
     stampCount_one: '{{count, number}} timed line',
     stampCount_other: '{{count, number}} timed lines',
-    uploadPending: 'Waiting to upload',
     options: 'Options for {{name}}',
     share: 'Share audio',
     shareFailed: 'Couldn’t get the audio. Check your connection.',
-    trash: 'Move to trash',
-    trashed: 'Recording moved to trash',
+    trash: 'Move to Trash',
+    trashed: 'Recording moved to Trash',
   },
 
   transcript: {

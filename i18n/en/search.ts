@@ -8,8 +8,8 @@ export const search = {
   sortDescriptions: {
     relevance: 'Best matches first',
     modified: 'Newest first',
-    title: 'In alphabetical order',
-    folder: 'Notes in the same folder together',
+    title: 'A to Z',
+    folder: 'Grouped by folder',
   },
   results: 'Search results',
   resultCount_one: '{{count, number}} result',
@@ -38,6 +38,6 @@ export const search = {
     noMatches: 'No note has that title or alias.',
     noNotes: 'This vault has no notes yet.',
     create: 'Create “{{name}}”',
-    searchText: 'Search all text for “{{query}}”',
+    searchText: 'Search for “{{query}}”',
   },
 };

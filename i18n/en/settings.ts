@@ -8,7 +8,7 @@ export const settings = {
     title: 'Sync',
     syncNow: 'Sync now',
     wifiOnly: 'Sync on Wi-Fi only',
-    wifiOnlyDescription: 'Pauses on mobile data',
+    wifiOnlyDescription: 'Pauses on cellular data',
   },
   appearance: {
     title: 'Appearance',
@@ -98,8 +98,7 @@ export const settings = {
   },
   notes: {
     title: 'Folders and links',
-    obsidianNotice:
-      'Settings with a lock come from this vault’s Obsidian settings. Change them in Obsidian.',
+    obsidianNotice: 'Locked settings follow this vault’s Obsidian settings. Change them there.',
     obsidianHint: 'Set in Obsidian',
     directory: 'Folder',
     directoryHint: 'Use / for a folder inside a folder.',

@@ -24,13 +24,13 @@ export const sync = {
     syncing: 'Syncing',
     failed: 'Sync problem',
     paused: 'Paused',
-    uploadPending: 'To upload',
+    uploadPending: 'Upload pending',
     ready: 'Ready',
   },
   upToDate: 'Everything is up to date',
   sections: { failures: 'Couldn’t sync', conflicts: 'Conflicts', pending: 'Waiting to upload' },
   notice: {
-    offline: 'You’re offline. Edits are saved here and upload when you’re back.',
+    offline: 'You’re offline. Edits are saved here and upload when you reconnect.',
     waitingForWifi: 'Sync is waiting for Wi-Fi. Edits are saved on this device.',
     authError: {
       onedrive: 'Sign in to OneDrive again to keep syncing. Your edits are safe on this device.',

@@ -3,6 +3,7 @@ export const vaults = {
   defaultName: 'My Notes',
   source: { onedrive: 'OneDrive', webdav: 'WebDAV', local: 'Files' },
   notSyncedYet: 'Not synced yet',
+  swipeHint: 'Swipe a vault to rename or disconnect it.',
   unavailable: 'Can’t open',
   openFailed:
     'Galpi couldn’t open this vault’s data on this device. Check for free storage or an app update.',
@@ -12,12 +13,11 @@ export const vaults = {
     message: 'Open a folder of Markdown files. Search and write offline. Nothing is converted.',
     emptyTitle: 'No vaults yet',
     emptyMessage: 'Connect OneDrive, a WebDAV server or a folder in Files.',
-    privacy: 'No account. No tracking. No ads.',
   },
   add: {
     title: 'Add a vault',
     subtitle: 'Where do your notes live?',
-    onedrive: 'Sign in and pick a folder',
+    onedrive: 'Sign in and choose a folder',
     webdav: 'Nextcloud, Synology or your server',
     local: 'On this device or iCloud Drive',
   },
@@ -25,9 +25,10 @@ export const vaults = {
     notConfigured: 'OneDrive isn’t set up in this build of Galpi: it has no Microsoft client ID.',
     wrongAccount:
       'This vault’s folder isn’t in that account. Sign in with the account you used before.',
+    wrongDirectory: 'This vault’s notes aren’t in that folder. Pick the folder you used before.',
     onedrive: 'Couldn’t sign in to Microsoft. Check your connection and try again.',
     webdav: 'Couldn’t save this vault. Please try again.',
-    local: 'Couldn’t open that folder. Please pick it again.',
+    local: 'Couldn’t open that folder. Please choose it again.',
   },
   webdav: {
     address: 'Server address',
@@ -60,12 +61,10 @@ export const vaults = {
   drivePicker: {
     title: 'Choose a folder',
     use: 'Use this folder',
-    itemCount_one: '{{count, number}} item',
-    itemCount_other: '{{count, number}} items',
     emptyTitle: 'No folders inside',
     emptyMessage: 'Use this folder if your notes are here, or go back.',
     loadFailed: 'Couldn’t reach OneDrive. Check your connection.',
-    footnote: 'Only the notes in this folder are kept on your device.',
+    footnote: 'Only this folder’s notes are kept on your device.',
   },
   indexing: {
     title: 'Reading your notes',
@@ -83,8 +82,6 @@ export const vaults = {
     switcher: 'Switch vault, {{name}}',
     menu: 'More',
     manage: 'Manage vaults',
-    quickOpen: 'Open a note by name',
-    deletedNotes: 'Recover deleted notes',
   },
   rename: {
     title: 'Rename vault',

@@ -19,7 +19,7 @@ export const note: Translation<typeof english> = {
   notices: {
     saveFailed: '저장하지 못했어요. 쓴 내용은 그대로 있어요. 기기의 저장 공간을 확인해 주세요.',
     conflictCopy: '다른 기기에서도 수정됐어요. 이 노트는 내 버전이에요.',
-    conflictOriginal: '내가 고친 내용은 사본으로 따로 저장했어요.',
+    conflictOriginal: '내가 수정한 내용은 사본으로 따로 저장했어요.',
     compare: '비교',
     deleted: '보관함에서 삭제된 노트예요.',
     keep: '다시 저장',
@@ -29,7 +29,7 @@ export const note: Translation<typeof english> = {
   openFailure: {
     missing: {
       title: '보관함에 없는 파일이에요',
-      message: '삭제되었거나 보관함 폴더 밖으로 옮겨졌어요.',
+      message: '삭제됐거나 보관함 폴더 밖으로 옮겨졌어요.',
     },
     notUtf8: {
       title: 'UTF-8 노트가 아니에요',
@@ -63,6 +63,7 @@ export const note: Translation<typeof english> = {
     bold: '굵게',
     italic: '기울임',
     strikethrough: '취소선',
+    table: '표',
     highlight: '형광펜',
     list: '글머리 기호 목록',
     numberedList: '번호 목록',
@@ -83,7 +84,7 @@ export const note: Translation<typeof english> = {
   suggestions: {
     label: '추천',
     create: '‘{{name}}’ 만들기',
-    createIn: '{{directory}}에 새 노트',
+    createIn: '{{directory}} 폴더에 새 노트',
     createAtRoot: '새 노트',
     noteCount_other: '노트 {{count, number}}개',
   },
@@ -142,10 +143,10 @@ export const note: Translation<typeof english> = {
     title: '버전 기록',
     retention: '이전 버전은 이 기기에 {{dayCount}}일 동안 보관해요.',
     emptyTitle: '이전 버전이 없어요',
-    emptyMessage: '이 기기나 다른 기기에서 노트를 고치면 그 전의 내용이 여기에 남아요.',
+    emptyMessage: '이 기기나 다른 기기에서 노트를 수정하면 그 전의 내용이 여기에 남아요.',
     reasons: {
       edited: '편집하기 전',
-      synced: '다른 곳에서 바뀌기 전',
+      synced: '다른 기기에서 바뀌기 전',
       deleted: '삭제되기 전',
       restored: '버전을 복원하기 전',
       resolved: '충돌을 해결하기 전',
@@ -160,14 +161,15 @@ export const note: Translation<typeof english> = {
   },
   deleted: {
     title: '삭제된 노트',
-    retention: '다른 기기에서 지웠거나 휴지통에서 비운 노트를 {{dayCount}}일 동안 보관해요.',
-    emptyTitle: '되살릴 노트가 없어요',
-    restore: '노트 되살리기',
-    restored: '‘{{name}}’ 노트를 되살렸어요',
+    retention: '다른 기기에서 삭제했거나 휴지통에서 비운 노트를 {{dayCount}}일 동안 보관해요.',
+    emptyTitle: '복구할 노트가 없어요',
+    restore: '노트 복구',
+    restored: '‘{{name}}’ 노트를 복구했어요',
   },
   preview: {
     label: '미리 보기',
-    differences: '다른 부분',
+    emptyLine: '(빈 줄)',
+    differences: '차이점',
     notUtf8: 'UTF-8이 아닌 내용은 보여 줄 수 없지만 그대로 남길 수는 있어요.',
     unchangedLines_other: '같은 내용 {{count, number}}줄 보기',
   },
@@ -175,7 +177,7 @@ export const note: Translation<typeof english> = {
     title: '버전 비교',
     mine: '내 버전 · 이 기기',
     theirs: '다른 버전 · 다른 기기',
-    mergeable: '고친 부분이 겹치지 않아서 하나로 합칠 수 있어요.',
+    mergeable: '수정한 부분이 겹치지 않아서 하나로 합칠 수 있어요.',
     overlapping: '자동으로 합칠 수 없어요. 고르지 않은 버전은 버전 기록에 남아요.',
     merged: '합친 결과',
     resolve: '충돌 해결',

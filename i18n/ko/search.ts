@@ -17,7 +17,7 @@ export const search: Translation<typeof english> = {
   results: '검색 결과',
   resultCount_other: '결과 {{count, number}}개',
   transcript: '녹취록',
-  incomplete: '아직 읽지 못한 노트가 있어 일부 결과만 보여요.',
+  incomplete: '아직 가져오지 못한 노트가 있어 일부 결과만 보여요.',
   noResultsTitle: '찾는 노트가 없어요',
   noResultsMessage: '맞춤법을 확인하거나 더 짧은 검색어로 찾아보세요.',
   noResultsWithOptionsMessage: '위의 옵션이 검색 범위를 좁히고 있어요.',

@@ -25,7 +25,7 @@ export const settings: Translation<typeof english> = {
     sourceModeDescription: 'VoiceOver로 편집할 때 좋아요',
     noteSettingsDescription: '새 노트, 데일리 노트, 템플릿',
     deletedNotes: '삭제된 노트 복구',
-    deletedNotesDescription: '이 기기에 남아 있는 버전에서 되살려요',
+    deletedNotesDescription: '이 기기에 남아 있는 버전으로 복구해요',
   },
   recording: {
     title: '녹음',
@@ -121,7 +121,7 @@ export const settings: Translation<typeof english> = {
     markdownLinks: '마크다운 링크 사용',
     markdownLinksDescription: '[[제목]] 대신 [제목](제목.md)',
     indentsWithTab: '탭으로 들여쓰기',
-    indentsWithTabDescription: '끄면 공백으로 들여 써요',
+    indentsWithTabDescription: '끄면 공백으로 들여쓰기해요',
     dailyNotes: '데일리 노트',
     dailyNoteDirectory: '데일리 노트 폴더',
     dailyNoteFormat: '데일리 노트 이름',
@@ -139,6 +139,6 @@ export const settings: Translation<typeof english> = {
     addExcluded: '제외할 폴더 추가',
     addExcludedConfirm: '제외',
     removeExcluded: '{{path}} 다시 검색에 포함',
-    missingDirectory: '이 보관함에 그런 이름의 폴더가 없어요.',
+    missingDirectory: '보관함에 없는 폴더예요. 이름을 확인해 주세요.',
   },
 };

@@ -9,11 +9,11 @@ export const sync: Translation<typeof english> = {
   syncedAt: '{{time}} 동기화됨',
   lastSyncedAt: '마지막 동기화: {{time}}',
   pendingCount_other: '업로드 대기 {{count, number}}개',
-  downloadedCount_other: '파일 {{count, number}}개 받음',
+  downloadedCount_other: '파일 {{count, number}}개 내려받음',
   remainingCount_other: '외 {{count, number}}개',
   progress: {
-    downloading: '받는 중 {{current, number}}/{{total, number}}',
-    uploading: '올리는 중 {{current, number}}/{{total, number}}',
+    downloading: '내려받는 중 {{current, number}}/{{total, number}}',
+    uploading: '업로드 중 {{current, number}}/{{total, number}}',
   },
   label: {
     authError: '재연결 필요',
@@ -30,7 +30,7 @@ export const sync: Translation<typeof english> = {
   upToDate: '모두 최신 상태예요',
   sections: { failures: '동기화하지 못한 항목', conflicts: '충돌', pending: '업로드 대기 중' },
   notice: {
-    offline: '오프라인이에요. 수정한 내용은 기기에 저장했다가 연결되면 올려요.',
+    offline: '오프라인이에요. 수정한 내용은 기기에 저장했다가 연결되면 업로드해요.',
     waitingForWifi: 'Wi-Fi에 연결되면 동기화해요. 수정한 내용은 기기에 저장돼요.',
     authError: {
       onedrive:
@@ -42,15 +42,15 @@ export const sync: Translation<typeof english> = {
     needsConfirmation: '보관함 폴더에서 많은 파일이 갑자기 사라져 동기화를 멈췄어요.',
     failures_other: '항목 {{count, number}}개를 동기화하지 못했어요.',
     conflicts_other: '노트 {{count, number}}개가 두 곳에서 수정됐어요. 두 버전 모두 보관했어요.',
-    paused: '아직 읽지 않은 노트가 있어요.',
-    review: '확인',
+    paused: '아직 가져오지 못한 노트가 있어요.',
+    review: '살펴보기',
   },
   massDeletion: {
     title_other: '파일 {{count, number}}개가 사라졌어요',
     message:
-      '직접 삭제했다면 이 기기에서도 지우고, 아니라면 이 기기의 노트로 되살리세요. 드라이브 연결이 잠시 끊긴 것이라면 창을 닫고 나중에 다시 동기화하면 돼요.',
-    keep: '노트 되살리기',
-    delete: '이 기기에서도 지우기',
+      '직접 삭제했다면 이 기기에서도 삭제하고, 아니라면 이 기기의 노트로 복구하세요. 드라이브 연결이 잠시 끊긴 것이라면 창을 닫고 나중에 다시 동기화하면 돼요.',
+    keep: '노트 복구',
+    delete: '이 기기에서도 삭제',
   },
   error: {
     unauthorized: '다시 로그인해야 해요.',

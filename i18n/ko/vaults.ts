@@ -6,6 +6,7 @@ export const vaults: Translation<typeof english> = {
   defaultName: '내 노트',
   source: { onedrive: 'OneDrive', webdav: 'WebDAV', local: '파일' },
   notSyncedYet: '아직 동기화 전',
+  swipeHint: '왼쪽으로 밀면 이름 변경, 연결 해제를 할 수 있어요.',
   unavailable: '열 수 없음',
   openFailed:
     '이 기기에 있는 보관함 데이터를 열지 못했어요. 저장 공간이나 앱 업데이트를 확인해 주세요.',
@@ -15,7 +16,6 @@ export const vaults: Translation<typeof english> = {
     message: '마크다운 폴더를 열어 오프라인에서도 찾고 쓰세요. 파일은 변환하지 않아요.',
     emptyTitle: '아직 보관함이 없어요',
     emptyMessage: 'OneDrive, WebDAV 서버, 파일 앱의 폴더를 연결해 보세요.',
-    privacy: '계정도, 추적도, 광고도 없어요.',
   },
   add: {
     title: '보관함 추가',
@@ -27,6 +27,7 @@ export const vaults: Translation<typeof english> = {
   connectError: {
     notConfigured: '이 빌드에는 Microsoft 클라이언트 ID가 없어서 OneDrive를 쓸 수 없어요.',
     wrongAccount: '이 계정에는 보관함 폴더가 없어요. 전에 쓰던 계정으로 로그인해 주세요.',
+    wrongDirectory: '이 폴더에는 보관함의 노트가 없어요. 전에 쓰던 폴더를 선택해 주세요.',
     onedrive: 'Microsoft에 로그인하지 못했어요. 연결을 확인하고 다시 시도해 주세요.',
     webdav: '보관함을 저장하지 못했어요. 다시 시도해 주세요.',
     local: '폴더를 열지 못했어요. 다시 선택해 주세요.',
@@ -46,7 +47,7 @@ export const vaults: Translation<typeof english> = {
     failure: {
       unauthorized: '사용자 이름 또는 비밀번호가 맞지 않아요',
       unsupportedAuthentication:
-        '서버가 Basic 인증을 받지 않아요. 서버의 WebDAV 설정에서 켜 주세요.',
+        '서버가 Basic 인증을 허용하지 않아요. 서버의 WebDAV 설정에서 켜 주세요.',
       forbidden: '이 계정에는 폴더를 열 권한이 없어요.',
       unreachable:
         '서버에 연결할 수 없어요. 주소와 네트워크를 확인해 주세요. 집이나 회사 안의 서버라면 설정에서 갈피의 로컬 네트워크 접근을 허용해야 해요.',
@@ -60,7 +61,6 @@ export const vaults: Translation<typeof english> = {
   drivePicker: {
     title: '폴더 선택',
     use: '이 폴더 사용',
-    itemCount_other: '항목 {{count, number}}개',
     emptyTitle: '하위 폴더가 없어요',
     emptyMessage: '노트가 여기에 있다면 이 폴더를 사용하세요.',
     loadFailed: 'OneDrive에 연결하지 못했어요. 네트워크를 확인해 주세요.',
@@ -82,8 +82,6 @@ export const vaults: Translation<typeof english> = {
     switcher: '보관함 전환, {{name}}',
     menu: '더 보기',
     manage: '보관함 관리',
-    quickOpen: '이름으로 노트 열기',
-    deletedNotes: '삭제된 노트 복구',
   },
   rename: {
     title: '보관함 이름 변경',

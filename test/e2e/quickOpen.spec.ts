@@ -28,7 +28,7 @@ test('creates a note with a title that no note has', async ({ app, server }) => 
 test('passes the text on to the full-text search', async ({ app }) => {
   await app.getSheet().getByRole('searchbox').fill('schedule');
 
-  await app.getRow('Search all text for “schedule”').click();
+  await app.getRow('Search for “schedule”').click();
 
   await expect(app.getText('1 result')).toBeVisible();
 });

@@ -113,7 +113,7 @@ test('Undo restores a recording that was moved to the trash', async ({ app, serv
   await recording.recordLines(['Budget']);
   await recording.openRecordings();
   await recording.openRecordingActions();
-  await app.getButton('Move to trash').click();
+  await app.getButton('Move to Trash').click();
   await expect(recording.getSlider()).toBeHidden();
 
   await app.getButton('Undo').click();
