@@ -8,11 +8,12 @@ interface LoggedStatement {
   sql: string;
   /** Undefined for a script. */
   parameters?: readonly SqlValue[];
+  durationMs: number;
 }
 
 const SNAPSHOT_KEY = 'snapshot';
-const SNAPSHOT_IDLE_DELAY_MS = 3000;
-const MIN_COMMITS_PER_SNAPSHOT = 100;
+/** Bounds the time that a reload spends replaying the log. */
+const MAX_LOG_DURATION_MS = 2000;
 
 export function createDatabaseStore(databaseName: string): UseStore {
   return createStore(`galpi-sqlite-${databaseName}`, 'records');
@@ -28,7 +29,7 @@ export class PersistentSqlConnection implements SqlConnection {
   private readonly connectionPragmas = new Set<string>();
   private openTransaction: LoggedStatement[] | null = null;
   private commitCount = 0;
-  private snapshotTimer?: ReturnType<typeof setTimeout>;
+  private logDurationMs = 0;
 
   static async open(sqlJs: SqlJsStatic, databaseName: string) {
     const store = createDatabaseStore(databaseName);
@@ -47,32 +48,37 @@ export class PersistentSqlConnection implements SqlConnection {
   }
 
   async runScript(sql: string) {
+    const startTime = performance.now();
     await this.connection.runScript(sql);
     if (sql.startsWith('BEGIN')) {
       this.openTransaction = [];
     } else if (sql === 'COMMIT' || sql === 'ROLLBACK') {
-      if (sql === 'COMMIT' && this.openTransaction?.length) this.logCommit(this.openTransaction);
+      const statements = this.openTransaction ?? [];
       this.openTransaction = null;
+      if (sql === 'COMMIT' && statements.length > 0) await this.saveCommit(statements);
     } else {
       if (!this.openTransaction && sql.startsWith('PRAGMA')) this.connectionPragmas.add(sql);
-      this.logStatement({ sql });
+      await this.logStatement({ sql, durationMs: performance.now() - startTime });
     }
   }
 
   async runStatement(sql: string, parameters: readonly SqlValue[] = []) {
+    const startTime = performance.now();
     const result = await this.connection.runStatement(sql, parameters);
-    this.logStatement({ sql, parameters });
+    await this.logStatement({ sql, parameters, durationMs: performance.now() - startTime });
     return result;
   }
 
   async selectRows<Row>(sql: string, parameters: readonly SqlValue[] = []) {
+    const startTime = performance.now();
     const rows = await this.connection.selectRows<Row>(sql, parameters);
-    if (sql.includes('RETURNING')) this.logStatement({ sql, parameters });
+    if (sql.includes('RETURNING')) {
+      await this.logStatement({ sql, parameters, durationMs: performance.now() - startTime });
+    }
     return rows;
   }
 
   async close() {
-    clearTimeout(this.snapshotTimer);
     await this.connection.close();
     this.database.close();
   }
@@ -90,32 +96,38 @@ export class PersistentSqlConnection implements SqlConnection {
           : this.connection.runScript(sql));
       }
       if (isTransaction) this.database.exec('COMMIT');
+      this.countCommit(statements);
     }
-    this.commitCount = commits.length;
   }
 
-  private logStatement(statement: LoggedStatement) {
+  private async logStatement(statement: LoggedStatement) {
     if (this.openTransaction) this.openTransaction.push(statement);
-    else this.logCommit([statement]);
+    else await this.saveCommit([statement]);
   }
 
-  private logCommit(statements: LoggedStatement[]) {
-    // IndexedDB applies writes to one store in the order in which they were requested.
-    void set(this.commitCount++, statements, this.store);
-    clearTimeout(this.snapshotTimer);
-    if (this.commitCount >= MIN_COMMITS_PER_SNAPSHOT) {
-      this.snapshotTimer = setTimeout(() => this.saveSnapshot(), SNAPSHOT_IDLE_DELAY_MS);
-    }
+  private countCommit(statements: LoggedStatement[]) {
+    this.commitCount++;
+    for (const { durationMs } of statements) this.logDurationMs += durationMs;
   }
 
-  private saveSnapshot() {
-    if (this.openTransaction) return;
+  private async saveCommit(statements: LoggedStatement[]) {
+    await set(this.commitCount, statements, this.store);
+    this.countCommit(statements);
+    if (this.logDurationMs > MAX_LOG_DURATION_MS) await this.replaceLogWithSnapshot();
+  }
+
+  private async replaceLogWithSnapshot() {
     const snapshot = new Blob([this.database.export() as Uint8Array<ArrayBuffer>]);
-    void this.store('readwrite', (records) => {
+    const pragmas = [...this.connectionPragmas].map((sql) => ({ sql, durationMs: 0 }));
+    for (const { sql } of pragmas) this.database.exec(sql);
+    await this.store('readwrite', (records) => {
       records.clear();
       records.put(snapshot, SNAPSHOT_KEY);
+      // A replay needs them too: `foreign_keys` decides what a DELETE removes.
+      pragmas.forEach((pragma, index) => records.put([pragma], index));
+      return promisifyRequest(records.transaction);
     });
-    this.commitCount = 0;
-    for (const sql of this.connectionPragmas) void this.runScript(sql);
+    this.commitCount = pragmas.length;
+    this.logDurationMs = 0;
   }
 }

@@ -11,6 +11,7 @@ import { MICROSOFT_TEST_CLIENT_ID } from '../testLogins';
 import { lifecycle, networkMonitor } from './browserEvents';
 import { BrowserSandbox } from './BrowserSandbox';
 import { DragRefreshControl } from './DragRefreshControl';
+import { FailableSqliteProvider } from './FailableSqliteProvider';
 import { IframeHost } from './IframeHost';
 import { KeyCommandHost } from './KeyCommandHost';
 import { PersistentMap } from './PersistentMap';
@@ -23,22 +24,29 @@ export async function createPreviewPlatform(): Promise<DevicePlatform> {
   const { graph, directoryAccess } = await createSampleSources(sandbox);
   const audio = createBrowserAudioEngine(sandbox);
   const speech = createSampleSpeechRecognizer();
-  const sendBrowserRequest = createRequestSender((url, init) => fetch(url, init));
+  const sqliteCounters = { callCount: 0, selectedRowCount: 0 };
+  const sqlite = new FailableSqliteProvider(createSqliteProvider(sqliteCounters));
+  const sendBrowserRequest = createRequestSender((url, init) =>
+    fetch(url, { ...init, cache: 'no-store' }),
+  );
 
   function sendRequest(request: HttpRequest) {
     graph.isOffline = !navigator.onLine;
     return graph.isGraphUrl(request.url) ? graph.sendRequest(request) : sendBrowserRequest(request);
   }
 
-  // Lets a developer's console or an end-to-end test act as another device or revoke access.
-  Object.assign(window, { previewFakes: { graph, directoryAccess, sandbox, audio, speech } });
+  // Lets a developer's console or an end-to-end test act as another device, cause a failure
+  // or count SQLite calls.
+  Object.assign(window, {
+    previewFakes: { graph, directoryAccess, sandbox, audio, speech, sqlite, sqliteCounters },
+  });
 
   return {
     appVersion: appConfig.version,
     microsoftClientId: MICROSOFT_TEST_CLIENT_ID,
     getPreferredLanguages: () => [...navigator.languages],
     createUuid: () => crypto.randomUUID(),
-    sqlite: await createSqliteProvider(),
+    sqlite,
     sandbox,
     preferences: new InMemoryKeyValueStore(await PersistentMap.load('preferences')),
     keychain: new InMemoryKeyValueStore(await PersistentMap.load('keychain')),

@@ -1,17 +1,17 @@
 import { Asset } from 'expo-asset';
 import { clear } from 'idb-keyval';
-import initSqlJs from 'sql.js';
 import sqliteWasm from 'sql.js/dist/sql-wasm-browser.wasm';
 
 import type { SqliteProvider } from '@/platform/sqlite';
 
-import { createDatabaseStore, PersistentSqlConnection } from './PersistentSqlConnection';
+import { createDatabaseStore } from './PersistentSqlConnection';
+import { WorkerSqlConnection, type SqliteCounters } from './WorkerSqlConnection';
 
 /** expo-sqlite's web build has no full-text search, so the preview uses sql.js. */
-export async function createSqliteProvider(): Promise<SqliteProvider> {
-  const sqlJs = await initSqlJs({ locateFile: () => Asset.fromModule(sqliteWasm).uri });
+export function createSqliteProvider(counters: SqliteCounters): SqliteProvider {
+  const wasmUrl = Asset.fromModule(sqliteWasm).uri;
   return {
-    openDatabase: (databaseName) => PersistentSqlConnection.open(sqlJs, databaseName),
+    openDatabase: (databaseName) => WorkerSqlConnection.open(databaseName, wasmUrl, counters),
     deleteDatabase: (databaseName) => clear(createDatabaseStore(databaseName)),
   };
 }
