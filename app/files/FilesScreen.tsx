@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -24,8 +23,7 @@ import type { FilesScreenProps } from '@/hooks/navigation/useAppNavigation';
 export function FilesScreen({ route }: FilesScreenProps<'Directory'>) {
   const { directoryPath } = route.params;
   const isRoot = directoryPath === '';
-  // Otherwise every autosave in an editor above this screen would read the whole directory again.
-  const query = useDirectoryListing(directoryPath, { isPaused: !useIsFocused() });
+  const query = useDirectoryListing(directoryPath);
   const listing = query.data;
   const { entries, items } = useMemo(() => {
     const groups = listing ? [listing.directories, listing.notes, listing.attachments] : [];

@@ -81,7 +81,7 @@ export function TrashScreen() {
           <>
             <ScreenTitle
               title={t('files.trash.title')}
-              caption={query.data && t('files.itemCount', { count: items.length })}
+              caption={items.length > 0 ? t('files.itemCount', { count: items.length }) : undefined}
               trailing={<EmptyTrashButton itemCount={items.length} />}
             />
             <SyncNotice />

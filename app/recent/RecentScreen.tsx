@@ -23,11 +23,14 @@ const MAX_RECENT_NOTE_COUNT = 100;
 export function RecentScreen() {
   const { t } = useTranslation();
   const { createUntitledNote } = useCreateNote();
-  const query = useVaultQuery(['recentItems'], async ({ recents }) =>
-    createRecentItems(
-      await recents.listPinnedNotes(),
-      await recents.listRecentNotes(MAX_RECENT_NOTE_COUNT),
-    ),
+  const query = useVaultQuery(
+    ['recentItems'],
+    async ({ recents }) =>
+      createRecentItems(
+        await recents.listPinnedNotes(),
+        await recents.listRecentNotes(MAX_RECENT_NOTE_COUNT),
+      ),
+    { refreshOn: ['entriesChanged', 'metadataChanged'] },
   );
   const items = query.data ?? [];
 

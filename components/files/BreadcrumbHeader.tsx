@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { BackButton } from '@/components/ui/BackButton';
+import { HeaderFade } from '@/components/ui/HeaderFade';
 import { layout, spacing } from '@/constants/spacing';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 
@@ -10,13 +11,16 @@ import { Breadcrumbs } from './Breadcrumbs';
 export function BreadcrumbHeader({ segments }: { segments: readonly string[] }) {
   const navigation = useAppNavigation();
   return (
-    <View style={styles.header}>
-      <BackButton />
-      <Breadcrumbs
-        segments={segments}
-        onSelectAncestor={(depth) => navigation.pop(segments.length - depth)}
-      />
-    </View>
+    <>
+      <View style={styles.header}>
+        <BackButton />
+        <Breadcrumbs
+          segments={segments}
+          onSelectAncestor={(depth) => navigation.pop(segments.length - depth)}
+        />
+      </View>
+      <HeaderFade />
+    </>
   );
 }
 

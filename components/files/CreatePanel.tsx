@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { radii, spacing } from '@/constants/spacing';
 import { durationsMs } from '@/constants/theme';
 import { BAR_MAX_FONT_SCALE } from '@/constants/typography';
+import { useIsCompactHeight } from '@/hooks/useIsCompactHeight';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 interface CreatePanelProps {
@@ -15,14 +16,15 @@ interface CreatePanelProps {
   onSelect(action: Action): void;
 }
 
-/** The two columns of tiles above the open create button. */
+/** The tiles above the open create button: two columns, or one row in a short window. */
 export function CreatePanel({ actions, onSelect }: CreatePanelProps) {
   const styles = useStyles();
+  const isSingleRow = useIsCompactHeight();
   return (
     <Animated.View
       entering={FadeInDown.duration(durationsMs.sheetEnter)}
       exiting={FadeOut.duration(durationsMs.sheetExit)}
-      style={styles.panel}
+      style={[styles.panel, isSingleRow && styles.singleRowPanel]}
     >
       <View style={styles.grid}>
         {actions.map((action) => (
@@ -30,7 +32,7 @@ export function CreatePanel({ actions, onSelect }: CreatePanelProps) {
             key={action.label}
             aria-label={action.label}
             onPress={() => onSelect(action)}
-            style={styles.tile}
+            style={[styles.tile, isSingleRow && styles.singleRowTile]}
           >
             {action.icon && <IconTile icon={action.icon} />}
             <Text
@@ -72,5 +74,7 @@ const useStyles = createThemedStyles(({ colors, floatingShadow }) => ({
     borderColor: colors.cardBorder,
     backgroundColor: colors.card,
   },
+  singleRowPanel: { maxWidth: 620 },
+  singleRowTile: { flexBasis: 0 },
   label: { textAlign: 'center' },
 }));

@@ -1,7 +1,7 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowDownAZ from 'lucide-react-native/icons/arrow-down-a-z';
 import Clock from 'lucide-react-native/icons/clock';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PickerSheet } from '@/components/ui/PickerSheet';
@@ -16,7 +16,8 @@ const SORT_OPTIONS = [
   { value: 'modified', icon: Clock },
 ] as const;
 
-function SortButton() {
+/** Memoised, because the caption beside it changes many times a second during a sync. */
+const SortButton = memo(function SortButton() {
   const { t } = useTranslation();
   const sort = useSettingsStore((settings) => settings.fileSort);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
@@ -44,7 +45,7 @@ function SortButton() {
       />
     </>
   );
-}
+});
 
 interface DirectoryTitleProps {
   directoryPath: string;

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
@@ -20,18 +21,16 @@ interface EntryRowProps extends Partial<ListRowProps> {
   showsParentName?: boolean;
 }
 
-/** A note, attachment or directory, with its preview, size, counts or sync status. */
-export function EntryRow({
+const EntryRowContent = memo(function EntryRowContent({
   entry,
-  pageEntryIds,
+  preview,
   showsParentName,
   isSelected,
   ...rowProps
-}: EntryRowProps) {
+}: Omit<EntryRowProps, 'pageEntryIds'> & { preview: string | undefined }) {
   const { t } = useTranslation();
   const formatters = useFormatters();
   const paneEntryId = usePaneEntryId();
-  const preview = useNotePreview(entry, pageEntryIds);
   const hasSyncFailure = useSyncValue(useVault(), ({ failures }) =>
     failures.some(({ path }) => path === entry.path),
   );
@@ -50,4 +49,11 @@ export function EntryRow({
       {...rowProps}
     />
   );
+});
+
+/** A note, attachment or directory, with its preview, size, counts or sync status. */
+export function EntryRow({ pageEntryIds, ...contentProps }: EntryRowProps) {
+  // A query renders its component whenever the screen's focus changes; the content is spared.
+  const preview = useNotePreview(contentProps.entry, pageEntryIds);
+  return <EntryRowContent {...contentProps} preview={preview} />;
 }

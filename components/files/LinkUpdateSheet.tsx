@@ -12,8 +12,10 @@ import { useVaultQuery } from '@/hooks/vaults/useVaultQuery';
 export function LinkUpdateSheet() {
   const { t } = useTranslation();
   const { fileTasks } = useVault();
-  const { data: offer } = useVaultQuery(['linkUpdateOffer'], (vault) =>
-    vault.fileTasks.getLinkUpdateOffer(),
+  const { data: offer } = useVaultQuery(
+    ['linkUpdateOffer'],
+    (vault) => vault.fileTasks.getLinkUpdateOffer(),
+    { refreshOn: ['metadataChanged'] },
   );
   // Closes the sheet before the query has been refetched.
   const [answeredOffer, setAnsweredOffer] = useState<typeof offer>(null);

@@ -8,7 +8,7 @@ import { FloatingBar } from '@/components/ui/FloatingBar';
 import { Icon } from '@/components/ui/Icon';
 import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
-import { iconSizes, spacing } from '@/constants/spacing';
+import { iconSizes, layout, spacing } from '@/constants/spacing';
 import { BAR_MAX_FONT_SCALE } from '@/constants/typography';
 import { useEntryActions } from '@/hooks/files/useEntryActions';
 import type { EntrySelection } from '@/hooks/files/useEntrySelection';
@@ -72,6 +72,7 @@ export function SelectionBar({ selection }: { selection: EntrySelection }) {
 const useStyles = createThemedStyles(({ colors }) => ({
   button: {
     flex: 1,
+    minHeight: layout.touchTarget,
     alignSelf: 'stretch',
     flexDirection: 'row',
     alignItems: 'center',

@@ -2,6 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { HeaderFade } from '@/components/ui/HeaderFade';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
@@ -13,26 +14,29 @@ export function SelectionHeader({ selection }: { selection: EntrySelection }) {
   const { t } = useTranslation();
   const { selectedEntries, isAllSelected, toggleAll, endSelection } = selection;
   return (
-    <View style={styles.header}>
-      <IconButton
-        icon={X}
-        variant="muted"
-        label={t('files.selection.cancel')}
-        onPress={endSelection}
-      />
-      <Text
-        role="heading"
-        variant="section"
-        maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
-        style={styles.count}
-      >
-        {t('files.selection.count', { count: selectedEntries.length })}
-      </Text>
-      <TextButton
-        label={t(isAllSelected ? 'files.selection.deselectAll' : 'files.selection.selectAll')}
-        onPress={toggleAll}
-      />
-    </View>
+    <>
+      <View style={styles.header}>
+        <IconButton
+          icon={X}
+          variant="muted"
+          label={t('files.selection.cancel')}
+          onPress={endSelection}
+        />
+        <Text
+          role="heading"
+          variant="section"
+          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+          style={styles.count}
+        >
+          {t('files.selection.count', { count: selectedEntries.length })}
+        </Text>
+        <TextButton
+          label={t(isAllSelected ? 'files.selection.deselectAll' : 'files.selection.selectAll')}
+          onPress={toggleAll}
+        />
+      </View>
+      <HeaderFade />
+    </>
   );
 }
 

@@ -8,8 +8,10 @@ import { useVaultQuery } from '@/hooks/vaults/useVaultQuery';
 export function TrashLinkRow() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { data: itemCount } = useVaultQuery(['trashItemCount'], (vault) =>
-    vault.trash.countItems(),
+  const { data: itemCount } = useVaultQuery(
+    ['trashItemCount'],
+    (vault) => vault.trash.countItems(),
+    { refreshOn: ['entriesChanged'] },
   );
   const countLabel = itemCount ? t('files.itemCount', { count: itemCount }) : t('files.noItems');
 

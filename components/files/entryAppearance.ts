@@ -1,11 +1,12 @@
 import type { TFunction } from 'i18next';
 import type { LucideIcon } from 'lucide-react-native';
 import AudioLines from 'lucide-react-native/icons/audio-lines';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import File from 'lucide-react-native/icons/file';
 import FileText from 'lucide-react-native/icons/file-text';
 import Folder from 'lucide-react-native/icons/folder';
+import GitCompare from 'lucide-react-native/icons/git-compare';
 import Image from 'lucide-react-native/icons/image';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
 import type { ListRowProps } from '@/components/ui/ListRow';
 import type { Formatters } from '@/i18n/formatters';
@@ -54,11 +55,11 @@ export function getEntryStatus(
 ): Pick<ListRowProps, 'icon' | 'iconTone' | 'subtitle' | 'subtitleColor'> | null {
   if (hasSyncFailure) {
     const subtitle = t('files.status.syncFailed');
-    return { icon: TriangleAlert, iconTone: 'error', subtitle, subtitleColor: 'error' };
+    return { icon: CircleAlert, iconTone: 'error', subtitle, subtitleColor: 'error' };
   }
   if (entry.isConflictCopy) {
     const subtitle = t('files.status.conflict');
-    return { icon: TriangleAlert, iconTone: 'warning', subtitle, subtitleColor: 'warning' };
+    return { icon: GitCompare, iconTone: 'warning', subtitle, subtitleColor: 'warning' };
   }
   if (entry.isUploadPending) {
     return { subtitle: t('files.status.uploadPending'), subtitleColor: 'warning' };

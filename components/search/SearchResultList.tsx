@@ -1,7 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useEffect, useRef } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,7 +12,7 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { VirtualList } from '@/components/ui/VirtualList';
 import { spacing } from '@/constants/spacing';
 import { useTabBarInset } from '@/hooks/navigation/useTabBar';
-import { useSearchMatches } from '@/hooks/search/useSearchResults';
+import { useSearchMatches, type SearchMatches } from '@/hooks/search/useSearchResults';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { resetSearch, useSearchStore } from '@/store/useSearchStore';
 import { useSettingsStore } from '@/store/useSettingsStore';
@@ -38,28 +38,19 @@ function NoResults() {
   );
 }
 
-export function SearchResultList() {
+/** Memoised, so that a keystroke renders no row until its matches arrive. */
+const MatchList = memo(function MatchList({ matches }: { matches: SearchMatches }) {
   const { t } = useTranslation();
-  const { query, isTitleOnly, isExactPhrase } = useSearchStore();
-  const sort = useSettingsStore((settings) => settings.searchSort);
-  const {
-    data: matches,
-    isError,
-    refetch,
-  } = useSearchMatches(query, { titleOnly: isTitleOnly, exact: isExactPhrase, sort });
   const paddingBottom = useTabBarInset();
-  const countLabel = t('search.resultCount', { count: matches?.entryIds.length ?? 0 });
-  useAnnouncement(matches && countLabel);
+  const countLabel = t('search.resultCount', { count: matches.entryIds.length });
+  useAnnouncement(countLabel);
 
   const listRef = useRef<FlashListRef<number>>(null);
   useScrollToTop(listRef);
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [matches?.searchKey]);
+  }, [matches.searchKey]);
 
-  if (isError)
-    return <ErrorState title={t('search.failedTitle')} onRetry={refetch} style={styles.error} />;
-  if (!matches) return <LoadingState />;
   return (
     <View role="region" aria-label={t('search.results')} style={styles.results}>
       <VirtualList
@@ -82,6 +73,22 @@ export function SearchResultList() {
       />
     </View>
   );
+});
+
+export function SearchResultList() {
+  const { t } = useTranslation();
+  const { query, isTitleOnly, isExactPhrase } = useSearchStore();
+  const sort = useSettingsStore((settings) => settings.searchSort);
+  const {
+    data: matches,
+    isError,
+    refetch,
+  } = useSearchMatches(query, { titleOnly: isTitleOnly, exact: isExactPhrase, sort });
+
+  if (isError)
+    return <ErrorState title={t('search.failedTitle')} onRetry={refetch} style={styles.error} />;
+  if (!matches) return <LoadingState />;
+  return <MatchList matches={matches} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,5 +1,6 @@
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import Folder from 'lucide-react-native/icons/folder';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
@@ -64,25 +65,37 @@ function ResultSummary({ result }: { result: SearchResult }) {
   );
 }
 
+interface ResultButtonProps {
+  result: SearchResult;
+  terms: readonly string[];
+}
+
+const ResultButton = memo(function ResultButton({ result, terms }: ResultButtonProps) {
+  const styles = useStyles();
+  const paneEntryId = usePaneEntryId();
+  const { openResult } = useSearchActions();
+  return (
+    <RowPressable
+      isSelected={result.entryId === paneEntryId}
+      style={styles.row}
+      onPress={() => {
+        Keyboard.dismiss();
+        openResult(result, terms);
+      }}
+    >
+      <ResultSummary result={result} />
+    </RowPressable>
+  );
+});
+
 export function SearchResultRow({ matches, index }: { matches: SearchMatches; index: number }) {
   const styles = useStyles();
   const result = useSearchResult(matches, index);
-  const paneEntryId = usePaneEntryId();
-  const { openResult } = useSearchActions();
 
   return (
     <CardRow {...getRowPosition(index, matches.entryIds.length)}>
       {result ? (
-        <RowPressable
-          isSelected={result.entryId === paneEntryId}
-          style={styles.row}
-          onPress={() => {
-            Keyboard.dismiss();
-            openResult(result, matches.terms);
-          }}
-        >
-          <ResultSummary result={result} />
-        </RowPressable>
+        <ResultButton result={result} terms={matches.terms} />
       ) : (
         <View style={styles.skeleton}>
           <View style={[styles.skeletonLine, { width: '45%' }]} />

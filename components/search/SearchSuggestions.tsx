@@ -86,8 +86,10 @@ function Tags({ tags }: { tags: readonly { name: string; noteCount: number }[] }
 export function SearchSuggestions() {
   const { t } = useTranslation();
   const paddingBottom = useTabBarInset();
-  const { data: queries } = useVaultQuery(['recentSearches'], (vault) =>
-    vault.recentSearches.listSearches(),
+  const { data: queries } = useVaultQuery(
+    ['recentSearches'],
+    (vault) => vault.recentSearches.listSearches(),
+    { refreshOn: ['metadataChanged'] },
   );
   const { data: tags } = useVaultQuery(['tags'], (vault) => vault.tags.listTags());
 

@@ -8,10 +8,13 @@ import type { VaultEntry } from '@/services/files/fileStore';
  * long list reads only the pages that are on screen.
  */
 export function useNotePreview(entry: VaultEntry, pageEntryIds: readonly number[]) {
-  const previews = useVaultQuery(
+  return useVaultQuery(
     ['previews', pageEntryIds.join()],
     (vault) => vault.index.getPreviews(pageEntryIds),
-    { placeholderData: keepPreviousData },
-  );
-  return previews.data?.get(entry.id);
+    {
+      refreshOn: ['indexChanged'],
+      placeholderData: keepPreviousData,
+      select: (previews) => previews.get(entry.id),
+    },
+  ).data;
 }

@@ -43,7 +43,7 @@ export function useSearchResult(
   const { data: laterPage } = useVaultQuery(
     ['searchPage', pageIds, terms],
     ({ search }) => search.getResults(pageIds, terms),
-    { enabled: !isFirstPage },
+    { enabled: !isFirstPage, refreshOn: ['entriesChanged', 'indexChanged'] },
   );
   return (isFirstPage ? firstPage : laterPage)?.find(({ entryId }) => entryId === entryIds[index]);
 }
