@@ -1,8 +1,6 @@
-import { encodeText } from '@/services/files/bytes';
 import type { VaultEntry } from '@/services/files/fileStore';
+import { isNameTooLong } from '@/services/files/nameLength';
 import { getBaseName, getNoteTitle, splitExtension } from '@/services/files/paths';
-
-const MAX_NAME_BYTES = 255;
 
 /** Rejected by Windows, OneDrive or iOS, or part of link syntax. */
 const FORBIDDEN_CHARACTER_PATTERN = /[/\\:*?"<>|#^[\]\p{Cc}\p{Cs}]|%%/u;
@@ -25,11 +23,6 @@ export class InvalidNameError extends Error {
     super(`Entry name "${entryName}" failed validation with code ${code}`);
     this.name = 'InvalidNameError';
   }
-}
-
-/** Measured in NFD, which Apple file systems use and which triples the size of Hangul. */
-export function isNameTooLong(name: string): boolean {
-  return encodeText(name.normalize('NFD')).length > MAX_NAME_BYTES;
 }
 
 function findNameError(stem: string, extension: string): NameErrorCode | null {

@@ -1,10 +1,5 @@
-import {
-  getBaseName,
-  getParentPath,
-  getPathKey,
-  joinPath,
-  splitExtension,
-} from '@/services/files/paths';
+import { getParentPath, getPathKey } from '@/services/files/paths';
+import { appendToStem } from '@/services/files/uniquePaths';
 
 import { isPathError } from './sourceError';
 import type { VaultSource } from './vaultSource';
@@ -30,8 +25,7 @@ export async function moveWithCaseFallback(source: VaultSource, move: Move): Pro
     const siblingPaths = (await source.listDirectory(directoryPath)).map(({ path }) => path);
     if (siblingPaths.includes(destinationPath)) throw error;
 
-    const { stem, extension } = splitExtension(getBaseName(destinationPath));
-    const intermediatePath = joinPath(directoryPath, `${stem} (renaming)${extension}`);
+    const intermediatePath = appendToStem(destinationPath, ' (renaming)');
     // After an interruption, the first step has already been made.
     if (siblingPaths.includes(sourcePath)) await sendMove(sourcePath, intermediatePath);
     await sendMove(intermediatePath, destinationPath);

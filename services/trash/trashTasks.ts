@@ -1,11 +1,12 @@
 import { findAvailableDestination } from '@/services/fileOperations/destinations';
-import { isNameTooLong, splitEntryName } from '@/services/fileOperations/entryNames';
+import { splitEntryName } from '@/services/fileOperations/entryNames';
 import {
   findAssetsDirectory,
   moveWithAssets,
   updateAssetsLinks,
 } from '@/services/fileOperations/noteAssets';
 import type { FileTree, VaultEntry } from '@/services/files/fileStore';
+import { shortenStem } from '@/services/files/nameLength';
 import {
   getAssetsPath,
   getBaseName,
@@ -23,11 +24,7 @@ const LONGEST_NUMERIC_SUFFIX = ' 9999';
 function getTrashName(entry: VaultEntry): string {
   const { stem, extension } = splitEntryName(entry);
   const sidecarSuffix = getTrashSidecarPath(LONGEST_NUMERIC_SUFFIX + extension);
-  const characters = [...stem];
-  while (characters.length > 1 && isNameTooLong(characters.join('') + sidecarSuffix)) {
-    characters.pop();
-  }
-  return characters.join('') + extension;
+  return shortenStem(stem, sidecarSuffix) + extension;
 }
 
 /** True when `entry` at `trashPath` would take over the sidecar or the assets of another item. */

@@ -11,8 +11,8 @@ test.each([
   ['..', 'leadingPeriod'],
   ['CON', 'reserved'],
   ['lpt1.draft', 'reserved'],
-  ['한'.repeat(29), 'tooLong'],
-  ['a'.repeat(253), 'tooLong'],
+  ['한'.repeat(28), 'tooLong'],
+  ['a'.repeat(249), 'tooLong'],
 ])('rejects the note name %j as %s', (typedName, expectedCode) => {
   expect(() => parseEntryName(typedName, '.md')).toThrow(
     expect.objectContaining({ code: expectedCode }),
@@ -32,7 +32,7 @@ test.each([
   ['Console', 'Console.md'],
   ['100% (2027) 🙂', '100% (2027) 🙂.md'],
   ['회의'.normalize('NFD'), '회의.md'],
-  ['한'.repeat(28), `${'한'.repeat(28)}.md`],
+  ['한'.repeat(27), `${'한'.repeat(27)}.md`],
 ])('converts the typed name %j to %j', (typedName, expectedName) => {
   expect(parseEntryName(typedName, '.md')).toBe(expectedName);
 });

@@ -44,7 +44,7 @@ test('shortens a long name so that its conflict copy fits in 255 bytes', async (
 
   expect(device.remote.getTexts()).toEqual({
     [path]: 'theirs',
-    [getConflictName('x'.repeat(230))]: 'mine',
+    [getConflictName('x'.repeat(226))]: 'mine',
   });
 });
 
