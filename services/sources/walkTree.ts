@@ -24,6 +24,12 @@ export function shouldEnterDirectory(path: string): boolean {
   return !getBaseName(path).startsWith('.') && !isDescendantPath(path, OBSIDIAN_DIRECTORY_PATH);
 }
 
+/** Spells `.Trash`, which the Files app creates, as `.trash`. Any other path is unchanged. */
+export function normalizeHiddenPath(path: string): string {
+  const lowerCasePath = path.toLowerCase();
+  return SYNCED_HIDDEN_PATHS.includes(lowerCasePath) ? lowerCasePath : path;
+}
+
 export function countNotes(entries: SourceEntry[]): number {
   return entries.filter(({ path, isDirectory }) => !isDirectory && isVisibleNotePath(path)).length;
 }
@@ -36,7 +42,10 @@ export async function walkTree(options: WalkOptions): Promise<SourceListing> {
 
   async function readDirectory(directoryPath: string): Promise<string[]> {
     if (options.signal?.aborted) throw new SourceError('unreachable', 'Listing was aborted');
-    const children = await options.listDirectory(directoryPath);
+    // Where letter case is ignored, the request for `.trash` below finds an omitted `.Trash`.
+    const children = (await options.listDirectory(directoryPath)).filter(
+      ({ path }) => path === normalizeHiddenPath(path),
+    );
     for (const child of children) listing.entries.push(child);
     noteCount += countNotes(children);
     options.onProgress?.(noteCount);

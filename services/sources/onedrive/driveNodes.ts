@@ -1,6 +1,6 @@
 import { isNotePath, joinPath } from '@/services/files/paths';
 import type { SourceEntry } from '@/services/sources/vaultSource';
-import { shouldEnterDirectory } from '@/services/sources/walkTree';
+import { normalizeHiddenPath, shouldEnterDirectory } from '@/services/sources/walkTree';
 
 import type { DriveItem } from './driveItems';
 
@@ -41,7 +41,7 @@ function getValidator({ name, file, cTag, eTag }: DriveItem, modifiedAt: number)
 
 export function toSourceEntry(directoryPath: string, node: DriveNode): SourceEntry {
   const { id, name, kind, sizeBytes, modifiedAt, validator } = node;
-  const path = joinPath(directoryPath, name);
+  const path = normalizeHiddenPath(joinPath(directoryPath, name));
   return { path, isDirectory: kind === 'directory', sizeBytes, modifiedAt, validator, itemId: id };
 }
 
