@@ -9,14 +9,14 @@ export function createDocument(fileText: string): Text {
   return Text.of(body.split(LINE_ENDING_PATTERN));
 }
 
-/** Returns a function that maps ascending editor positions to offsets into `fileText`. */
-function createOffsetMapper(fileText: string): (position: number) => number {
-  let hiddenLength = fileText.startsWith(BOM) ? 1 : 0;
-  let nextCrlfOffset = fileText.indexOf('\r\n');
+/** Returns a function that maps ascending editor positions to offsets into `body`. */
+function createOffsetMapper(body: string): (position: number) => number {
+  let hiddenLength = 0;
+  let nextCrlfOffset = body.indexOf('\r\n');
   return (position) => {
     while (nextCrlfOffset !== -1 && nextCrlfOffset < position + hiddenLength) {
       hiddenLength += 1;
-      nextCrlfOffset = fileText.indexOf('\r\n', nextCrlfOffset + 2);
+      nextCrlfOffset = body.indexOf('\r\n', nextCrlfOffset + 2);
     }
     return position + hiddenLength;
   };
@@ -34,18 +34,18 @@ function joinSegments(segments: readonly string[]): string {
 }
 
 /** Copies everything outside `changes` verbatim. Inserted line breaks become `lineEnding`. */
-function patchFileText(fileText: string, changes: ChangeSet, lineEnding: string): string {
-  const getOffset = createOffsetMapper(fileText);
+function patchBody(body: string, changes: ChangeSet, lineEnding: string): string {
+  const getOffset = createOffsetMapper(body);
   const segments: string[] = [];
   let copiedOffset = 0;
   changes.iterChanges((from, to, _newFrom, _newTo, inserted) => {
     segments.push(
-      fileText.slice(copiedOffset, getOffset(from)),
+      body.slice(copiedOffset, getOffset(from)),
       inserted.sliceString(0, inserted.length, lineEnding),
     );
     copiedOffset = getOffset(to);
   });
-  segments.push(fileText.slice(copiedOffset));
+  segments.push(body.slice(copiedOffset));
   return joinSegments(segments);
 }
 
@@ -58,8 +58,13 @@ export class NoteBuffer {
   private patchedDocument: Text;
   private unpatchedChanges: ChangeSet;
   private readonly lineEnding: string;
+  /** Kept apart from `body`, where a pasted U+FEFF has an editor position like any character. */
+  private readonly bom: string;
+  private body: string;
 
-  constructor(private fileText: string) {
+  constructor(fileText: string) {
+    this.bom = fileText.startsWith(BOM) ? BOM : '';
+    this.body = fileText.slice(this.bom.length);
     this.document = createDocument(fileText);
     this.patchedDocument = this.document;
     this.unpatchedChanges = ChangeSet.empty(this.document.length);
@@ -74,10 +79,10 @@ export class NoteBuffer {
   getFileText(): string {
     // Edits that cancel out must not replace the line endings that they deleted and restored.
     if (!this.document.eq(this.patchedDocument)) {
-      this.fileText = patchFileText(this.fileText, this.unpatchedChanges, this.lineEnding);
+      this.body = patchBody(this.body, this.unpatchedChanges, this.lineEnding);
     }
     this.patchedDocument = this.document;
     this.unpatchedChanges = ChangeSet.empty(this.document.length);
-    return this.fileText;
+    return this.bom + this.body;
   }
 }

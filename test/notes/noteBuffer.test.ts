@@ -59,3 +59,13 @@ test(`the file text reads back as the edited text for any line endings (seed ${S
     { seed: SEED, numRuns: 2000 },
   );
 });
+
+test('keeps later edits in position after text with a BOM is pasted at the start', () => {
+  const buffer = new NoteBuffer('');
+  editBuffer(buffer, 0, 0, '\uFEFFabc');
+  buffer.getFileText();
+
+  editBuffer(buffer, 1, 2, 'X');
+
+  expect(buffer.getFileText()).toBe('\uFEFFXbc');
+});
