@@ -1,4 +1,5 @@
 import type { DevicePlatform } from '@/platform/devicePlatform';
+import { LocalSource } from '@/services/sources/local/localSource';
 import {
   getDriveDirectory,
   type DriveDirectory,
@@ -11,6 +12,7 @@ import { getHrefSegments } from '@/services/sources/webdav/webDavUrl';
 
 import { createGraphClient, createMicrosoftSession } from './createSource';
 import { registerCredentialKey } from './credentialKeys';
+import { hasSyncedNotes } from './directoryIdentity';
 import type { VaultManager } from './vaultManager';
 
 export interface WebDavConnection extends WebDavCredentials {
@@ -20,7 +22,8 @@ export interface WebDavConnection extends WebDavCredentials {
 type SignInResult =
   { status: 'signedIn'; credentialKey: string } | { status: 'cancelled' | 'notConfigured' };
 
-export type ReconnectResult = 'reconnected' | 'cancelled' | 'notConfigured' | 'wrongAccount';
+export type ReconnectResult =
+  'reconnected' | 'cancelled' | 'notConfigured' | 'wrongAccount' | 'wrongDirectory';
 
 /** Gives a vault access to its source, renews that access, and withdraws it. */
 export class VaultConnector {
@@ -94,6 +97,7 @@ export class VaultConnector {
   async reconnectLocalVault(vaultId: string): Promise<ReconnectResult> {
     const directory = await this.platform.directoryAccess.pickDirectory();
     if (!directory) return 'cancelled';
+    if (!(await this.isVaultDirectory(vaultId, directory.bookmark))) return 'wrongDirectory';
     await this.vaults.updateRecord(vaultId, { rootRef: directory.bookmark });
     await this.restartSync(vaultId);
     return 'reconnected';
@@ -109,6 +113,18 @@ export class VaultConnector {
     const credentialKey = `vault-${this.platform.createUuid()}`;
     await registerCredentialKey(this.platform.keychain, credentialKey);
     return credentialKey;
+  }
+
+  /** A sync with another directory would drop the vault's notes and write its edits there. */
+  private async isVaultDirectory(vaultId: string, bookmark: string): Promise<boolean> {
+    const vault = this.vaults.getOpenVault(vaultId);
+    if (!vault) return true;
+    const source = new LocalSource({
+      directoryAccess: this.platform.directoryAccess,
+      getBookmark: () => bookmark,
+      onBookmarkRenewed: async () => undefined,
+    });
+    return hasSyncedNotes(source, vault.database).finally(() => source.close());
   }
 
   private async restartSync(vaultId: string) {

@@ -1,5 +1,6 @@
 import { WEBDAV_TEST_LOGIN } from '@/dev/testLogins';
 import { decodeText, encodeText } from '@/services/files/bytes';
+import { FakeDirectoryAccess } from '@/test/fakes/FakeDirectoryAccess';
 import { createTestPlatform } from '@/test/support/createTestPlatform';
 
 import { connectWebDavVault, launchApp, relaunchApp } from './appHarness';
@@ -103,4 +104,29 @@ test('stores a bookmark that the system renewed', async () => {
   await vaults.getOpenVault(id).sync.syncNow();
 
   expect(vaults.getRecord(id).rootRef).not.toBe(originalBookmark);
+});
+
+describe('picking the directory of a local vault again', () => {
+  async function revokeLocalVault() {
+    const { connector, platform } = await launchApp();
+    platform.directoryAccess.putFile('Plan.md', encodeText('plan'));
+    const vault = await connector.addLocalVault();
+    await vault.sync.syncNow();
+    platform.directoryAccess.revokeBookmarks();
+    return { connector, platform, vault };
+  }
+
+  test('accepts the directory that holds its notes', async () => {
+    const { connector, vault } = await revokeLocalVault();
+
+    expect(await connector.reconnectLocalVault(vault.id)).toBe('reconnected');
+  });
+
+  test('refuses a directory that holds other notes', async () => {
+    const { connector, platform, vault } = await revokeLocalVault();
+    platform.directoryAccess = new FakeDirectoryAccess(platform);
+    platform.directoryAccess.putFile('Recipes.md', encodeText('recipes'));
+
+    expect(await connector.reconnectLocalVault(vault.id)).toBe('wrongDirectory');
+  });
 });
