@@ -8,7 +8,12 @@ import { isExplicitlyRelative, resolveRelativePath } from '@/services/links/rela
 import { findAvailableDestination } from './destinations';
 import { InvalidNameError, parseEntryName, splitEntryName } from './entryNames';
 import type { FileTaskQueue } from './fileTaskQueue';
-import { copyWithAssets, updateAssetsLinks } from './noteAssets';
+import {
+  copyWithAssets,
+  listNotesWithAssets,
+  qualifyAssetsLinks,
+  updateAssetsLinks,
+} from './noteAssets';
 import { chooseDestinations, planMoveTasks } from './planMoves';
 
 const NOTE_EXTENSION = '.md';
@@ -121,6 +126,8 @@ export class FileOperations {
       const copyPath = await findAvailableDestination(files, entry, entry.path, isOriginalPath);
       const copy = await copyWithAssets(files, entry, copyPath);
       await updateAssetsLinks(files, copy, entry.path);
+      const notes = copy.kind === 'directory' ? await listNotesWithAssets(files, copy) : [copy];
+      for (const note of notes) await qualifyAssetsLinks(files, note);
       return copy;
     });
   }

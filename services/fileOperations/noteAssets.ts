@@ -91,3 +91,25 @@ export async function copyWithAssets(files: FileTree, entry: VaultEntry, destina
   if (assets) await files.copyEntry(assets.id, getAssetsPath(destinationPath));
   return files.copyEntry(entry.id, destinationPath);
 }
+
+/**
+ * Adds the directory to each link that names a file in the note's own assets by its name alone.
+ * In a copy, that name also matches the file of the original, which has the shorter path and wins.
+ */
+export async function qualifyAssetsLinks(files: FileTree, note: VaultEntry): Promise<void> {
+  const assets = await findAssetsDirectory(files, note);
+  if (!assets) return;
+  const children = await files.listDirectory(assets.path);
+  const nameKeys = new Set(children.map(({ path }) => getPathKey(getBaseName(path))));
+  await rewriteNoteLinks(files, note.id, (linkPath) =>
+    nameKeys.has(getPathKey(linkPath)) ? joinPath(getBaseName(assets.path), linkPath) : null,
+  );
+}
+
+export async function listNotesWithAssets(files: FileTree, directory: VaultEntry) {
+  const entries = await files.listDescendants(directory.path);
+  const pathKeys = new Set(entries.map(({ path }) => getPathKey(path)));
+  return entries.filter(
+    ({ kind, path }) => kind === 'note' && pathKeys.has(getPathKey(getAssetsPath(path))),
+  );
+}

@@ -104,3 +104,14 @@ test('saves beside the original when the note became a conflict copy', async () 
   expect(app.session.getState().entry.isConflictCopy).toBe(true);
   expect((await app.getLatestRecording()).audio.path).toMatch(/^회의\/Meeting\.assets\//);
 });
+
+test('saves outside the trash when the original of a conflict copy was trashed', async () => {
+  const app = await recordForTenMinutes();
+  app.vault.source.setText(NOTE_PATH, '# Remote title');
+  await app.syncVault();
+  await app.vault.trash.trashEntries([(await app.vault.files.findEntry(NOTE_PATH)).id]);
+
+  await app.recorder.stop();
+
+  expect((await app.getLatestRecording()).audio.path).toMatch(/^회의\//);
+});

@@ -170,3 +170,17 @@ describe('deleting a recording', () => {
     expect(await app.listStampedLines()).toEqual(['Budget @10']);
   });
 });
+
+test.each([
+  [NOTE_PATH, '회의/Meeting 2'],
+  ['회의', '회의 2/Meeting'],
+])('a copy of %s lists only its own copy of the recording', async (copiedPath, stemPath) => {
+  const { app, recording } = await createRecordedNote();
+  await app.vault.operations.copyEntry((await app.vault.files.findEntry(copiedPath)).id);
+
+  const recordings = await (await app.relaunch(`${stemPath}.md`)).listRecordings();
+
+  expect(recordings.map(({ audio }) => audio.path)).toEqual([
+    `${stemPath}.assets/${getBaseName(recording.audio.path)}`,
+  ]);
+});
