@@ -95,3 +95,15 @@ test('embeds follow a note that is restored under a numbered name', async () => 
     ...createRecordedNote('Meeting 2'),
   });
 });
+
+test('assets follow a renamed note that is numbered because the source took its name', async () => {
+  const vault = await createFilesVault(createRecordedNote('Meeting'));
+  await vault.renamePath('Meeting.md', 'Review');
+
+  vault.source.setText('Review.md', 'another note');
+
+  expect(await vault.readSource()).toEqual({
+    ...createRecordedNote('Review 2'),
+    'Review.md': 'another note',
+  });
+});

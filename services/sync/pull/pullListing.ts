@@ -10,6 +10,7 @@ import { applyMerge } from './applyMerge';
 import { compareListing } from './compareListing';
 import { matchListing } from './matchListing';
 import { mergeTrees } from './mergeTrees';
+import { numberCollidingMoves } from './nameCollisions';
 
 /** Brings the local tree up to date with the source, and marks the files to download as stale. */
 export async function pullListing(context: SyncContext, decision: MassDeletionDecision | null) {
@@ -38,9 +39,13 @@ function mergeListing(
   decision: MassDeletionDecision | null,
 ) {
   return files.runSyncTransaction(async (tree, transaction) => {
-    const records = await selectAllRecords(transaction);
-    const match = matchListing(records, listing);
+    let records = await selectAllRecords(transaction);
+    let match = matchListing(records, listing);
     assertNoMassDeletion(records, match.absentRecords, decision);
+    if (await numberCollidingMoves(tree, records, listing.entries, match)) {
+      records = await selectAllRecords(transaction);
+      match = matchListing(records, listing);
+    }
     const keepsAbsentFiles = decision?.choice === 'keep';
     const nodes = mergeTrees({ records, entries: listing.entries, match, keepsAbsentFiles });
     await applyMerge(tree, transaction, nodes, match.absentRecords);

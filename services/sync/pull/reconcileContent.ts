@@ -10,7 +10,7 @@ import { recordInterruptedUpload, recordVersions } from '@/services/history/vers
 
 import { advanceBase, markClean } from '../recordUpdates';
 import { getRecord, readSnapshots } from '../syncRecords';
-import { isTrashPending, moveOutOfTrash } from './pendingTrash';
+import { isTrashPending, moveOutOfTrashWithAssets } from './pendingTrash';
 
 /**
  * Decides what `sourceBytes`, just read from the source, mean for the local file. Only content
@@ -46,7 +46,7 @@ export async function reconcileContent(
   const hasLocalEdit =
     record.isDirty && (sentBytes !== null || !areBytesEqual(local.bytes, baseBytes));
   if (isTrashPending(entry.path, record.sourcePath)) {
-    const restored = await moveOutOfTrash(files, entry.id, record.sourcePath);
+    const restored = await moveOutOfTrashWithAssets(files, entry, record.sourcePath);
     await keepBoth(files, restored, await findRecoveryPath(files, entry.path), sourceBytes);
   } else if (hasLocalEdit && !isReplaceableSidecar(entry, baseBytes)) {
     const copyPath = await files.findConflictPath(entry.path);

@@ -1,0 +1,56 @@
+import { findAvailableDestination } from '@/services/fileOperations/destinations';
+import {
+  moveWithAssets,
+  omitOwnedAssets,
+  updateAssetsLinks,
+} from '@/services/fileOperations/noteAssets';
+import type { FileTree, VaultEntry } from '@/services/files/fileStore';
+import { getPathKey } from '@/services/files/paths';
+import type { SourceEntry } from '@/services/sources/vaultSource';
+import { getTrashSidecarPath } from '@/services/trash/trashSidecar';
+
+import type { SyncRecord } from '../syncRecords';
+import type { ListingMatch } from './matchListing';
+
+/**
+ * Numbers each pending move whose destination is new at the source. `mergeTrees` would number the
+ * entry alone, and leave its assets and its trash sidecar to the entry that took the name.
+ * Returns whether it changed the local tree.
+ */
+export async function numberCollidingMoves(
+  files: FileTree,
+  records: readonly SyncRecord[],
+  entries: readonly SourceEntry[],
+  match: ListingMatch,
+): Promise<boolean> {
+  const movedRecords = records.filter(
+    (record) => record.isMoved && !match.absentRecords.has(record),
+  );
+  if (movedRecords.length === 0) return false;
+
+  const newEntries = entries.filter((entry) => !match.recordsByEntry.has(entry));
+  const newPathKeys = new Set(newEntries.map(({ path }) => getPathKey(path)));
+  const isNewAtSource = (path: string) => newPathKeys.has(getPathKey(path));
+  const collidingEntries = await files.getEntries(
+    movedRecords.flatMap(({ entryId, path }) => (path && isNewAtSource(path) && entryId) || []),
+  );
+
+  for (const { id } of omitOwnedAssets(collidingEntries)) {
+    // Numbering an ancestor changes the entry's path.
+    const entry = await files.getEntry(id);
+    if (!entry || !isNewAtSource(entry.path)) continue;
+    const path = await findAvailableDestination(files, entry, entry.path, isNewAtSource);
+    await moveWithCompanions(files, entry, path);
+  }
+  return collidingEntries.length > 0;
+}
+
+async function moveWithCompanions(files: FileTree, entry: VaultEntry, destinationPath: string) {
+  const movedEntry = await moveWithAssets(files, entry, destinationPath);
+  const sidecar = await files.findEntry(getTrashSidecarPath(entry.path));
+  // The links of a trashed note are updated when it is restored.
+  if (!sidecar) return updateAssetsLinks(files, movedEntry, entry.path);
+
+  const sidecarPath = getTrashSidecarPath(destinationPath);
+  if (!(await files.findEntry(sidecarPath))) await files.moveEntry(sidecar.id, sidecarPath);
+}

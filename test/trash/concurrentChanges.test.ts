@@ -1,0 +1,26 @@
+import { createFilesVault } from '@/test/fileOperations/createFilesVault';
+
+const RECORDED_NOTE = { 'a/Plan.md': '![[Plan.assets/r.m4a]]', 'a/Plan.assets/r.m4a': 'audio' };
+
+test('restores a note with its recording after another device took its name in the trash', async () => {
+  const vault = await createFilesVault(RECORDED_NOTE);
+  const entryId = await vault.findId('a/Plan.md');
+  await vault.trash.trashEntries([entryId]);
+  vault.source.setText('.trash/Plan.md', 'another note');
+  await vault.sync.syncNow();
+
+  await vault.trash.restoreEntries([entryId]);
+
+  expect(await vault.readSource()).toEqual({ ...RECORDED_NOTE, '.trash/Plan.md': 'another note' });
+});
+
+test('emptying the trash spares the recording of a note that a remote edit kept', async () => {
+  const vault = await createFilesVault(RECORDED_NOTE);
+  await vault.trashPaths(['a/Plan.md']);
+  vault.source.setText('a/Plan.md', 'edited');
+  await vault.sync.syncNow();
+
+  await vault.trash.emptyTrash();
+
+  expect(await vault.readSource()).toEqual({ ...RECORDED_NOTE, 'a/Plan.md': 'edited' });
+});
