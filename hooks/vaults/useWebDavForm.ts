@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
+import { showToast } from '@/hooks/toast';
 import { useAppServices } from '@/hooks/useAppServices';
 import { testWebDavConnection } from '@/services/sources/webdav/testConnection';
 import { normalizeWebDavUrl } from '@/services/sources/webdav/webDavUrl';
@@ -34,8 +35,9 @@ export function useWebDavForm(vaultId: string | undefined) {
   const saving = useMutation({
     async mutationFn(rootUrl: string) {
       if (vaultId) {
-        await connector.reconnectWebDavVault(vaultId, credentials);
-        navigation.goBack();
+        const result = await connector.reconnectWebDavVault(vaultId, credentials);
+        if (result === 'reconnected') navigation.goBack();
+        else showToast({ message: t('vaults.connectError.wrongAccount'), tone: 'error' });
       } else {
         const vault = await connector.addWebDavVault(
           { rootUrl, ...credentials },

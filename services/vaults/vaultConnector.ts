@@ -4,10 +4,13 @@ import {
   getDriveDirectory,
   type DriveDirectory,
 } from '@/services/sources/onedrive/driveDirectories';
+import type { VaultSource } from '@/services/sources/vaultSource';
 import {
+  loadWebDavCredentials,
   saveWebDavCredentials,
   type WebDavCredentials,
 } from '@/services/sources/webdav/webDavCredentials';
+import { WebDavSource } from '@/services/sources/webdav/webDavSource';
 import { getHrefSegments } from '@/services/sources/webdav/webDavUrl';
 
 import { createGraphClient, createMicrosoftSession } from './createSource';
@@ -65,13 +68,15 @@ export class VaultConnector {
     });
   }
 
-  async reconnectWebDavVault(vaultId: string, credentials: WebDavCredentials) {
-    await saveWebDavCredentials(
-      this.platform.keychain,
-      this.vaults.getRecord(vaultId).credentialKey,
-      credentials,
-    );
+  async reconnectWebDavVault(
+    vaultId: string,
+    credentials: WebDavCredentials,
+  ): Promise<ReconnectResult> {
+    if (!(await this.isVaultAccount(vaultId, credentials))) return 'wrongAccount';
+    const { credentialKey } = this.vaults.getRecord(vaultId);
+    await saveWebDavCredentials(this.platform.keychain, credentialKey, credentials);
     await this.restartSync(vaultId);
+    return 'reconnected';
   }
 
   async reconnectOneDriveVault(vaultId: string): Promise<ReconnectResult> {
@@ -115,16 +120,33 @@ export class VaultConnector {
     return credentialKey;
   }
 
-  /** A sync with another directory would drop the vault's notes and write its edits there. */
-  private async isVaultDirectory(vaultId: string, bookmark: string): Promise<boolean> {
-    const vault = this.vaults.getOpenVault(vaultId);
-    if (!vault) return true;
+  /** One address can serve each user their own directory, as Synology's `/home` does. */
+  private async isVaultAccount(vaultId: string, credentials: WebDavCredentials): Promise<boolean> {
+    const { http, keychain, sandbox } = this.platform;
+    const record = this.vaults.getRecord(vaultId);
+    const storedCredentials = await loadWebDavCredentials(keychain, record.credentialKey);
+    if (storedCredentials?.username === credentials.username) return true;
+
+    const credentialKey = await this.createCredentialKey();
+    await saveWebDavCredentials(keychain, credentialKey, credentials);
+    const rootUrl = record.rootRef;
+    const source = new WebDavSource({ http, keychain, sandbox, credentialKey, rootUrl });
+    return this.isVaultSource(vaultId, source).finally(() => keychain.removeItem(credentialKey));
+  }
+
+  private isVaultDirectory(vaultId: string, bookmark: string): Promise<boolean> {
     const source = new LocalSource({
       directoryAccess: this.platform.directoryAccess,
       getBookmark: () => bookmark,
       onBookmarkRenewed: async () => undefined,
     });
-    return hasSyncedNotes(source, vault.database).finally(() => source.close());
+    return this.isVaultSource(vaultId, source).finally(() => source.close());
+  }
+
+  /** A sync with another directory would drop the vault's notes and write its edits there. */
+  private async isVaultSource(vaultId: string, source: VaultSource): Promise<boolean> {
+    const vault = this.vaults.getOpenVault(vaultId);
+    return !vault || hasSyncedNotes(source, vault.database);
   }
 
   private async restartSync(vaultId: string) {

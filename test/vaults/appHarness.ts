@@ -1,5 +1,6 @@
 import { WEBDAV_TEST_LOGIN } from '@/dev/testLogins';
 import { createAppServices } from '@/services/appServices';
+import { encodeText } from '@/services/files/bytes';
 import { createTestPlatform } from '@/test/support/createTestPlatform';
 import { TestServer } from '@/test/support/TestServer';
 
@@ -36,3 +37,32 @@ export async function connectWebDavVault(files = {}) {
   await vault.sync.syncNow();
   return { app, vault, server };
 }
+
+export async function connectOneDriveVault(textsByPath = {}) {
+  const app = await launchApp();
+  const { graph } = app.platform;
+  const directory = graph.drive.createDirectory('Notes');
+  for (const [path, text] of Object.entries(textsByPath)) {
+    graph.drive.writeFile(`Notes/${path}`, encodeText(text));
+  }
+  const { credentialKey } = await app.connector.signInToOneDrive();
+  const vault = await app.connector.addOneDriveVault(credentialKey, directory);
+  await vault.sync.syncNow();
+  return { app, vault, graph };
+}
+
+export async function connectLocalVault(textsByPath = {}) {
+  const app = await launchApp();
+  for (const [path, text] of Object.entries(textsByPath)) {
+    app.platform.directoryAccess.putFile(path, encodeText(text));
+  }
+  const vault = await app.connector.addLocalVault();
+  await vault.sync.syncNow();
+  return { app, vault };
+}
+
+export const VAULT_CONNECTORS = [
+  ['WebDAV', connectWebDavVault],
+  ['OneDrive', connectOneDriveVault],
+  ['local', connectLocalVault],
+] as const;

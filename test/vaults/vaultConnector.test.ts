@@ -3,16 +3,13 @@ import { decodeText, encodeText } from '@/services/files/bytes';
 import { FakeDirectoryAccess } from '@/test/fakes/FakeDirectoryAccess';
 import { createTestPlatform } from '@/test/support/createTestPlatform';
 
-import { connectWebDavVault, launchApp, relaunchApp } from './appHarness';
-
-async function connectOneDriveVault() {
-  const app = await launchApp();
-  const directory = app.platform.graph.drive.createDirectory('Notes');
-  const { credentialKey } = await app.connector.signInToOneDrive();
-  const vault = await app.connector.addOneDriveVault(credentialKey, directory);
-  await vault.sync.syncNow();
-  return { app, vault, graph: app.platform.graph };
-}
+import {
+  connectLocalVault,
+  connectOneDriveVault,
+  connectWebDavVault,
+  launchApp,
+  relaunchApp,
+} from './appHarness';
 
 test('stores no WebDAV password outside the keychain', async () => {
   const { app } = await connectWebDavVault();
@@ -108,12 +105,9 @@ test('stores a bookmark that the system renewed', async () => {
 
 describe('picking the directory of a local vault again', () => {
   async function revokeLocalVault() {
-    const { connector, platform } = await launchApp();
-    platform.directoryAccess.putFile('Plan.md', encodeText('plan'));
-    const vault = await connector.addLocalVault();
-    await vault.sync.syncNow();
-    platform.directoryAccess.revokeBookmarks();
-    return { connector, platform, vault };
+    const { app, vault } = await connectLocalVault({ 'Plan.md': 'plan' });
+    app.platform.directoryAccess.revokeBookmarks();
+    return { ...app, vault };
   }
 
   test('accepts the directory that holds its notes', async () => {
@@ -129,4 +123,15 @@ describe('picking the directory of a local vault again', () => {
 
     expect(await connector.reconnectLocalVault(vault.id)).toBe('wrongDirectory');
   });
+});
+
+test('refuses a WebDAV account that has other notes at the same address', async () => {
+  const { app, vault, server } = await connectWebDavVault({ 'Plan.md': 'plan' });
+  await app.connector.forgetCredentials(vault.id);
+  server.deleteEntry('Plan.md');
+  server.writeFiles({ 'Recipes.md': 'recipes' });
+
+  const result = await app.connector.reconnectWebDavVault(vault.id, WEBDAV_TEST_LOGIN);
+
+  expect(result).toBe('wrongAccount');
 });
