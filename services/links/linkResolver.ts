@@ -32,12 +32,20 @@ export class LinkResolver {
   }
 
   resolveLink(linkPath: string, sourcePath: string): ResolvedLink | null {
+    return (
+      this.resolvePath(linkPath, sourcePath) ??
+      this.filesByAlias.get(getLinkKey(linkPath))?.[0] ??
+      null
+    );
+  }
+
+  /** Ignores aliases, as Obsidian does. */
+  resolvePath(linkPath: string, sourcePath: string): ResolvedLink | null {
     const notePath = `${linkPath}.md`;
     const hasExtension = getBaseName(linkPath).includes('.');
     return (
       this.findFile(hasExtension ? linkPath : notePath, sourcePath) ??
       this.findFile(hasExtension ? notePath : linkPath, sourcePath) ??
-      this.filesByAlias.get(getLinkKey(linkPath))?.[0] ??
       null
     );
   }

@@ -86,7 +86,10 @@ function createLinkPathMapper(
     if (!target) return null;
     const sourcePath = newPathById.get(link.sourceId) ?? link.sourcePath;
     const targetPath = newPathById.get(target.entryId) ?? target.path;
-    const newTarget = resolverAfter.resolveLink(link.linkPath, sourcePath);
+    // A link that resolves by its path must not come to depend on an alias, which Obsidian ignores.
+    const newTarget = resolverBefore.resolvePath(link.linkPath, link.sourcePath)
+      ? resolverAfter.resolvePath(link.linkPath, sourcePath)
+      : resolverAfter.resolveLink(link.linkPath, sourcePath);
     if (newTarget?.entryId === target.entryId || isHiddenPath(targetPath)) return null;
     return createLinkPath({ sourcePath, targetPath }, detectStyle(link, target), resolverAfter);
   };

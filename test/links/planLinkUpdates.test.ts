@@ -103,3 +103,9 @@ test('finds the links in unindexed notes without waiting for the rest of the vau
   expect(updates).toHaveLength(3);
   expect(await index.getPendingCount()).toBeGreaterThan(0);
 });
+
+test('updates a link to the old title although that is also an alias', async () => {
+  const texts = { 'Old.md': '---\naliases: [Old]\n---', '1.md': '[[Old]]' };
+
+  expect(await planReplacements(texts, 'Old.md', 'New.md')).toMatchObject([{ newPath: 'New' }]);
+});
