@@ -1,5 +1,6 @@
 import type { SandboxPath } from '@/platform/sandbox';
 import type { SqlExecutor } from '@/platform/sqlite';
+import type { VersionReason } from '@/services/history/versionTable';
 
 /** Larger notes are listed, fetched on open, and not indexed. */
 export const MAX_INDEXED_NOTE_BYTES = 5 * 1024 * 1024;
@@ -77,12 +78,18 @@ export interface FileTree {
   deleteEntry(entryId: number): Promise<void>;
 }
 
+/** The file tree inside a transaction, where no other change can follow a read. */
+interface LockedFileTree extends FileTree {
+  /** Replaces `current`, which this transaction read, and always keeps it as a version. */
+  replaceFile(current: FileSnapshot, bytes: Uint8Array, reason: VersionReason): Promise<VaultEntry>;
+}
+
 export interface FileStore extends FileTree {
   /**
    * Commits every change that `task` makes, or none. `task` must use only its arguments: any other
    * access to the vault database would deadlock.
    */
   runTransaction<Result>(
-    task: (files: FileTree, transaction: SqlExecutor) => Promise<Result>,
+    task: (files: LockedFileTree, transaction: SqlExecutor) => Promise<Result>,
   ): Promise<Result>;
 }

@@ -91,7 +91,6 @@ export class TransactionFileTree extends FileReader implements FileTree {
     return this.requireEntry(copy.id);
   }
 
-  /** Replaces `current`, which this transaction read, and always keeps it as a version. */
   async replaceFile(current: FileSnapshot, bytes: Uint8Array, reason: VersionReason) {
     if (areBytesEqual(current.bytes, bytes)) return current.entry;
     await recordVersions(this.executor, [current.entry.id], reason);

@@ -1,4 +1,5 @@
 import { SpeechError, type SpokenWord } from '@/platform/speech';
+import { decodeText, encodeText } from '@/services/files/bytes';
 import { getTranscriptPath } from '@/services/recording/recordingPaths';
 
 import { RecordingApp } from './RecordingApp';
@@ -187,4 +188,17 @@ test('a transcript that is opened as a note offers its audio', async () => {
   const transcriptApp = await app.relaunch(getTranscriptPath(audio.path));
 
   expect((await transcriptApp.getLatestRecording()).audio.id).toBe(audio.id);
+});
+
+test('transcribing again keeps a correction as a version', async () => {
+  const app = await createApp();
+  const { audio, transcript } = await app.recordLines();
+  const { files, history, recordings } = app.vault;
+  await files.saveFile(await files.readFile(transcript.id), encodeText('corrected'));
+
+  await recordings.transcription.requestTranscript(audio.id, 'en-US');
+  await recordings.transcription.runJobs();
+
+  const [latestVersion] = await history.listVersions(transcript.id);
+  expect(decodeText(await history.readVersion(latestVersion.id))).toBe('corrected');
 });

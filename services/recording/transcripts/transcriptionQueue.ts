@@ -116,7 +116,7 @@ export class TranscriptionQueue {
       const path = getTranscriptPath(audioEntry.path);
       const previousEntry = await files.findEntry(path);
       const previousFile = previousEntry && (await files.readFile(previousEntry.id));
-      if (previousFile) await files.saveFile(previousFile, bytes);
+      if (previousFile) await files.replaceFile(previousFile, bytes, 'edited');
       else await files.createFile(path, bytes);
     });
   }
