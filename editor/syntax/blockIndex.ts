@@ -4,14 +4,19 @@ import { listBlocks, type Block } from '@/services/markdown/blocks';
 
 import { getBodyStart } from './frontMatterRange';
 
+/** A linked list from the last start to the first, so that an edit copies none of the earlier ones. */
+interface BlockStart {
+  position: number;
+  previous: BlockStart | null;
+}
+
 /** The positions from which parsing gives the same result as parsing from the top of the note. */
 export interface BlockIndex {
-  /** Ascending. */
-  starts: number[];
+  lastStart: BlockStart | null;
   scannedTo: number;
 }
 
-export const EMPTY_BLOCK_INDEX: BlockIndex = { starts: [], scannedTo: 0 };
+export const EMPTY_BLOCK_INDEX: BlockIndex = { lastStart: null, scannedTo: 0 };
 
 const OPENING_DELIMITER_PATTERN = /^(?:%%|\$\$|<!--)/gm;
 
@@ -45,19 +50,30 @@ function listBlockStarts(text: string): number[] {
 
 export function extendBlockIndex(index: BlockIndex, doc: Text, to: number): BlockIndex {
   if (to <= index.scannedTo) return index;
-  const scanFrom = Math.max(getBodyStart(doc), index.starts.at(-1) ?? 0);
+  const scanFrom = Math.max(getBodyStart(doc), index.lastStart?.position ?? 0);
   // The leading newline keeps a rule on the first scanned line from opening front matter.
   const offsets = listBlockStarts(`\n${doc.sliceString(scanFrom, to)}`);
-  const newStarts = offsets.map((offset) => scanFrom + offset - 1);
-  return {
-    starts: index.starts.concat(newStarts.filter((start) => start > scanFrom)),
-    scannedTo: to,
-  };
+  let { lastStart } = index;
+  for (const offset of offsets) {
+    const position = scanFrom + offset - 1;
+    if (position > scanFrom) lastStart = { position, previous: lastStart };
+  }
+  return { lastStart, scannedTo: to };
+}
+
+/** The last start at or before `position`, and the first one after it. */
+export function findAdjacentStarts({ lastStart }: BlockIndex, position: number) {
+  let start = lastStart;
+  let nextStart: BlockStart | null = null;
+  while (start && start.position > position) {
+    nextStart = start;
+    start = start.previous;
+  }
+  return { start, nextStart };
 }
 
 /** Drops what an edit of the line that starts at `lineFrom` can invalidate. */
 export function truncateBlockIndex(index: BlockIndex, lineFrom: number): BlockIndex {
   if (lineFrom > index.scannedTo) return index;
-  const keptCount = index.starts.findLastIndex((start) => start < lineFrom) + 1;
-  return { starts: index.starts.slice(0, keptCount), scannedTo: lineFrom };
+  return { lastStart: findAdjacentStarts(index, lineFrom - 1).start, scannedTo: lineFrom };
 }

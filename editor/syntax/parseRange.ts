@@ -4,7 +4,7 @@ import { NodeType, Tree } from '@lezer/common';
 
 import type { TextRange } from '@/editor/messages';
 
-import { extendBlockIndex, type BlockIndex } from './blockIndex';
+import { extendBlockIndex, findAdjacentStarts, type BlockIndex } from './blockIndex';
 import { getBodyStart } from './frontMatterRange';
 import { markdownParser } from './markdownParser';
 
@@ -56,11 +56,11 @@ export function parseRange(doc: Text, target: TextRange, previousIndex: BlockInd
   const bodyFrom = getBodyStart(doc);
   const firstLine = doc.lineAt(Math.max(target.from, bodyFrom));
   const blockIndex = extendBlockIndex(previousIndex, doc, firstLine.to);
-  const lastStart = blockIndex.starts.findLast((start) => start <= firstLine.from) ?? 0;
-  const blockFrom = Math.max(bodyFrom, lastStart);
+  const { start } = findAdjacentStarts(blockIndex, firstLine.from);
+  const blockFrom = Math.max(bodyFrom, start?.position ?? 0);
   const from = firstLine.from - blockFrom > MAX_BLOCK_LENGTH ? firstLine.from : blockFrom;
   const to = Math.max(from, target.to);
-  const isBlockEnd = blockIndex.starts.lastIndexOf(to + 1) !== -1;
+  const isBlockEnd = findAdjacentStarts(blockIndex, to).nextStart?.position === to + 1;
   const lines = listRangeLines(doc, from, to, isBlockEnd ? to : to + MAX_BLOCK_LENGTH);
   // Inside a longer block, its first two lines tell the parser which code fence or table it is.
   const contextLines = listFirstTwoLines(doc, blockFrom).filter((line) => line.to < from);

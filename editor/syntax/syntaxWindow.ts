@@ -17,6 +17,7 @@ import type { TextRange } from '@/editor/messages';
 import {
   EMPTY_BLOCK_INDEX,
   extendBlockIndex,
+  findAdjacentStarts,
   truncateBlockIndex,
   type BlockIndex,
 } from './blockIndex';
@@ -39,14 +40,12 @@ function parseWindow(doc: Text, target: TextRange, blockIndex: BlockIndex): Synt
 function parseOneBlock(
   doc: Text,
   target: TextRange,
-  index: BlockIndex,
+  blockIndex: BlockIndex,
   position: number,
 ): SyntaxWindow {
-  const blockIndex = extendBlockIndex(index, doc, doc.lineAt(target.to).to);
-  const { starts } = blockIndex;
-  const nextStart = starts[starts.findLastIndex((start) => start <= position) + 1];
-  const range = { from: position, to: nextStart === undefined ? target.to : nextStart - 1 };
-  return { ...parseRange(doc, range, blockIndex), target, isPartial: true };
+  const { nextStart } = findAdjacentStarts(blockIndex, position);
+  const to = nextStart ? Math.min(nextStart.position - 1, target.to) : target.to;
+  return { ...parseRange(doc, { from: position, to }, blockIndex), target, isPartial: true };
 }
 
 function addMargin(doc: Text, { from, to }: TextRange): TextRange {
@@ -94,9 +93,18 @@ function reparseWindow(previous: SyntaxWindow, transaction: Transaction): Syntax
   const target = { from, to: Math.min(changes.mapPos(previous.target.to, 1), maxTo) };
   const changedRange = getChangedRange(transaction);
   const blockIndex = truncateBlockIndex(previous.blockIndex, newDoc.lineAt(changedRange.from).from);
-  return containsRange(target, changedRange) && isInlineEdit(transaction, changedRange)
-    ? parseOneBlock(newDoc, target, blockIndex, changedRange.from)
-    : parseWindow(newDoc, target, blockIndex);
+  if (!containsRange(target, changedRange) || !isInlineEdit(transaction, changedRange)) {
+    return parseWindow(newDoc, target, blockIndex);
+  }
+  // The edit only shifts the next block, so the scan can stop at that block's first line.
+  const { nextStart } = findAdjacentStarts(previous.blockIndex, changedRange.from);
+  const scanTo = newDoc.lineAt(nextStart ? changes.mapPos(nextStart.position) : target.to).to;
+  return parseOneBlock(
+    newDoc,
+    target,
+    extendBlockIndex(blockIndex, newDoc, scanTo),
+    changedRange.from,
+  );
 }
 
 /** Makes the window cover a range. */
