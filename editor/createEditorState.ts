@@ -5,9 +5,12 @@ import { EditorView } from '@codemirror/view';
 
 import { findAndReplace } from './editing/find';
 import { focusTracking } from './editing/focus';
+import { findInitialCaret } from './editing/initialCaret';
 import { keyBindings } from './editing/keyBindings';
 import { nativeInput } from './editing/nativeInput';
+import { adaptPastedText } from './editing/paste';
 import { revealHighlight } from './editing/reveal';
+import { suggestionKeys } from './editing/suggestionKeys';
 import { suggestions } from './editing/suggestions';
 import { provideLabels } from './host/appearance';
 import { caretMargins } from './host/caretVisibility';
@@ -22,7 +25,6 @@ import { liveMarkdown } from './rendering/liveMarkdown';
 import { tableScroller } from './rendering/tableScroller';
 import { stampLabels } from './stamps/stampLabels';
 import { stampField } from './stamps/stampState';
-import { getBodyStart } from './syntax/frontMatterRange';
 import { syntaxWindow } from './syntax/syntaxWindow';
 import { tapHandling } from './taps/tapHandling';
 
@@ -36,9 +38,9 @@ const keyboardAttributes = EditorView.contentAttributes.of({
 export function createEditorState(note: LoadMessage, labels?: EditorLabels): EditorState {
   // Splitting only at LF keeps every position equal to the host's, whatever the text contains.
   const doc = Text.of(note.text.split('\n'));
-  const bodyStart = getBodyStart(doc);
+  const caret = findInitialCaret(doc);
   const { from, to } = clampRange(
-    note.position?.selection ?? { from: bodyStart, to: bodyStart },
+    note.position?.selection ?? { from: caret, to: caret },
     doc.length,
   );
   return EditorState.create({
@@ -50,9 +52,11 @@ export function createEditorState(note: LoadMessage, labels?: EditorLabels): Edi
       EditorState.readOnly.of(note.isReadOnly),
       EditorView.editable.of(!note.isReadOnly),
       EditorView.lineWrapping,
+      EditorView.clipboardInputFilter.of(adaptPastedText),
       indentUnit.of(note.indentText || '\t'),
       provideLabels(labels),
-      [history(), keyboardAttributes, nativeInput, keyBindings, tapHandling, caretMargins],
+      [history(), keyboardAttributes, tapHandling, caretMargins],
+      [nativeInput, suggestionKeys, keyBindings],
       [focusTracking, syntaxWindow, resourceField, foldField],
       // Earlier marks nest inside later ones, so a highlight never splits a table cell.
       [revealHighlight, findAndReplace, suggestions, frontMatterDecorations, liveMarkdown],

@@ -4,6 +4,7 @@ import { applyUserEdit, insertBlock, runCommand } from './editing/commands';
 import { findText, replaceMatches, stepMatch } from './editing/find';
 import { blurEditor, focusEditor } from './editing/focus';
 import { revealRange } from './editing/reveal';
+import { setSuggestionList } from './editing/suggestionKeys';
 import { acceptSuggestion } from './editing/suggestions';
 import { postToHost } from './host/bridge';
 import { setBottomInset } from './host/caretVisibility';
@@ -35,6 +36,8 @@ export function handleNoteMessage(view: EditorView, message: NoteMessage): void 
       return runCommand(view, message.command);
     case 'insertBlock':
       return applyUserEdit(view, (current) => insertBlock(current, message.text));
+    case 'setSuggestionList':
+      return view.dispatch({ effects: setSuggestionList.of(message.list) });
     case 'acceptSuggestion':
       return applyUserEdit(view, (current) => acceptSuggestion(current, message.text));
     case 'reveal':

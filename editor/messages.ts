@@ -80,7 +80,7 @@ export type EditorFormat =
   | 'code'
   | 'link';
 
-export type EditorCommand = EditorFormat | 'indent' | 'outdent' | 'undo' | 'redo';
+export type EditorCommand = EditorFormat | 'table' | 'indent' | 'outdent' | 'undo' | 'redo';
 
 export interface EditorStatus {
   isFocused: boolean;
@@ -112,6 +112,14 @@ export interface SuggestionQuery {
   kind: 'link' | 'tag';
   text: string;
 }
+
+/** While the list is visible it takes the arrow keys and Tab, and with a selected row also Return. */
+export interface SuggestionList {
+  isVisible: boolean;
+  hasSelection: boolean;
+}
+
+export type SuggestionKeyAction = 'next' | 'previous' | 'accept';
 
 export interface LoadMessage {
   type: 'load';
@@ -153,6 +161,8 @@ export type HostMessage =
   | { type: 'runCommand'; command: EditorCommand }
   /** Inserts `text`, such as an embed, on its own line at the caret. */
   | { type: 'insertBlock'; text: string }
+  /** Applies until the current `suggestionQuery` ends. */
+  | { type: 'setSuggestionList'; list: SuggestionList }
   /** Replaces the whole link or tag at the caret with `text`, such as `[[A|b]]` or `#tag`. */
   | { type: 'acceptSuggestion'; text: string }
   /** Scrolls to `range` and highlights it, or highlights its line when it is empty. */
@@ -188,6 +198,7 @@ export type PageMessage =
   | { type: 'status'; status: EditorStatus }
   | { type: 'position'; documentId: string; position: EditorPosition }
   | { type: 'suggestionQuery'; query: SuggestionQuery | null }
+  | { type: 'suggestionKey'; action: SuggestionKeyAction }
   /** `matchIndex` is -1 without a match. `isTruncated` means that counting stopped at its limit. */
   | { type: 'findResult'; matchCount: number; matchIndex: number; isTruncated: boolean }
   | { type: 'resolveLinks'; requestId: number; links: EditorLink[] }

@@ -55,7 +55,8 @@ function ReplaceRow({ isDisabled, onReplace }: ReplaceRowProps) {
       />
       <Button
         {...buttonProps}
-        label={t('note.find.replaceAll')}
+        label={t('note.find.all')}
+        aria-label={t('note.find.replaceAll')}
         onPress={() => onReplace('all', replacement)}
       />
     </View>
@@ -133,7 +134,7 @@ export function FindBar({ editor, isActive, onClose }: FindBarProps) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  bar: { paddingBottom: spacing.sm, borderBottomWidth: 1, borderColor: colors.divider },
+  bar: { paddingVertical: spacing.sm, borderBottomWidth: 1, borderColor: colors.divider },
   column: { gap: spacing.sm, paddingRight: spacing.sm },
   findRow: { flexDirection: 'row', alignItems: 'center' },
   replaceRow: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, paddingRight: spacing.sm },

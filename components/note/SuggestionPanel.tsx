@@ -1,20 +1,17 @@
-import Hash from 'lucide-react-native/icons/hash';
-import Plus from 'lucide-react-native/icons/plus';
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { FlatList } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
-import { ListRow } from '@/components/ui/ListRow';
 import { spacing } from '@/constants/spacing';
 import type { SuggestionQuery } from '@/editor/messages';
 import { useSuggestions } from '@/hooks/note/useSuggestions';
 import { createThemedStyles } from '@/hooks/useTheme';
-import { formatDirectoryPath } from '@/i18n/formatters';
 import type { EditorConnection } from '@/services/notes/editorConnection';
+import type { EditorSuggestion } from '@/services/notes/editorSuggestions';
 
+import { EditorSuggestionRow } from './EditorSuggestionRow';
 import { NoteColumn } from './NoteColumn';
-import { NoteSuggestionRow } from './NoteSuggestionRow';
 
 /** Three and a half rows, so that a longer list looks scrollable. */
 const MAX_CARD_HEIGHT = 222;
@@ -45,52 +42,37 @@ function FloatingCard({ editor, children }: { editor: EditorConnection; children
 export function SuggestionPanel({ editor, query }: SuggestionPanelProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { suggestions, acceptTag, acceptNote, acceptNewNote } = useSuggestions(editor, query);
-  if (!suggestions) return null;
-  const { tags, notes, newNote } = suggestions;
-  if (tags.length === 0 && notes.length === 0 && !newNote) return null;
+  const listRef = useRef<FlatList<EditorSuggestion>>(null);
+  const { suggestions, selectedIndex, acceptSuggestion } = useSuggestions(editor, query);
 
+  useEffect(() => {
+    const index = Math.max(0, selectedIndex);
+    listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated: false });
+  }, [query, selectedIndex]);
+
+  if (suggestions.length === 0) return null;
   return (
     <FloatingCard editor={editor}>
-      <ScrollView
-        key={query.text}
+      <FlatList
+        ref={listRef}
         role="list"
         aria-label={t('note.suggestions.label')}
+        data={suggestions}
+        keyExtractor={(_suggestion, index) => String(index)}
         keyboardShouldPersistTaps="always"
         alwaysBounceVertical={false}
         style={styles.rows}
-      >
-        {tags.map(({ name, noteCount }) => (
-          <ListRow
-            key={name}
-            icon={Hash}
-            title={name}
-            detail={t('note.suggestions.noteCount', { count: noteCount })}
-            onPress={() => acceptTag(name)}
-          />
-        ))}
-        {notes.map((suggestion) => (
-          <NoteSuggestionRow
-            key={`${suggestion.entryId}:${suggestion.alias}`}
-            suggestion={suggestion}
-            onPress={() => acceptNote(suggestion.path, suggestion.alias)}
-          />
-        ))}
-        {newNote && (
-          <ListRow
-            icon={Plus}
-            title={t('note.suggestions.create', { name: newNote.name })}
-            subtitle={
-              newNote.directoryPath === ''
-                ? t('note.suggestions.createAtRoot')
-                : t('note.suggestions.createIn', {
-                    directory: formatDirectoryPath(newNote.directoryPath),
-                  })
-            }
-            onPress={() => acceptNewNote(newNote)}
+        onScrollToIndexFailed={({ index, averageItemLength }) =>
+          listRef.current?.scrollToOffset({ offset: index * averageItemLength, animated: false })
+        }
+        renderItem={({ item, index }) => (
+          <EditorSuggestionRow
+            suggestion={item}
+            isSelected={index === selectedIndex}
+            onPress={() => acceptSuggestion(item)}
           />
         )}
-      </ScrollView>
+      />
     </FloatingCard>
   );
 }

@@ -14,6 +14,7 @@ import Paperclip from 'lucide-react-native/icons/paperclip';
 import Redo from 'lucide-react-native/icons/redo-2';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import Strikethrough from 'lucide-react-native/icons/strikethrough';
+import Table from 'lucide-react-native/icons/table';
 import TextQuote from 'lucide-react-native/icons/text-quote';
 import Undo from 'lucide-react-native/icons/undo-2';
 
@@ -38,6 +39,7 @@ export const TOOLBAR_ITEMS: readonly { name: ToolbarItemName; icon: LucideIcon }
   { name: 'file', icon: Paperclip },
   { name: 'numberedList', icon: ListOrdered },
   { name: 'quote', icon: TextQuote },
+  { name: 'table', icon: Table },
   { name: 'highlight', icon: Highlighter },
   { name: 'strikethrough', icon: Strikethrough },
 ];

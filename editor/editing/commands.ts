@@ -1,5 +1,5 @@
 import { redo, undo } from '@codemirror/commands';
-import type { EditorState, TransactionSpec } from '@codemirror/state';
+import type { EditorState, Line, TransactionSpec } from '@codemirror/state';
 import type { EditorView } from '@codemirror/view';
 
 import type { EditorCommand, EditorFormat } from '@/editor/messages';
@@ -11,6 +11,7 @@ import { indentLines, outdentLines } from './indentation';
 import { listInlineFormats, toggleCode, toggleInlineFormat } from './inlineFormats';
 import { cycleHeading, listLineFormats, toggleList, toggleQuote } from './lineFormats';
 import { findLinkAtSelection, toggleLink } from './linkFormat';
+import { insertTable, moveToCell } from './tableEditing';
 
 type CreateEdit = (state: EditorState) => TransactionSpec;
 
@@ -26,8 +27,9 @@ export const COMMAND_EDITS: Record<Exclude<EditorCommand, 'undo' | 'redo'>, Crea
   quote: toggleQuote,
   code: toggleCode,
   link: toggleLink,
-  indent: indentLines,
-  outdent: outdentLines,
+  table: (state) => insertTable(state, getInsertionLine(state)),
+  indent: (state) => moveToCell(state, 1) ?? indentLines(state),
+  outdent: (state) => moveToCell(state, -1) ?? outdentLines(state),
 };
 
 /** Applies an edit that the user asked for without typing it, as one undo step. */
@@ -48,10 +50,14 @@ export function runCommand(view: EditorView, command: EditorCommand): void {
   }
 }
 
+/** The caret's line, or the last line of the front matter when the caret is in that. */
+function getInsertionLine({ doc, selection }: EditorState): Line {
+  return doc.lineAt(Math.max(selection.main.to, findDocumentFrontMatter(doc)?.to ?? 0));
+}
+
 /** Inserts `text` on the caret's line if that is empty and otherwise below it. */
 export function insertBlock(state: EditorState, text: string): TransactionSpec {
-  const frontMatterEnd = findDocumentFrontMatter(state.doc)?.to ?? 0;
-  const line = state.doc.lineAt(Math.max(state.selection.main.to, frontMatterEnd));
+  const line = getInsertionLine(state);
   const insert = line.length === 0 ? `${text}\n` : `\n${text}\n`;
   return { changes: { from: line.to, insert }, selection: { anchor: line.to + insert.length } };
 }

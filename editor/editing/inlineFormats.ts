@@ -98,7 +98,7 @@ export function toggleInlineFormat(state: EditorState, format: InlineFormat): Tr
   return closeBeforeSpace(state, delimiter) ?? wrapSelection(state, delimiter, delimiter);
 }
 
-/** Toggles inline code, or a fenced block when the selection spans lines or is inside one. */
+/** Toggles inline code, or a fenced block on an empty line, over several lines or inside one. */
 export function toggleCode(state: EditorState): TransactionSpec {
   const { doc } = state;
   const [open, close] = findNodeAtSelection(state, ['FencedCode'])?.getChildren('CodeMark') ?? [];
@@ -108,6 +108,9 @@ export function toggleCode(state: EditorState): TransactionSpec {
     return { changes };
   }
   const [firstLine, ...otherLines] = listSelectedLines(state);
+  if (firstLine?.length === 0 && state.selection.main.empty) {
+    return wrapSelection(state, '```\n', '\n```');
+  }
   const lastLine = otherLines.at(-1);
   if (!firstLine || !lastLine) return toggleInlineFormat(state, 'code');
   return {

@@ -1,10 +1,14 @@
 import type { ChangeSpec, EditorState, Line, TransactionSpec } from '@codemirror/state';
 
+import type { TextRange } from '@/editor/messages';
 import { findNodeAtSelection } from '@/editor/syntax/syntaxWindow';
 
 import { outdentLines } from './indentation';
 import { toggleQuote } from './lineFormats';
 import { getItemNumber, parseLinePrefix, type LinePrefix } from './linePrefix';
+import { breakTableRow } from './tableEditing';
+
+const CLOSING_DELIMITERS_PATTERN = /^(?:[*`]|~~|==|\]\]){1,6}$/;
 
 function incrementMarker(marker: string): string {
   return marker.replace(/\d+/, (digits) => `${Number(digits) + 1}`);
@@ -28,14 +32,27 @@ function renumberSiblings({ doc }: EditorState, line: Line, prefix: LinePrefix):
 }
 
 function leaveEmptyItem(state: EditorState, line: Line, prefix: LinePrefix): TransactionSpec {
-  if (!prefix.marker) return toggleQuote(state);
-  if (prefix.indent) return outdentLines(state);
+  if (prefix.quote && !prefix.marker) return toggleQuote(state);
+  if (prefix.indent && prefix.marker) return outdentLines(state);
   return { changes: { from: line.from + prefix.quote.length, to: line.to } };
+}
+
+/** The selection, but after delimiters that end the line: a toolbar format leaves the caret before them. */
+function getBreakRange({ doc, selection }: EditorState): TextRange {
+  const { head, empty } = selection.main;
+  const line = doc.lineAt(head);
+  const followsText = /[^\s*`~=]$/.test(doc.sliceString(Math.max(line.from, head - 1), head));
+  const isBeforeDelimiters = CLOSING_DELIMITERS_PATTERN.test(doc.sliceString(head, line.to));
+  return empty && followsText && isBeforeDelimiters
+    ? { from: line.to, to: line.to }
+    : selection.main;
 }
 
 /** What Return does: continues a list or quote, or leaves one level of it on an empty item. */
 export function breakLine(state: EditorState): TransactionSpec {
-  const { from, to, empty } = state.selection.main;
+  const tableEdit = breakTableRow(state);
+  if (tableEdit) return tableEdit;
+  const { from, to } = getBreakRange(state);
   const line = state.doc.lineAt(from);
   const prefix = parseLinePrefix(line.text);
   if (findNodeAtSelection(state, ['FencedCode', 'BlockMath', 'HorizontalRule'])) {
@@ -45,8 +62,8 @@ export function breakLine(state: EditorState): TransactionSpec {
   }
   if (from < line.from + prefix.length) return state.replaceSelection('\n');
 
-  const isEmptyItem = (prefix.marker || prefix.quote) && !line.text.slice(prefix.length).trim();
-  if (empty && isEmptyItem) return leaveEmptyItem(state, line, prefix);
+  const isEmptyItem = prefix.length > 0 && !line.text.slice(prefix.length).trim();
+  if (from === to && isEmptyItem) return leaveEmptyItem(state, line, prefix);
 
   const marker = incrementMarker(prefix.marker) + (prefix.task ? '[ ] ' : '');
   const insert = `\n${prefix.quote}${prefix.indent}${marker}`;

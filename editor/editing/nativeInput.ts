@@ -11,6 +11,7 @@ import { frontMatterDecorations } from '@/editor/rendering/frontMatterDecoration
 import { liveMarkdown } from '@/editor/rendering/liveMarkdown';
 
 import { breakLine } from './listContinuation';
+import { acceptSelectedSuggestion } from './suggestionKeys';
 
 type InputIntent = 'lineBreak' | 'deleteBackward' | 'deleteForward' | 'other';
 
@@ -40,6 +41,7 @@ const lineBreakHandler = EditorView.inputHandler.of((view, from, _to, text) => {
   const input = view.plugin(pendingInput);
   if (input?.intent !== 'lineBreak' || !text.includes('\n')) return false;
   input.intent = 'other';
+  if (acceptSelectedSuggestion(view)) return true;
   // Text before the newline is an autocorrection that Return accepted.
   const correction = text.slice(0, text.indexOf('\n'));
   const { head, empty } = view.state.selection.main;

@@ -1,4 +1,4 @@
-import { StateField, type EditorState, type TransactionSpec } from '@codemirror/state';
+import { StateEffect, StateField, type EditorState, type TransactionSpec } from '@codemirror/state';
 import { Decoration, EditorView, ViewPlugin, type DecorationSet } from '@codemirror/view';
 
 import { createDistinctPoster } from '@/editor/host/bridge';
@@ -10,7 +10,13 @@ import { readTagCharacters } from '@/services/markdown/tagSyntax';
 import { isFocused } from './focus';
 
 const MAX_QUERY_LENGTH = 200;
-const LITERAL_NODE_NAMES = ['FencedCode', 'CodeBlock', 'InlineCode', 'BlockMath', 'InlineMath'];
+export const LITERAL_NODE_NAMES = [
+  'FencedCode',
+  'CodeBlock',
+  'InlineCode',
+  'BlockMath',
+  'InlineMath',
+];
 
 /** `from` and `to` span the text that a suggestion replaces. */
 interface OpenQuery extends SuggestionQuery, TextRange {}
@@ -36,11 +42,14 @@ function isHeadingMarker(state: EditorState, query: OpenQuery): boolean {
   return query.kind === 'tag' && !query.text && state.doc.lineAt(query.from).from === query.from;
 }
 
+const dismissQuery = StateEffect.define();
+
 // An open query stays open while its text is empty, because the iOS Korean keyboard deletes a
 // syllable before it inserts the next form of it.
 const openQuery = StateField.define<OpenQuery | null>({
   create: () => null,
   update(previous, transaction) {
+    if (transaction.effects.some((effect) => effect.is(dismissQuery))) return null;
     if (!transaction.docChanged && !transaction.selection) return previous;
     const { state } = transaction;
     const query = findQuery(state);
@@ -50,6 +59,17 @@ const openQuery = StateField.define<OpenQuery | null>({
     return isTyping && !isHeadingMarker(state, query) ? query : null;
   },
 });
+
+export function hasOpenQuery(state: EditorState): boolean {
+  return state.field(openQuery) !== null;
+}
+
+/** Hides the suggestions until the next character is typed. */
+export function closeQuery(view: EditorView): boolean {
+  if (!hasOpenQuery(view.state)) return false;
+  view.dispatch({ effects: dismissQuery.of(null) });
+  return true;
+}
 
 /** Styles a link that has no closing brackets yet. */
 function decorateOpenLink(query: OpenQuery | null): DecorationSet {

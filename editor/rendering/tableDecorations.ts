@@ -1,6 +1,7 @@
 import type { SyntaxNode } from '@lezer/common';
 
 import { resourceField } from '@/editor/host/resources';
+import { findStampAttributes } from '@/editor/stamps/stampState';
 import { MAX_BLOCK_LENGTH } from '@/editor/syntax/parseRange';
 import { listCellRanges, listColumnAlignments, listTableRows } from '@/editor/syntax/tableCells';
 import { MemoizedWidget } from '@/editor/widgets/memoizedWidget';
@@ -42,10 +43,13 @@ export const decorateTable: DecorateNode = (collector, table) => {
   }
   const source = collector.readText(table);
   const resources = source.includes('[') ? collector.state.field(resourceField) : null;
+  const rowAttributes = listTableRows(table).map((row) =>
+    findStampAttributes(collector.state, row.from),
+  );
   const widget = new MemoizedWidget(
-    [source, resources],
-    () => renderTable(collector, table, renderChildren),
-    listTableRows(table).length * ROW_HEIGHT_PX,
+    [source, resources, JSON.stringify(rowAttributes)],
+    () => renderTable(collector, table, renderChildren, rowAttributes),
+    rowAttributes.length * ROW_HEIGHT_PX,
   );
   // Inside a list or quote the widget stays on the first line, which draws the indentation.
   if (collector.expandToLines(table).from === table.from) collector.replaceLines(table, widget);

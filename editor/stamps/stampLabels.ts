@@ -11,12 +11,15 @@ interface LabelLayout {
   text: string;
   accessibleName: string;
   isSeekable: boolean;
+  isInBox: boolean;
   centerYPx: number;
 }
 
 /** The middle of the first row of text in `line`, relative to the viewport. */
 function measureFirstRowCenter(line: Element): number {
-  const { paddingTop, lineHeight } = getComputedStyle(line);
+  const { paddingTop, lineHeight } = getComputedStyle(
+    line.querySelector(':scope > :is(th, td)') ?? line,
+  );
   return line.getBoundingClientRect().top + parseFloat(paddingTop) + parseFloat(lineHeight) / 2;
 }
 
@@ -32,6 +35,7 @@ function measureLabels(view: EditorView): LabelLayout[] {
       text: stamp.label,
       accessibleName: `${getLabel(view.state, 'playFrom')} ${stamp.label}`,
       isSeekable,
+      isInBox: line.matches('.callout, .source-box, .table-row'),
       centerYPx: Math.round(measureFirstRowCenter(line) - originY),
     };
   });
@@ -41,6 +45,7 @@ function createLabel(layout: LabelLayout): HTMLButtonElement {
   const attributes = { class: 'stamp', value: layout.stampId, 'aria-label': layout.accessibleName };
   const button = createElement('button', attributes, [layout.text]);
   button.style.top = `${layout.centerYPx}px`;
+  button.classList.toggle('stamp-in-box', layout.isInBox);
   button.disabled = !layout.isSeekable;
   // Seeking leaves the focus, and with it the keyboard, where it is.
   button.addEventListener('mousedown', (event) => event.preventDefault());

@@ -1,8 +1,15 @@
-import { StateEffect, StateField, type ChangeDesc, type Text } from '@codemirror/state';
+import {
+  StateEffect,
+  StateField,
+  type ChangeDesc,
+  type EditorState,
+  type Text,
+} from '@codemirror/state';
 import { Decoration, EditorView, type DecorationSet } from '@codemirror/view';
 
 import { listChangesSince } from '@/editor/host/replication';
 import type { EditorStamp } from '@/editor/messages';
+import type { Attributes } from '@/editor/widgets/dom';
 
 interface StampState {
   /** Sorted, one per line, each positioned at the start of its line. */
@@ -24,12 +31,21 @@ function mapStamps(stamps: EditorStamp[], changeSets: ChangeDesc[], doc: Text): 
   return [...stampsByLine.values()].sort((first, second) => first.position - second.position);
 }
 
+function getStampAttributes(id: string, playingStampId: string | null): Attributes {
+  return { 'data-stamped-line': id, 'aria-current': String(id === playingStampId) };
+}
+
+/** For a widget that draws the line starting at `position`. Empty when that line has no stamp. */
+export function findStampAttributes(state: EditorState, position: number): Attributes {
+  const { stamps, playingStampId } = state.field(stampField);
+  const stamp = stamps.find((candidate) => candidate.position === position);
+  return stamp ? getStampAttributes(stamp.id, playingStampId) : {};
+}
+
 function decorateStampedLines({ stamps, playingStampId }: StampState): DecorationSet {
   return Decoration.set(
     stamps.map(({ id, position }) =>
-      Decoration.line({
-        attributes: { 'data-stamped-line': id, 'aria-current': String(id === playingStampId) },
-      }).range(position),
+      Decoration.line({ attributes: getStampAttributes(id, playingStampId) }).range(position),
     ),
   );
 }

@@ -33,7 +33,8 @@
   color: var(--text);
 }
 
-.chip:not(:has(.link)) {
+/* Only a chip with several links wraps, so that each of them can be tapped. */
+.chip:not(:has(.link ~ .link)) {
   overflow: hidden;
   text-overflow: ellipsis;
   white-space: nowrap;

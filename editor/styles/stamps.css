@@ -1,4 +1,5 @@
-[data-stamped-line] {
+[data-stamped-line],
+.table:has([data-stamped-line]) {
   --stampWidth: 2.9rem;
 }
 
@@ -13,6 +14,14 @@
   z-index: -1;
   inset: -1px -10px;
   border-radius: 10px;
+}
+
+.table:has([data-stamped-line]) {
+  padding-right: var(--stampWidth);
+}
+
+tr[aria-current='true'] > :is(th, td) {
+  background: var(--tint);
 }
 
 .stamps {
@@ -35,6 +44,10 @@
   font-variant-numeric: tabular-nums;
   text-align: right;
   translate: 0 -50%;
+}
+
+.stamp-in-box {
+  padding-right: 28px;
 }
 
 .stamp:enabled {

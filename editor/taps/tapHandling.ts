@@ -78,7 +78,10 @@ class TapHandler {
 
   private findTap({ target }: Event): Tap | null {
     if (this.view.hasFocus) this.lastSeekedStampId = null;
-    return target instanceof Element ? (findElementTap(target) ?? this.findStampTap(target)) : null;
+    if (!(target instanceof Element)) return null;
+    const tap = findElementTap(target);
+    if (tap && tap.action.type !== 'editSource') return tap;
+    return this.findStampTap(target) ?? tap;
   }
 
   /** While the user is reading, a tap on a stamped line seeks and a second tap on it edits. */

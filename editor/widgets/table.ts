@@ -3,7 +3,7 @@ import type { SyntaxNode } from '@lezer/common';
 import { listCellRanges, listColumnAlignments, listTableRows } from '@/editor/syntax/tableCells';
 import { createTapAttributes } from '@/editor/taps/tapAction';
 
-import { createElement, type Child } from './dom';
+import { createElement, type Attributes, type Child } from './dom';
 import type { RenderContext } from './renderContext';
 
 const MAX_UNWRAPPED_LENGTH = 14;
@@ -11,10 +11,15 @@ const MAX_UNWRAPPED_LENGTH = 14;
 type RenderCell = (context: RenderContext, cell: SyntaxNode) => Child[];
 
 /** Renders a table that scrolls sideways. In the open note, a tap on a cell edits that cell. */
-export function renderTable(context: RenderContext, table: SyntaxNode, renderCell: RenderCell) {
+export function renderTable(
+  context: RenderContext,
+  table: SyntaxNode,
+  renderCell: RenderCell,
+  rowAttributes: Attributes[] = [],
+) {
   const alignments = listColumnAlignments(table, context.readText);
 
-  const renderRow = (row: SyntaxNode) => {
+  const renderRow = (row: SyntaxNode, rowIndex: number) => {
     const contents = row.getChildren('TableCell');
     const cells = listCellRanges(row, context.readText).map((range, index) => {
       const content = contents.find(({ to }) => to > range.from && to <= range.to);
@@ -31,7 +36,7 @@ export function renderTable(context: RenderContext, table: SyntaxNode, renderCel
       cell.className = cell.textContent.length > MAX_UNWRAPPED_LENGTH ? 'cell-long' : 'cell-short';
       return cell;
     });
-    return createElement('tr', {}, cells);
+    return createElement('tr', rowAttributes[rowIndex] ?? {}, cells);
   };
 
   const element = createElement('table', {}, listTableRows(table).map(renderRow));

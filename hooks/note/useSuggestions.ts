@@ -1,79 +1,73 @@
 import { keepPreviousData } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
 
 import type { SuggestionQuery } from '@/editor/messages';
 import { showFileErrorToast } from '@/hooks/files/fileErrors';
 import { useVault } from '@/hooks/vaults/useVault';
 import { useVaultQuery } from '@/hooks/vaults/useVaultQuery';
-import { parseEntryName } from '@/services/fileOperations/entryNames';
-import { getBaseName, getParentPath } from '@/services/files/paths';
 import type { EditorConnection } from '@/services/notes/editorConnection';
-import { getNewNoteDirectoryPath } from '@/services/vaultConfig/vaultSettings';
-import type { OpenVault } from '@/services/vaults/openVault';
+import {
+  applySuggestion,
+  type EditorSuggestion,
+  findEditorSuggestions,
+} from '@/services/notes/editorSuggestions';
 
-const MAX_SUGGESTION_COUNT = 12;
+import { usePageMessage } from './usePageMessage';
 
-interface NewNote {
-  name: string;
-  directoryPath: string;
+/** Return after a finished tag must start a line, and must not create a note by accident. */
+function getDefaultIndex([first]: readonly EditorSuggestion[]): number {
+  return first?.kind === 'note' || first?.kind === 'heading' ? 0 : -1;
 }
 
-function isValidNoteName(name: string): boolean {
-  try {
-    parseEntryName(name, '.md');
-    return true;
-  } catch {
-    return false;
-  }
-}
-
-/** Null when `name` is not a valid name or already names a file. */
-async function proposeNewNote(vault: OpenVault, notePath: string, name: string) {
-  if (!isValidNoteName(getBaseName(name))) return null;
-  if (await vault.attachments.findLinkedEntry(notePath, name)) return null;
-  const settings = await vault.config.getSettings();
-  const defaultPath = getNewNoteDirectoryPath(settings, getParentPath(notePath));
-  return { name, directoryPath: getParentPath(name) || defaultPath };
-}
-
-async function findSuggestions(vault: OpenVault, notePath: string, query: SuggestionQuery) {
-  const text = query.text.trim();
-  const isTag = query.kind === 'tag';
-  return {
-    tags: isTag ? (await vault.tags.suggestTags(text)).slice(0, MAX_SUGGESTION_COUNT) : [],
-    notes: isTag ? [] : (await vault.links.suggestNotes(text)).slice(0, MAX_SUGGESTION_COUNT),
-    newNote: isTag ? null : await proposeNewNote(vault, notePath, text),
-  };
-}
-
-/** Completions for the link or tag at the caret, and the commands that write one into the note. */
+/** Completions for the link or tag at the caret. `selectedIndex` is -1 when no row is selected. */
 export function useSuggestions(editor: EditorConnection, query: SuggestionQuery) {
   const vault = useVault();
-  const notePath = editor.session.getState().entry.path;
-  const { data: suggestions } = useVaultQuery(
-    ['editorSuggestions', notePath, query.kind, query.text],
-    () => findSuggestions(vault, notePath, query),
+  const { session } = editor;
+  const notePath = session.getState().entry.path;
+  const { data: suggestions = [] } = useVaultQuery(
+    ['editorSuggestions', notePath, query],
+    () => findEditorSuggestions(vault, session, query),
     { placeholderData: keepPreviousData },
   );
+  const [keySelection, setKeySelection] = useState<{ query: SuggestionQuery; index: number }>();
+  const selectedIndex =
+    keySelection?.query === query
+      ? Math.min(keySelection.index, suggestions.length - 1)
+      : getDefaultIndex(suggestions);
+  const isVisible = suggestions.length > 0;
+  const hasSelection = selectedIndex >= 0;
 
-  async function writeLink(targetPath: string, alias?: string | null): Promise<void> {
-    const text = await vault.links.formatLink({ sourcePath: notePath, targetPath, alias });
-    editor.postMessage({ type: 'acceptSuggestion', text });
+  function acceptSuggestion(suggestion: EditorSuggestion): void {
+    applySuggestion(vault, notePath, suggestion)
+      .then((text) => editor.postMessage({ type: 'acceptSuggestion', text }))
+      .catch(showFileErrorToast);
   }
 
-  async function createLinkedNote({ name, directoryPath }: NewNote): Promise<void> {
-    const note = await vault.operations.createLinkedNote(
-      name,
-      getParentPath(notePath),
-      directoryPath,
-    );
-    await writeLink(note.path);
+  async function acceptSelection(): Promise<void> {
+    const typedQuery = editor.store.getState().suggestionQuery ?? query;
+    // The key can arrive before the rows for the last typed character are rendered.
+    const suggestion =
+      keySelection?.query === typedQuery
+        ? suggestions[selectedIndex]
+        : (await findEditorSuggestions(vault, session, typedQuery)).find(
+            ({ kind }) => kind !== 'newNote',
+          );
+    if (suggestion) acceptSuggestion(suggestion);
   }
 
-  return {
-    suggestions,
-    acceptTag: (name: string) => editor.postMessage({ type: 'acceptSuggestion', text: `#${name}` }),
-    acceptNote: (path: string, alias: string | null) =>
-      writeLink(path, alias).catch(showFileErrorToast),
-    acceptNewNote: (newNote: NewNote) => createLinkedNote(newNote).catch(showFileErrorToast),
-  };
+  function moveSelection(step: number): void {
+    const index = selectedIndex + step;
+    if (suggestions[index]) setKeySelection({ query, index });
+  }
+
+  usePageMessage(editor, 'suggestionKey', ({ action }) => {
+    if (action === 'accept') acceptSelection().catch(showFileErrorToast);
+    else moveSelection(action === 'next' ? 1 : -1);
+  });
+  useEffect(
+    () => editor.postMessage({ type: 'setSuggestionList', list: { isVisible, hasSelection } }),
+    [editor, query, isVisible, hasSelection],
+  );
+
+  return { suggestions, selectedIndex, acceptSuggestion };
 }

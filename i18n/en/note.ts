@@ -100,7 +100,8 @@ export const note = {
     showReplace: 'Find and replace',
     replacement: 'Replace with',
     replace: 'Replace',
-    replaceAll: 'All',
+    all: 'All',
+    replaceAll: 'Replace all',
   },
   outline: {
     title: 'Outline',

@@ -102,7 +102,8 @@ export const note: Translation<typeof english> = {
     showReplace: '찾아 바꾸기',
     replacement: '바꿀 내용',
     replace: '바꾸기',
-    replaceAll: '모두',
+    all: '모두',
+    replaceAll: '모두 바꾸기',
   },
   outline: {
     title: '목차',

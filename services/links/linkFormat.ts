@@ -10,6 +10,8 @@ const WIKI_LINK_DELIMITER_PATTERN = /[#|]|\[\[|\]\]|\]$/;
 export interface NewLink {
   sourcePath: string;
   targetPath: string;
+  /** A heading of the target, without the leading `#`. */
+  subpath?: string;
   /** The display text. */
   alias?: string | null;
   isEmbed?: boolean;
@@ -64,8 +66,12 @@ export function createLinkText(
   ) {
     const path = createLinkPath(link, { format, hasNoteExtension: true }, resolver);
     const label = link.alias ?? (link.isEmbed ? '' : title);
-    return `${embedMarker}[${label.replace(/[\\[\]]/g, '\\$&')}](${encodeLinkDestination(path)})`;
+    const fragment = link.subpath ? `#${encodeLinkDestination(link.subpath)}` : '';
+    const destination = encodeLinkDestination(path) + fragment;
+    return `${embedMarker}[${label.replace(/[\\[\]]/g, '\\$&')}](${destination})`;
   }
+  const isSameNote = link.targetPath === link.sourcePath;
+  const target = link.subpath ? `${isSameNote ? '' : wikiPath}#${link.subpath}` : wikiPath;
   const label = link.alias ?? (link.isEmbed ? wikiPath : title);
-  return `${embedMarker}[[${label === wikiPath ? wikiPath : `${wikiPath}|${label}`}]]`;
+  return `${embedMarker}[[${label === wikiPath ? target : `${target}|${label}`}]]`;
 }

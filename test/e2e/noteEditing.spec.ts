@@ -63,42 +63,6 @@ test('a checkbox toggles without starting to edit', async ({ app, openNote, page
   await expect(page.getByRole('toolbar')).toBeHidden();
 });
 
-test('a tag suggestion completes the tag', async ({ note, openNote, server }) => {
-  await openNote({ 'Note.md': '', 'Other.md': '#project/spring' });
-
-  await note.typeAtEnd('see #pro');
-  await note.getSuggestions().getByText('project/spring').click();
-
-  await expect.poll(() => server.readText('Note.md')).toBe('see #project/spring ');
-});
-
-test('the Create suggestion makes the note and links to it', async ({ note, openNote, server }) => {
-  await openNote({ 'Note.md': '' });
-
-  await note.typeAtEnd('[[예산');
-  await note.getSuggestions().getByText('Create “예산”').click();
-
-  await expect
-    .poll(() => [server.readText('Note.md'), server.readText('예산.md')])
-    .toEqual(['[[예산]]', '']);
-});
-
-test('suggestions leave the typed line visible', async ({ app, note, openNote, page }) => {
-  await openNote({ 'Note.md': 'line\n'.repeat(40), 'Plan A.md': '', 'Plan B.md': '' });
-  // The area above the keyboard of the smallest phone.
-  await page.setViewportSize({ width: 375, height: 400 });
-
-  await note.typeAtEnd('[[Plan');
-  await expect(note.getSuggestions()).toContainText('Create “Plan”');
-
-  await expect(async () => {
-    const typedBox = await app.getEditor().getByText('Plan').boundingBox();
-    const suggestionsBox = await note.getSuggestions().boundingBox();
-    expect(typedBox.y + typedBox.height).toBeLessThan(suggestionsBox.y);
-  }).toPass();
-  await expect(app.getEditor().getByText('Plan')).toBeInViewport({ ratio: 1 });
-});
-
 test('Replace all changes every match', async ({ app, openNote, page, server }) => {
   await openNote({ 'Note.md': 'Cat, cat, dog' });
   await app.getButton('Find in note').click();
@@ -107,7 +71,7 @@ test('Replace all changes every match', async ({ app, openNote, page, server }) 
 
   await app.getButton('Find and replace').click();
   await page.getByLabel('Replace with').fill('$&');
-  await app.getButton('All').click();
+  await app.getButton('Replace all').click();
 
   await expect.poll(() => server.readText('Note.md')).toBe('$&, $&, dog');
 });

@@ -19,6 +19,9 @@ test.each([
   ['moves an item down from before its marker', '‸- a', '\n‸- a'],
   ['keeps only the indentation in code', '```\n  - a‸\n```', '```\n  - a\n  ‸\n```'],
   ['keeps the quote around code', '> ```\n> - a‸\n> ```', '> ```\n> - a\n> ‸\n> ```'],
+  ['removes the indentation of an empty line', '\ta\n\t‸', '\ta\n‸'],
+  ['ends bold text at the end of an item', '- **a‸**', '- **a**\n- ‸'],
+  ['ends a wiki link at the end of a line', '[[a‸]]', '[[a]]\n‸'],
   ['does not take a rule for a list', '* * *‸', '* * *\n‸'],
 ])('Return %s', (_behaviour, markedText, expectedText) => {
   expect(applyEdit(createState(markedText), breakLine)).toBe(expectedText);

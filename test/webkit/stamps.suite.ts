@@ -36,6 +36,17 @@ test('a tap on a stamped line seeks without raising the keyboard', async () => {
   expect(await page.isFocused()).toBe(false);
 });
 
+test('a tap on a stamped row of a table seeks', async () => {
+  const header = '| a |\n| - |\n';
+  await page.loadNote(`${header}| b |`);
+  const stamps = [{ id: 'row', position: header.length, label: '0:42' }];
+  await page.send({ type: 'setStamps', version: 0, stamps, isSeekable: true });
+
+  await page.click('td');
+
+  expect(await listSeekedStampIds()).toEqual(['row']);
+});
+
 test('a second tap on the same line edits it', async () => {
   await page.loadNote('one\ntwo');
   await sendStamps();

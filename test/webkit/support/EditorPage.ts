@@ -12,6 +12,7 @@ export const Key = {
   backspace: '\uE003',
   tab: '\uE004',
   enter: '\uE006',
+  escape: '\uE00C',
   left: '\uE012',
   up: '\uE013',
   down: '\uE015',
