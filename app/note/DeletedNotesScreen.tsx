@@ -18,15 +18,19 @@ import { MAX_VERSION_AGE_DAYS } from '@/services/history/versionTable';
 
 export function DeletedNotesScreen() {
   const { t } = useTranslation();
-  const { formatDateTime } = useFormatters();
+  const { formatListDate } = useFormatters();
   const openNote = useOpenNote();
   const query = useVaultQuery(['deletedNotes'], ({ history }) => history.listDeletedNotes());
   const caption = t('note.deleted.retention', { dayCount: MAX_VERSION_AGE_DAYS });
 
   function describeVersion({ path, createdAt }: NoteVersion) {
-    const directory = isTrashedPath(path) ? '' : formatDirectoryPath(getParentPath(path));
-    const subtitle = [formatDateTime(createdAt), directory].filter(Boolean).join(' · ');
-    return { icon: FileText, title: getNoteTitle(path), subtitle };
+    const subtitle = isTrashedPath(path) ? '' : formatDirectoryPath(getParentPath(path));
+    return {
+      icon: FileText,
+      title: getNoteTitle(path),
+      subtitle,
+      detail: formatListDate(createdAt),
+    };
   }
 
   function handleRestored({ id, path }: VaultEntry): void {

@@ -17,6 +17,7 @@ import { Text } from '@/components/ui/Text';
 import { iconSizes, layout, spacing } from '@/constants/spacing';
 import { BAR_MAX_FONT_SCALE } from '@/constants/typography';
 import { useOpenNote } from '@/hooks/navigation/useOpenNote';
+import { LINK_EVENT_NAMES } from '@/hooks/note/useLinkedContent';
 import { useFormatters } from '@/hooks/useFormatters';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { useVaultQuery } from '@/hooks/vaults/useVaultQuery';
@@ -34,7 +35,9 @@ function BacklinkList({ entryId }: { entryId: number }) {
     data: backlinks,
     isError,
     refetch,
-  } = useVaultQuery(['backlinks', entryId], (vault) => vault.links.listBacklinks(entryId));
+  } = useVaultQuery(['backlinks', entryId], (vault) => vault.links.listBacklinks(entryId), {
+    refreshOn: LINK_EVENT_NAMES,
+  });
 
   if (isError) {
     const action = { label: t('common.retry'), onPress: refetch };
@@ -81,7 +84,7 @@ export function BacklinksPanel({ entryId, isHidden }: { entryId: number; isHidde
   const { data: backlinkCount = 0 } = useVaultQuery(
     ['backlinkCount', entryId],
     (vault) => vault.links.countBacklinks(entryId),
-    { enabled: !isHidden },
+    { enabled: !isHidden, refreshOn: LINK_EVENT_NAMES },
   );
   if (isHidden) return null;
 

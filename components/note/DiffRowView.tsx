@@ -36,6 +36,15 @@ export function DiffRowView({ row, sideLabels, onExpand }: DiffRowViewProps) {
       </Pressable>
     );
   }
+  if (row.type === 'line' && row.side && row.text === '') {
+    return (
+      <View style={[styles.line, styles[row.side]]}>
+        <Text variant="caption" color="textTertiary">
+          {t('note.preview.emptyLine')}
+        </Text>
+      </View>
+    );
+  }
   return (
     <View style={[styles.line, row.side && styles[row.side]]}>
       {row.type === 'label' ? (

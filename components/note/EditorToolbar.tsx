@@ -65,7 +65,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   toolbar: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingHorizontal: spacing.xs,
     paddingVertical: 2,
     borderTopWidth: 1,
     borderColor: colors.floatingBorder,

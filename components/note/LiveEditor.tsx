@@ -24,7 +24,7 @@ export function LiveEditor({ editor, recording, isActive }: LiveEditorProps) {
   const { haptics } = useAppServices().platform;
   const suggestionQuery = useStore(editor.store, (state) => state.suggestionQuery);
   const { prompt, confirmPrompt, closePrompt } = useLinkActions(editor, recording.playAudio);
-  useLinkedContent(editor, isActive);
+  useLinkedContent(editor, { isActive, recordings: recording.recordings });
   usePageStamps(editor, recording);
   usePageMessage(editor, 'taskToggled', () => haptics.playSelection());
 

@@ -7,6 +7,7 @@ import { NotePlayer } from '@/components/recording/NotePlayer';
 import { spacing } from '@/constants/spacing';
 import { useFloatingBarOffset } from '@/hooks/navigation/useTabBar';
 import type { NoteRecording } from '@/hooks/recording/useNoteRecording';
+import { useIsCompactHeight } from '@/hooks/useIsCompactHeight';
 import type { EditorConnection } from '@/services/notes/editorConnection';
 
 import { BacklinksPanel } from './BacklinksPanel';
@@ -30,10 +31,14 @@ export function NoteFooter({ editor, recording }: NoteFooterProps) {
   const isKeyboardOpen = useKeyboardState(
     ({ isVisible, height }) => isVisible && height >= MIN_SOFTWARE_KEYBOARD_HEIGHT,
   );
+  const isCompactWithPlayer = useIsCompactHeight() && recording.recordingCount > 0;
 
   return (
     <>
-      <BacklinksPanel entryId={entryId} isHidden={isTyping || isKeyboardOpen} />
+      <BacklinksPanel
+        entryId={entryId}
+        isHidden={isTyping || isKeyboardOpen || isCompactWithPlayer}
+      />
       <View style={styles.bars}>
         {!isKeyboardOpen && <NotePlayer recording={recording} />}
         {isTyping && <EditorToolbar editor={editor} recording={recording} />}

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import { layout, spacing } from '@/constants/spacing';
 import { BAR_MAX_FONT_SCALE } from '@/constants/typography';
+import { createThemedStyles } from '@/hooks/useTheme';
 import type { VaultEntry } from '@/services/files/fileStore';
 import { getBaseName, getNoteTitle, getParentPath, isTrashedPath } from '@/services/files/paths';
 
@@ -20,6 +21,7 @@ interface NoteHeaderProps {
 
 export function NoteHeader({ leading, entry, statusLabel, children, onRename }: NoteHeaderProps) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const path = entry?.path ?? '';
   const directoryName = isTrashedPath(path) ? '' : getBaseName(getParentPath(path));
   const caption = [directoryName, statusLabel].filter(Boolean).join(' · ');
@@ -54,12 +56,14 @@ export function NoteHeader({ leading, entry, statusLabel, children, onRename }: 
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   header: {
     minHeight: layout.headerHeight,
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: spacing.sm,
+    borderBottomWidth: 1,
+    borderColor: colors.divider,
   },
   titles: {
     flex: 1,
@@ -67,4 +71,4 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingRight: spacing.xs,
   },
-});
+}));

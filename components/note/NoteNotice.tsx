@@ -1,4 +1,4 @@
-import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
+import GitCompare from 'lucide-react-native/icons/git-compare';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -54,7 +54,7 @@ function useNoticeProps(session: NoteSession): ComponentProps<typeof Notice> | n
   }
   if (!conflict) return null;
   return {
-    icon: GitCompareArrows,
+    icon: GitCompare,
     message: t(
       conflict.copy.id === entry.id ? 'note.notices.conflictCopy' : 'note.notices.conflictOriginal',
     ),
@@ -76,4 +76,4 @@ export function NoteNotice({ session }: { session: NoteSession }) {
   );
 }
 
-const styles = StyleSheet.create({ column: { paddingVertical: spacing.xs } });
+const styles = StyleSheet.create({ column: { paddingTop: spacing.sm, paddingBottom: spacing.xs } });

@@ -1,31 +1,31 @@
-import { LinearGradient } from 'expo-linear-gradient';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { type ComponentRef, type ReactNode, useRef, useState } from 'react';
+import { type ComponentRef, type ReactElement, useRef, useState } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
-import { applyOpacity } from '@/constants/colors';
-import { layout, spacing } from '@/constants/spacing';
-import { useTheme } from '@/hooks/useTheme';
+import { layout } from '@/constants/spacing';
 
-const HINT_ICON_SIZE = 14;
-const SCROLL_STEP = 6 * layout.touchTarget;
+const CHEVRON_WIDTH = 20;
+const CHEVRON_ICON_SIZE = 14;
 
-/** A row of buttons that fades into a chevron while more of them are off screen to the right. */
-export function ToolbarScrollView({ children }: { children: ReactNode }) {
-  const { colors } = useTheme();
+/** Spaces its buttons so that a whole number of them is visible. A chevron points to the rest. */
+export function ToolbarScrollView({ children: buttons }: { children: ReactElement[] }) {
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
-  const [viewportWidth, setViewportWidth] = useState(0);
-  const [contentWidth, setContentWidth] = useState(0);
-  const [scrollOffset, setScrollOffset] = useState(0);
-  const hiddenWidth = contentWidth - viewportWidth - scrollOffset;
-
-  function scrollForward(): void {
-    scrollViewRef.current?.scrollTo({ x: scrollOffset + Math.min(hiddenWidth, SCROLL_STEP) });
-  }
+  const [width, setWidth] = useState(0);
+  const [firstVisibleIndex, setFirstVisibleIndex] = useState(0);
+  const isOverflowing = width > 0 && width < buttons.length * layout.touchTarget;
+  const viewportWidth = width - CHEVRON_WIDTH;
+  const visibleCount = Math.floor(viewportWidth / layout.touchTarget);
+  const slotWidth = isOverflowing ? viewportWidth / visibleCount : layout.touchTarget;
+  const nextIndex = firstVisibleIndex + visibleCount;
+  const isAtEnd = nextIndex >= buttons.length;
 
   return (
-    <View style={styles.container}>
+    <View
+      style={styles.container}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
       <ScrollView
         ref={scrollViewRef}
         horizontal
@@ -33,25 +33,30 @@ export function ToolbarScrollView({ children }: { children: ReactNode }) {
         alwaysBounceHorizontal={false}
         showsHorizontalScrollIndicator={false}
         scrollsToTop={false}
+        snapToInterval={slotWidth}
+        decelerationRate="fast"
         scrollEventThrottle={50}
-        onLayout={({ nativeEvent }) => setViewportWidth(nativeEvent.layout.width)}
-        onContentSizeChange={(width) => setContentWidth(width)}
-        onScroll={({ nativeEvent }) => setScrollOffset(nativeEvent.contentOffset.x)}
+        contentContainerStyle={[styles.content, { width: buttons.length * slotWidth }]}
+        onScroll={({ nativeEvent }) =>
+          setFirstVisibleIndex(Math.round(nativeEvent.contentOffset.x / slotWidth))
+        }
       >
-        {children}
+        {buttons}
       </ScrollView>
-      {hiddenWidth > spacing.sm && (
+      {isOverflowing && (
         // VoiceOver scrolls to the hidden buttons by itself.
-        <Pressable accessible={false} onPress={scrollForward} style={styles.hint}>
-          <LinearGradient
-            colors={[applyOpacity(colors.raised, 0), colors.raised]}
-            locations={[0, 0.3]}
-            start={[0, 0]}
-            end={[1, 0]}
-            style={styles.fade}
-          >
-            <Icon icon={ChevronRight} size={HINT_ICON_SIZE} color="textTertiary" />
-          </LinearGradient>
+        <Pressable
+          accessible={false}
+          onPress={() =>
+            scrollViewRef.current?.scrollTo({ x: isAtEnd ? 0 : nextIndex * slotWidth })
+          }
+          style={styles.chevron}
+        >
+          <Icon
+            icon={isAtEnd ? ChevronLeft : ChevronRight}
+            size={CHEVRON_ICON_SIZE}
+            color="textTertiary"
+          />
         </Pressable>
       )}
     </View>
@@ -59,7 +64,7 @@ export function ToolbarScrollView({ children }: { children: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1 },
-  hint: { position: 'absolute', top: 0, right: 0, bottom: 0, width: spacing.xl },
-  fade: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  container: { flex: 1, flexDirection: 'row' },
+  content: { justifyContent: 'space-around' },
+  chevron: { width: CHEVRON_WIDTH, justifyContent: 'center' },
 });

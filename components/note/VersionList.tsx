@@ -17,13 +17,21 @@ import type { NoteVersion } from '@/services/history/versionHistory';
 
 import { VersionSheet } from './VersionSheet';
 
+interface VersionDescription {
+  icon: LucideIcon;
+  title: string;
+  subtitle: string;
+  /** Replaces the size at the right of the row. */
+  detail?: string;
+}
+
 interface VersionListProps {
   query: UseQueryResult<NoteVersion[]>;
   /** Shown above a list that is not empty. */
   caption: string;
   emptyState: ReactElement;
   restoreLabel: string;
-  describeVersion(version: NoteVersion): { icon: LucideIcon; title: string; subtitle: string };
+  describeVersion(version: NoteVersion): VersionDescription;
   onRestored(entry: VaultEntry): void;
 }
 
@@ -63,10 +71,10 @@ export function VersionList({
         renderItem={({ item, index }) => (
           <ListRow
             {...getRowPosition(index, versions.length)}
+            detail={formatBytes(item.sizeBytes)}
             {...describeVersion(item)}
             hasChevron
             subtitleLineCount={2}
-            detail={formatBytes(item.sizeBytes)}
             onPress={() => setOpenVersion(item)}
           />
         )}

@@ -1,12 +1,13 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { ErrorState } from '@/components/ui/ErrorState';
+import { IconButton } from '@/components/ui/IconButton';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
-import { TextButton } from '@/components/ui/TextButton';
 import { useRestoreVersion, useVersionPreview } from '@/hooks/note/useVersionPreview';
 import type { VaultEntry } from '@/services/files/fileStore';
 import type { NoteVersion } from '@/services/history/versionHistory';
@@ -69,7 +70,14 @@ export function VersionSheet({
       isScrollable={false}
       isVisible={version !== null}
       onDismissed={reportRestoration}
-      headerAction={<TextButton label={t('common.close')} onPress={sheetProps.onClose} />}
+      headerAction={
+        <IconButton
+          variant="muted"
+          icon={X}
+          label={t('common.close')}
+          onPress={sheetProps.onClose}
+        />
+      }
       footer={
         version && (
           <Button

@@ -2,15 +2,24 @@ import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import type { EditorLink } from '@/editor/messages';
+import { useSyncValue } from '@/hooks/sync/useSyncStatus';
 import { useVault } from '@/hooks/vaults/useVault';
 import type { EditorConnection } from '@/services/notes/editorConnection';
+import type { Recording } from '@/services/recording/recording';
 import type { OpenVault } from '@/services/vaults/openVault';
 
 import { useLoadEmbed } from './useLoadEmbed';
 import { usePageMessage } from './usePageMessage';
 
+export const LINK_EVENT_NAMES = ['entriesChanged', 'indexChanged'] as const;
+
 /** A first sync reports changes many times a second. */
 const REFRESH_DELAY_MS = 300;
+
+interface LinkedContentOptions {
+  isActive: boolean;
+  recordings: readonly Recording[];
+}
 
 async function checkLinks(vault: OpenVault, notePath: string, links: readonly EditorLink[]) {
   const resolvedLinks = new Set<EditorLink>();
@@ -23,8 +32,13 @@ async function checkLinks(vault: OpenVault, notePath: string, links: readonly Ed
   return links.map((link) => resolvedLinks.has(link));
 }
 
-function useLinkRefresh(editor: EditorConnection, isActive: boolean): void {
-  const { events } = useVault();
+function useLinkRefresh(
+  editor: EditorConnection,
+  { isActive, recordings }: LinkedContentOptions,
+): void {
+  const vault = useVault();
+  const { events } = vault;
+  const isOffline = useSyncValue(vault, ({ state }) => state === 'offline');
   useEffect(() => {
     if (!isActive) return;
     let timer: ReturnType<typeof setTimeout> | undefined;
@@ -37,19 +51,19 @@ function useLinkRefresh(editor: EditorConnection, isActive: boolean): void {
     }
 
     refreshLinks();
-    events.on('*', scheduleRefresh);
+    for (const name of LINK_EVENT_NAMES) events.on(name, scheduleRefresh);
     return () => {
-      events.off('*', scheduleRefresh);
+      for (const name of LINK_EVENT_NAMES) events.off(name, scheduleRefresh);
       clearTimeout(timer);
     };
-  }, [editor, events, isActive]);
+  }, [editor, events, isActive, isOffline, recordings]);
 }
 
 /** Tells the page which links resolve, and supplies its images and embeds. */
-export function useLinkedContent(editor: EditorConnection, isActive: boolean): void {
+export function useLinkedContent(editor: EditorConnection, options: LinkedContentOptions): void {
   const vault = useVault();
   const notePath = useStore(editor.session.store, ({ entry }) => entry.path);
-  const loadEmbed = useLoadEmbed(notePath);
+  const loadEmbed = useLoadEmbed(notePath, options.recordings);
 
   usePageMessage(editor, 'resolveLinks', async ({ requestId, links }) => {
     // A failed lookup must not present existing notes as missing.
@@ -63,5 +77,5 @@ export function useLinkedContent(editor: EditorConnection, isActive: boolean): v
     if (editor.store.getState().pageKey !== pageKey) return;
     editor.postMessage({ type: 'embedLoaded', requestId, content });
   });
-  useLinkRefresh(editor, isActive);
+  useLinkRefresh(editor, options);
 }

@@ -13,8 +13,10 @@ export function useNoteActions(session: NoteSession) {
   const { systemUi } = useAppServices().platform;
   const { recents, downloads } = useVault();
   const entryId = useStore(session.store, ({ entry }) => entry.id);
-  const { data: isPinned = false } = useVaultQuery(['isPinned', entryId], () =>
-    recents.isPinned(entryId),
+  const { data: isPinned = false } = useVaultQuery(
+    ['isPinned', entryId],
+    () => recents.isPinned(entryId),
+    { refreshOn: ['metadataChanged'] },
   );
 
   async function togglePin(): Promise<void> {

@@ -8,12 +8,14 @@ import { useVault } from '@/hooks/vaults/useVault';
 import { useVaultQuery } from '@/hooks/vaults/useVaultQuery';
 import type { VaultEntry } from '@/services/files/fileStore';
 import type { NoteSession } from '@/services/notes/noteSession';
-import type { PlaybackTarget } from '@/services/recording/recording';
+import type { PlaybackTarget, Recording } from '@/services/recording/recording';
 import { useSettingsStore } from '@/store/useSettingsStore';
 
 import { useEditorStamps } from './useEditorStamps';
 import { useNotePlayback } from './useNotePlayback';
 import { useIsRecordingIn, useRecorderStatus, useStopRecording } from './useRecorder';
+
+const NO_RECORDINGS: Recording[] = [];
 
 export type NoteRecording = ReturnType<typeof useNoteRecording>;
 
@@ -64,7 +66,7 @@ export function useNoteRecording(session: NoteSession, initialTarget?: PlaybackT
     session,
     isRecording,
     isSeekable: isRecorderIdle,
-    recordings: recordings ?? [],
+    recordings: recordings ?? NO_RECORDINGS,
     recordingCount: recordings?.length ?? 0,
     /** The recording in the player: the newest, until another is played or chosen. */
     selectedRecording:
