@@ -55,9 +55,11 @@ export async function openDatabase(
   migrations: readonly string[],
 ): Promise<Database> {
   const database = new Database(await sqlite.openDatabase(databaseName));
-  await database.runScript(CONNECTION_PRAGMAS);
   const [row] = await database.selectRows<{ user_version: number }>('PRAGMA user_version');
   const storedVersion = row?.user_version ?? 0;
+  // Returns freed pages to the system. It can be set only before the file is first written.
+  if (storedVersion === 0) await database.runScript('PRAGMA auto_vacuum = FULL');
+  await database.runScript(CONNECTION_PRAGMAS);
 
   if (storedVersion > migrations.length) {
     await database.close();

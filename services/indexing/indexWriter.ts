@@ -19,6 +19,19 @@ export async function writeIndexChanges(transaction: SqlExecutor, changes: reado
   if (records.length > 0) await insertNotes(transaction, records);
 }
 
+/** Merges about 200 pages of FTS segments. Returns false when nothing was left to merge. */
+export async function mergeSegments(transaction: SqlExecutor): Promise<boolean> {
+  const previousChangeCount = await getTotalChangeCount(transaction);
+  await transaction.runScript(`INSERT INTO text_search (text_search) VALUES ('merge=200,2')`);
+  // The command itself counts as one change.
+  return (await getTotalChangeCount(transaction)) - previousChangeCount > 1;
+}
+
+async function getTotalChangeCount(transaction: SqlExecutor): Promise<number> {
+  const [row] = await transaction.selectRows<{ count: number }>('SELECT total_changes() AS count');
+  return row?.count ?? 0;
+}
+
 async function deleteNotes(transaction: SqlExecutor, rows: readonly TokenRow[]) {
   await insertTokens(transaction, 'deleted_tokens', ['body', 'title', 'aliases', 'names'], rows);
   const deletedIds = '(SELECT docid FROM deleted_tokens)';

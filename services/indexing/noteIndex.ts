@@ -11,12 +11,14 @@ import {
   type QueueScope,
   readQueuedNotes,
 } from './indexQueue';
-import { writeIndexChanges } from './indexWriter';
+import { mergeSegments, writeIndexChanges } from './indexWriter';
 import { type IndexChange, prepareIndexChange } from './noteRecords';
 import { TimeSlice } from './timeSlice';
 
 /** How long the vault must be unchanged before large edits are indexed and failures retried. */
 const DEFERRED_INDEXING_DELAY_MS = 8000;
+/** Each batch adds an FTS segment that repeats the common tokens. Merging removes the repetition. */
+const BATCHES_PER_MERGE = 50;
 
 interface NoteIndexDependencies {
   database: Database;
@@ -33,6 +35,7 @@ export class NoteIndex {
   private deferredTimer: ReturnType<typeof setTimeout> | undefined;
   private isRunScheduled = false;
   private isStopped = false;
+  private unmergedBatchCount = 0;
 
   constructor(private readonly dependencies: NoteIndexDependencies) {}
 
@@ -111,8 +114,21 @@ export class NoteIndex {
     const slice = new TimeSlice();
     let hasMore = true;
     while (hasMore) {
-      hasMore = await this.batchMutex.runExclusive(() => this.indexNextBatch(scope, slice));
+      hasMore = await this.batchMutex.runExclusive(
+        async () =>
+          (await this.indexNextBatch(scope, slice)) || this.mergeNextSegments(scope, slice),
+      );
     }
+  }
+
+  /** Returns false when no merge is due. A caller that waits for particular notes skips it. */
+  private async mergeNextSegments(scope: QueueScope, slice: TimeSlice): Promise<boolean> {
+    const isDue = this.unmergedBatchCount >= BATCHES_PER_MERGE;
+    if (!isDue || scope === 'highestPriority' || this.isStopped) return false;
+    await slice.yieldIfExpired();
+    const hasMore = await this.dependencies.database.runTransaction(mergeSegments);
+    if (!hasMore) this.unmergedBatchCount = 0;
+    return hasMore;
   }
 
   /** Returns false when no note in `scope` is queued, or the index has stopped. */
@@ -129,6 +145,7 @@ export class NoteIndex {
     await this.dependencies.database.runTransaction(async (transaction) =>
       writeIndexChanges(transaction, await dequeueNotes(transaction, changes)),
     );
+    this.unmergedBatchCount++;
     this.dependencies.events.emit('indexChanged');
     return true;
   }
