@@ -24,6 +24,11 @@ export function getConflictPath(path: string, ordinal: number): string {
   return appendToStem(path, ordinal === 1 ? suffix : `${suffix} ${ordinal}`);
 }
 
+/** Whether `copyPath` is an unshortened result of `getConflictPath(path)`, on any day. */
+export function isConflictPath(copyPath: string, path: string): boolean {
+  return copyPath.startsWith(`${splitExtension(path).stem} (conflict `);
+}
+
 /** The name that an entry has between the two steps of a move. */
 export function getIntermediatePath(path: string, uniqueNumber: number): string {
   return appendToStem(path, ` (moving ${uniqueNumber})`);

@@ -15,6 +15,7 @@ import {
   joinPath,
   TRASH_DIRECTORY_PATH,
 } from '@/services/files/paths';
+import { isConflictPath } from '@/services/files/uniquePaths';
 
 import { getTrashSidecarPath, parseTrashSidecar, serializeTrashSidecar } from './trashSidecar';
 
@@ -33,6 +34,13 @@ async function hasCompanionEntry(files: FileTree, entry: VaultEntry, trashPath: 
   return entry.kind === 'note' && (await files.findEntry(getAssetsPath(trashPath))) !== null;
 }
 
+/** A conflict copy embeds the assets of its original. Other devices know it only by its name. */
+async function hasSharedAssets(files: FileTree, entry: VaultEntry): Promise<boolean> {
+  if (!(await findAssetsDirectory(files, entry))) return false;
+  const siblings = await files.listDirectory(getParentPath(entry.path));
+  return siblings.some(({ path }) => isConflictPath(path, entry.path));
+}
+
 /** Deletes the sidecar of `entry` and returns its content. */
 async function removeSidecar(files: FileTree, entry: VaultEntry) {
   const sidecarEntry = await files.findEntry(getTrashSidecarPath(entry.path));
@@ -48,7 +56,8 @@ export async function moveToTrash(files: FileTree, entry: VaultEntry): Promise<v
   const trashPath = await findAvailableDestination(files, entry, preferredPath, (path) =>
     hasCompanionEntry(files, entry, path),
   );
-  await moveWithAssets(files, entry, trashPath);
+  if (await hasSharedAssets(files, entry)) await files.moveEntry(entry.id, trashPath);
+  else await moveWithAssets(files, entry, trashPath);
   await files.createFile(
     getTrashSidecarPath(trashPath),
     serializeTrashSidecar({ originalPath: entry.path, deletedAt: Date.now() }),

@@ -24,3 +24,15 @@ test('emptying the trash spares the recording of a note that a remote edit kept'
 
   expect(await vault.readSource()).toEqual({ ...RECORDED_NOTE, 'a/Plan.md': 'edited' });
 });
+
+test('deleting the original of a conflict spares the recording that the copy embeds', async () => {
+  const vault = await createFilesVault({
+    ...RECORDED_NOTE,
+    'a/Plan (conflict 2027-01-09).md': '![[Plan.assets/r.m4a]]',
+  });
+
+  await vault.trashPaths(['a/Plan.md']);
+  await vault.trash.emptyTrash();
+
+  expect(await vault.listSourcePaths()).toContain('a/Plan.assets/r.m4a');
+});
