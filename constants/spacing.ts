@@ -27,6 +27,8 @@ export const layout = {
   floatingBarMargin: 10,
   floatingBarMaxWidth: 500,
   sheetMaxWidth: 620,
+  centeredSheetMaxWidth: 520,
+  centeredSheetMaxHeight: 720,
   columnMaxWidth: 720,
   sidebarWidth: 360,
   twoPaneMinWidth: 1024,

@@ -1,18 +1,16 @@
 import { useIsFocused } from '@react-navigation/native';
-import Bookmark from 'lucide-react-native/icons/bookmark';
 import PanelLeft from 'lucide-react-native/icons/panel-left';
-import Zap from 'lucide-react-native/icons/zap';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { NoteView } from '@/components/note/NoteView';
 import { BackButton } from '@/components/ui/BackButton';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { ScreenErrorBoundary } from '@/components/ui/ScreenErrorBoundary';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { popPaneTarget, setSidebarHidden, useNotePaneStore } from '@/store/useNotePaneStore';
-import { showQuickOpen } from '@/store/useQuickOpenStore';
+
+import { EmptyNotePane } from './EmptyNotePane';
 
 function PaneButtons({ canGoBack }: { canGoBack: boolean }) {
   const { t } = useTranslation();
@@ -31,22 +29,13 @@ function PaneButtons({ canGoBack }: { canGoBack: boolean }) {
 
 /** Notes lower in the back stack stay mounted, so that Back returns to their scroll position. */
 export function NotePane() {
-  const { t } = useTranslation();
   const styles = useStyles();
   const isFocused = useIsFocused();
   const targets = useNotePaneStore((pane) => pane.targets);
 
   return (
     <View style={styles.pane}>
-      {targets.length === 0 && (
-        <EmptyState
-          icon={Bookmark}
-          title={t('common.notePane.emptyTitle')}
-          message={t('common.notePane.emptyMessage')}
-          action={{ label: t('search.quickOpen.title'), icon: Zap, onPress: showQuickOpen }}
-          style={styles.emptyState}
-        />
-      )}
+      {targets.length === 0 && <EmptyNotePane />}
       {targets.map((target, index) => {
         const isTopmost = index === targets.length - 1;
         return (
@@ -71,7 +60,6 @@ export function NotePane() {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  pane: { flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.raised },
-  emptyState: { width: 360 },
+  pane: { flex: 1, backgroundColor: colors.raised },
   covered: { opacity: 0, pointerEvents: 'none' },
 }));

@@ -25,7 +25,7 @@ export function ActiveRecordingBar({ children }: { children: ReactNode }) {
     <View style={styles.fill}>
       {active && !hasVisibleBanner && (
         // The negative margin hides the top inset that each screen applies for itself.
-        <View style={[styles.bar, { paddingTop: top + spacing.xs, marginBottom: -top }]}>
+        <View style={[styles.bar, { paddingTop: top, marginBottom: -top }]}>
           <RecorderControls>
             <ReturnToNoteButton vaultId={active.vault.id} session={active.session} />
           </RecorderControls>

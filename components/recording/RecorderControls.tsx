@@ -83,6 +83,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   container: {
     alignItems: 'center',
     paddingHorizontal: layout.floatingBarMargin,
+    paddingTop: spacing.sm,
     paddingBottom: spacing.xs,
   },
   pill: {

@@ -15,6 +15,7 @@ import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/spacing';
 import { showFailureToast, showToast } from '@/hooks/toast';
 import { useAppServices } from '@/hooks/useAppServices';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 const PROBLEM_ICONS = {
   permissionDenied: MicOff,
@@ -29,6 +30,7 @@ const PROBLEM_ICONS = {
 export function RecorderOutcomeSheet() {
   const { t } = useTranslation();
   const { platform, recorder } = useAppServices();
+  const isLargeText = useIsLargeText();
   const outcome = useStore(recorder.store, (state) => state.outcome);
   const isRoutine = outcome === 'saved' || outcome === 'empty';
   const problem = isRoutine ? null : outcome;
@@ -65,7 +67,7 @@ export function RecorderOutcomeSheet() {
     >
       {problem && (
         <View style={styles.explanation}>
-          <IconTile icon={PROBLEM_ICONS[problem]} tone="warning" isLarge />
+          {!isLargeText && <IconTile icon={PROBLEM_ICONS[problem]} tone="warning" isLarge />}
           <Text variant="bodySmall" color="textSecondary" style={styles.message}>
             {t(`recording.outcomes.${problem}.message`)}
           </Text>

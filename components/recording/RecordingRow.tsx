@@ -10,6 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/spacing';
 import { useTranscriptionJob } from '@/hooks/recording/useTranscriptionJob';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { formatOffset } from '@/services/recording/offsetFormat';
 import type { Recording } from '@/services/recording/recording';
 
@@ -23,6 +24,7 @@ interface RecordingRowProps {
 export function RecordingRow({ recording, isSelected, onPlay, onOpenActions }: RecordingRowProps) {
   const { t } = useTranslation();
   const { formatBytes, formatDateTime } = useFormatters();
+  const isLargeText = useIsLargeText();
   const { audio, sidecar, startedAt } = recording;
   const job = useTranscriptionJob(audio.id);
   const name = formatDateTime(startedAt);
@@ -42,7 +44,7 @@ export function RecordingRow({ recording, isSelected, onPlay, onOpenActions }: R
         onPress={() => onPlay(recording)}
         style={styles.playArea}
       >
-        <IconTile icon={AudioLines} tone={isSelected ? 'accent' : 'muted'} />
+        {!isLargeText && <IconTile icon={AudioLines} tone={isSelected ? 'accent' : 'muted'} />}
         <View style={styles.labels}>
           <Text variant="rowTitle">{name}</Text>
           <Text variant="caption" color="textTertiary">

@@ -67,4 +67,4 @@ export function UnsavedRecordingNotice() {
   );
 }
 
-const styles = StyleSheet.create({ column: { paddingVertical: spacing.xs } });
+const styles = StyleSheet.create({ column: { paddingTop: spacing.sm } });

@@ -3,8 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CardRow, type RowPosition } from '@/components/ui/CardRow';
-import { IconTile } from '@/components/ui/IconTile';
-import { Text } from '@/components/ui/Text';
+import { ListRowContent } from '@/components/ui/ListRowContent';
 import { spacing } from '@/constants/spacing';
 
 interface ControlRowProps extends RowPosition {
@@ -19,16 +18,8 @@ export function ControlRow({ icon, title, detail, children, ...position }: Contr
   return (
     <CardRow {...position}>
       <View style={styles.row}>
-        <View style={styles.titleLine}>
-          <IconTile icon={icon} />
-          <Text variant="rowTitle" style={styles.title}>
-            {title}
-          </Text>
-          {detail ? (
-            <Text variant="caption" color="textTertiary">
-              {detail}
-            </Text>
-          ) : null}
+        <View>
+          <ListRowContent icon={icon} iconTone="accent" title={title} detail={detail} />
         </View>
         {children}
       </View>
@@ -38,6 +29,4 @@ export function ControlRow({ icon, title, detail, children, ...position }: Contr
 
 const styles = StyleSheet.create({
   row: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.md },
-  titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  title: { flex: 1 },
 });

@@ -7,16 +7,33 @@ import { Notice } from '@/components/ui/Notice';
 import { spacing } from '@/constants/spacing';
 import { useConflictList } from '@/hooks/sync/useConflictList';
 import { useSyncProblem } from '@/hooks/sync/useSyncProblem';
+import { useSyncValue } from '@/hooks/sync/useSyncStatus';
+import { useVault } from '@/hooks/vaults/useVault';
 
 import { CONDITION_STYLES } from './conditionStyles';
 import { SyncStatusSheet } from './SyncStatusSheet';
+
+/** Keeps a problem on screen during a retry. Otherwise the list below would jump on each attempt. */
+function useRetainedProblem(showDetails: () => void) {
+  const vault = useVault();
+  const problem = useSyncProblem(showDetails);
+  const isRunning = useSyncValue(vault, ({ state }) => state === 'syncing' || state === 'indexing');
+  const hasProgress = useSyncValue(vault, ({ progress }) => Boolean(progress?.completedCount));
+  const [lastProblem, setLastProblem] = useState(problem);
+
+  const isUnresolved =
+    lastProblem?.condition === 'failed' || (lastProblem?.condition === 'offline' && !hasProgress);
+  if (isRunning && isUnresolved) return lastProblem;
+  if (lastProblem?.message !== problem?.message) setLastProblem(problem);
+  return problem;
+}
 
 /** The most urgent sync problem or conflict, with its own bottom margin. Usually nothing. */
 export function SyncNotice() {
   const { t } = useTranslation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const showSheet = () => setIsSheetVisible(true);
-  const problem = useSyncProblem(showSheet);
+  const problem = useRetainedProblem(showSheet);
   const conflictCount = useConflictList().length;
 
   return (

@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/spacing';
 import { useLastSyncTime, useSyncLabel } from '@/hooks/sync/useSyncLabel';
 import { useSyncStatus } from '@/hooks/sync/useSyncStatus';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useVault, useVaultRecord } from '@/hooks/vaults/useVault';
 import { getVaultCondition } from '@/services/vaults/vaultCondition';
 
@@ -15,6 +16,7 @@ import { CONDITION_STYLES } from './conditionStyles';
 
 export function SyncSummary() {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const status = useSyncStatus();
   const label = useSyncLabel();
   const time = useLastSyncTime(useVault());
@@ -36,7 +38,7 @@ export function SyncSummary() {
   return (
     <Card style={styles.card}>
       <View style={styles.heading}>
-        <IconTile isLarge {...CONDITION_STYLES[condition]} />
+        {!isLargeText && <IconTile isLarge {...CONDITION_STYLES[condition]} />}
         <View style={styles.labels}>
           <Text variant="cardTitle">{condition === 'ready' ? t('sync.upToDate') : label}</Text>
           <Text variant="caption" color="textTertiary">

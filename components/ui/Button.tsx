@@ -35,6 +35,7 @@ interface ButtonProps {
   isDisabled?: boolean;
   isCompact?: boolean;
   style?: StyleProp<ViewStyle>;
+  'aria-label'?: string;
 }
 
 export function Button({
@@ -46,13 +47,14 @@ export function Button({
   isDisabled = false,
   isCompact = false,
   style,
+  'aria-label': accessibilityLabel = label,
 }: ButtonProps) {
   const { colors } = useTheme();
   const { fill, border, content } = isDisabled ? DISABLED_COLORS : VARIANT_COLORS[variant];
 
   return (
     <Pressable
-      aria-label={label}
+      aria-label={accessibilityLabel}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={() => onPress()}

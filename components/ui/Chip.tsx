@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { AccessibilityProps } from 'react-native';
 
 import { layout, radii, spacing } from '@/constants/spacing';
+import { INLINE_MAX_FONT_SCALE } from '@/constants/typography';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 import { Icon } from './Icon';
@@ -41,11 +42,17 @@ export function Chip({
       {...accessibilityProps}
     >
       {icon && <Icon icon={icon} size={ICON_SIZE} color={color} />}
-      <Text variant="label" color={color} numberOfLines={1} style={styles.label}>
+      <Text
+        variant="label"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={INLINE_MAX_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </Text>
       {detail ? (
-        <Text variant="caption" color="textTertiary">
+        <Text variant="caption" color="textTertiary" maxFontSizeMultiplier={INLINE_MAX_FONT_SCALE}>
           {detail}
         </Text>
       ) : null}

@@ -3,6 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import { StyleSheet, View } from 'react-native';
 
 import { radii, spacing } from '@/constants/spacing';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
@@ -33,6 +34,7 @@ export function MenuRow({
   isChecked,
   onPress,
 }: MenuRowProps) {
+  const isLargeText = useIsLargeText();
   const tone = isDestructive ? 'error' : 'accent';
   const isEmphasized = isDestructive || isChecked;
   return (
@@ -46,7 +48,7 @@ export function MenuRow({
       onPress={() => onPress()}
       style={[styles.row, isDisabled && styles.disabled]}
     >
-      {icon && <IconTile icon={icon} tone={isEmphasized ? tone : 'muted'} />}
+      {icon && !isLargeText && <IconTile icon={icon} tone={isEmphasized ? tone : 'muted'} />}
       <View style={styles.labels}>
         <Text variant="menuItem" color={isEmphasized ? tone : 'text'}>
           {label}

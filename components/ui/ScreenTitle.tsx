@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/spacing';
+import { INLINE_MAX_FONT_SCALE } from '@/constants/typography';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 import { Text } from './Text';
@@ -23,7 +24,12 @@ export function ScreenTitle({ title, caption, trailing }: ScreenTitleProps) {
       </Text>
       <View style={isLargeText ? styles.stacked : styles.captionLine}>
         {caption ? (
-          <Text variant="caption" color="textTertiary" style={!isLargeText && styles.caption}>
+          <Text
+            variant="caption"
+            color="textTertiary"
+            maxFontSizeMultiplier={INLINE_MAX_FONT_SCALE}
+            style={!isLargeText && styles.caption}
+          >
             {caption}
           </Text>
         ) : null}

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { layout, radii, spacing } from '@/constants/spacing';
 import { useIsCompactHeight } from '@/hooks/useIsCompactHeight';
+import { useIsWideWindow } from '@/hooks/useIsWideWindow';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 import { ToastHost } from './ToastHost';
@@ -38,9 +39,11 @@ export function SheetModal({
   const { t } = useTranslation();
   const styles = useStyles();
   const { top: topInset } = useSafeAreaInsets();
-  const topMargin = useIsCompactHeight() ? spacing.xs : spacing.xl;
+  const isCompactHeight = useIsCompactHeight();
+  const isCentered = useIsWideWindow() && !isCompactHeight;
+  const topMargin = isCompactHeight ? spacing.xs : spacing.xl;
   const { hasExited, panelHeight, dragGesture, backdropStyle, slideStyle, bottomSpacerStyle } =
-    useSheetAnimation(isVisible, onClose);
+    useSheetAnimation(isVisible, isCentered, onClose);
   const [modalKey, setModalKey] = useState(0);
   const [shownModalKey, setShownModalKey] = useState<number | null>(null);
   const wasShown = shownModalKey === modalKey;
@@ -74,7 +77,13 @@ export function SheetModal({
       onShow={() => setShownModalKey(modalKey)}
       onDismiss={onDismissed}
     >
-      <GestureHandlerRootView style={[styles.root, { paddingTop: topInset + topMargin }]}>
+      <GestureHandlerRootView
+        style={[
+          styles.root,
+          isCentered && styles.centeredRoot,
+          { paddingTop: topInset + topMargin },
+        ]}
+      >
         <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, backdropStyle]}>
           <Pressable
             role="button"
@@ -88,6 +97,7 @@ export function SheetModal({
           onLayout={({ nativeEvent }) => panelHeight.set(nativeEvent.layout.height)}
           style={[
             styles.panel,
+            isCentered && styles.centeredPanel,
             isFullHeight && styles.fill,
             !isVisible && styles.inert,
             slideStyle,
@@ -100,8 +110,9 @@ export function SheetModal({
             </View>
           </GestureDetector>
           {children}
-          <Animated.View style={bottomSpacerStyle} />
+          {!isCentered && <Animated.View style={bottomSpacerStyle} />}
         </Animated.View>
+        {isCentered && <Animated.View style={bottomSpacerStyle} />}
       </GestureHandlerRootView>
       <ToastHost />
     </Modal>
@@ -110,6 +121,7 @@ export function SheetModal({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   root: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  centeredRoot: { justifyContent: 'center' },
   fill: { flex: 1 },
   inert: { pointerEvents: 'none' },
   backdrop: { backgroundColor: colors.backdrop },
@@ -121,6 +133,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.raised,
     boxShadow: `0px 0px 0px 1px ${colors.divider}`,
+  },
+  centeredPanel: {
+    maxWidth: layout.centeredSheetMaxWidth,
+    maxHeight: layout.centeredSheetMaxHeight,
+    paddingBottom: spacing.screenMargin,
+    borderRadius: radii.sheet,
   },
   handle: {
     width: 40,

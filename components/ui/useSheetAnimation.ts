@@ -11,11 +11,12 @@ import { durationsMs } from '@/constants/theme';
 
 const DISMISS_DISTANCE = 90;
 const DISMISS_VELOCITY = 900;
+const CENTERED_SLIDE_DISTANCE = 48;
 const ENTER_TIMING = { duration: durationsMs.sheetEnter, easing: Easing.out(Easing.cubic) };
 const EXIT_TIMING = { duration: durationsMs.sheetExit };
 
 /** Slides a sheet in and out, follows a drag, and lifts its content above the keyboard. */
-export function useSheetAnimation(isVisible: boolean, onClose: () => void) {
+export function useSheetAnimation(isVisible: boolean, isCentered: boolean, onClose: () => void) {
   const { bottom: bottomInset } = useSafeAreaInsets();
   const [hasExited, setHasExited] = useState(false);
   const panelHeight = useSharedValue(useWindowDimensions().height);
@@ -49,9 +50,13 @@ export function useSheetAnimation(isVisible: boolean, onClose: () => void) {
   });
 
   const backdropStyle = useAnimatedStyle(() => ({ opacity: openProgress.get() }));
-  const slideStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: (1 - openProgress.get()) * panelHeight.get() + dragOffset.get() }],
-  }));
+  const slideStyle = useAnimatedStyle(() => {
+    const slideDistance = isCentered ? CENTERED_SLIDE_DISTANCE : panelHeight.get();
+    return {
+      opacity: isCentered ? openProgress.get() : 1,
+      transform: [{ translateY: (1 - openProgress.get()) * slideDistance + dragOffset.get() }],
+    };
+  });
   const bottomSpacerStyle = useAnimatedStyle(() => ({
     height: Math.max(bottomInset, spacing.xs, -keyboardTranslation.get()) + spacing.lg,
   }));

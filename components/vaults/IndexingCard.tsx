@@ -2,10 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
-import { IconTile } from '@/components/ui/IconTile';
+import { ListRowContent } from '@/components/ui/ListRowContent';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { radii, spacing } from '@/constants/spacing';
+import { INLINE_MAX_FONT_SCALE } from '@/constants/typography';
 import { useSyncStatus } from '@/hooks/sync/useSyncStatus';
 import { useFormatters } from '@/hooks/useFormatters';
 import { createThemedStyles } from '@/hooks/useTheme';
@@ -40,16 +41,14 @@ export function IndexingCard() {
 
   return (
     <Card style={styles.card}>
-      <View style={styles.row}>
-        <IconTile isLarge icon={SOURCE_ICONS[source]} tone="accent" />
-        <View style={styles.vaultName}>
-          <Text variant="cardTitle" numberOfLines={2}>
-            {name}
-          </Text>
-          <Text variant="caption" color="textTertiary">
-            {t(`vaults.source.${source}`)}
-          </Text>
-        </View>
+      <View>
+        <ListRowContent
+          isLarge
+          icon={SOURCE_ICONS[source]}
+          iconTone="accent"
+          title={name}
+          subtitle={t(`vaults.source.${source}`)}
+        />
       </View>
       <View style={styles.group}>
         <Text variant="sheetTitle" role="heading">
@@ -81,7 +80,7 @@ function Counter({ label, count }: { label: string; count: number }) {
       <Text variant="largeTitle" numberOfLines={1} adjustsFontSizeToFit>
         {formattedCount}
       </Text>
-      <Text variant="label" color="textSecondary">
+      <Text variant="label" color="textSecondary" maxFontSizeMultiplier={INLINE_MAX_FONT_SCALE}>
         {label}
       </Text>
     </View>
@@ -92,7 +91,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   card: { gap: spacing.screenMargin, padding: spacing.screenMargin, borderRadius: radii.panel },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   group: { gap: spacing.sm },
-  vaultName: { flex: 1 },
   counter: {
     flex: 1,
     paddingHorizontal: spacing.lg,

@@ -33,7 +33,7 @@ export const common = {
   tabs: { Files: 'Files', Search: 'Search', Recent: 'Recent', Settings: 'Settings' },
   notePane: {
     emptyTitle: 'No note open',
-    emptyMessage: 'Choose one from the list, or find it by name.',
+    emptyMessage: 'Choose one from the list, or start here.',
     hideSidebar: 'Hide sidebar',
     showSidebar: 'Show sidebar',
   },

@@ -34,7 +34,7 @@ export const common: Translation<typeof english> = {
   tabs: { Files: '파일', Search: '검색', Recent: '최근', Settings: '설정' },
   notePane: {
     emptyTitle: '열린 노트가 없어요',
-    emptyMessage: '목록에서 노트를 고르거나 이름으로 찾아보세요.',
+    emptyMessage: '목록에서 노트를 고르거나 여기서 시작해 보세요.',
     hideSidebar: '사이드바 가리기',
     showSidebar: '사이드바 보기',
   },

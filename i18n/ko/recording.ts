@@ -83,7 +83,7 @@ export const recording: Translation<typeof english> = {
     transcribeAgain: '녹취록 다시 만들기',
     transcribeAgainHint: '설정에서 고른 언어로 새로 만들어 지금 녹취록을 바꿔요',
     noneTitle: '아직 녹취록이 없어요',
-    noneMessage: '이 기기 안에서 음성을 검색할 수 있는 글로 옮겨요.',
+    noneMessage: '기기 안에서 음성을 글로 옮겨요. 검색도 할 수 있어요.',
     unreadable: '녹취록이 너무 크거나 UTF-8 텍스트가 아니어서 여기에 표시할 수 없어요.',
     waiting: '녹취록 대기 중',
     progress: '녹취록 만드는 중… {{percentage}}%',

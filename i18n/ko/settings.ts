@@ -37,7 +37,7 @@ export const settings: Translation<typeof english> = {
     exampleNote: '노트',
     exampleDirectory: '이 노트의 녹음과 녹취록',
     transcriptionLanguage: '음성 인식 언어',
-    transcriptionMessage: '이 기기가 지원하는 언어를 기기 안에서 텍스트로 바꿔요.',
+    transcriptionMessage: '음성 인식은 기기 안에서 하고, 기기가 지원하는 언어만 쓸 수 있어요.',
     languages: {
       'ko-KR': '한국어',
       'en-US': '영어(미국)',

@@ -4,9 +4,9 @@ import type { Translation } from '../translation';
 export const vaults: Translation<typeof english> = {
   title: '보관함',
   defaultName: '내 노트',
-  source: { onedrive: 'OneDrive', webdav: 'WebDAV', local: '파일' },
+  source: { onedrive: 'OneDrive', webdav: 'WebDAV', local: '파일 앱' },
   notSyncedYet: '아직 동기화 전',
-  swipeHint: '왼쪽으로 밀면 이름 변경, 연결 해제를 할 수 있어요.',
+  swipeHint: '왼쪽으로 밀어 이름을 바꾸거나 연결을 해제해요.',
   unavailable: '열 수 없음',
   openFailed:
     '이 기기에 있는 보관함 데이터를 열지 못했어요. 저장 공간이나 앱 업데이트를 확인해 주세요.',

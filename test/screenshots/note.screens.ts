@@ -135,3 +135,28 @@ test('deleted notes', async ({ app, server, saveScreenshot }) => {
   await expect(app.getEditor()).toContainText('묵은지');
   await saveScreenshot('note-deleted-preview');
 });
+
+test('an open note that another device removes', async ({ app, page, saveScreenshot }) => {
+  const { t } = app;
+  const trashPath = 'Documents/My Notes/.trash';
+  async function changeDriveAndSync(driveCall: string) {
+    await page.evaluate(`previewFakes.graph.drive.${driveCall}`);
+    await page.evaluate('document.dispatchEvent(new Event("visibilitychange"))');
+  }
+  await app.chooseSource('onedrive');
+  await app.getRow('Documents').click();
+  await app.getRow('My Notes').click();
+  await app.getButton(t('vaults.drivePicker.use')).click();
+  await new NoteDriver(app).open('Weekly review');
+
+  await changeDriveAndSync(`createDirectory('${trashPath}')`);
+  await changeDriveAndSync(
+    `moveEntry('Documents/My Notes/Weekly review.md', '${trashPath}/Weekly review.md')`,
+  );
+  await expect(app.getText(t('note.notices.trashed'))).toBeVisible();
+  await saveScreenshot('note-in-trash');
+
+  await changeDriveAndSync(`deleteEntry('${trashPath}')`);
+  await expect(app.getText(t('note.notices.deleted'))).toBeVisible();
+  await saveScreenshot('note-deleted-elsewhere');
+});

@@ -1,3 +1,4 @@
+import { FilesDriver } from '../e2e/support/FilesDriver';
 import { expect, test } from './fixtures';
 
 test.beforeEach(async ({ app, server }) => {
@@ -6,11 +7,11 @@ test.beforeEach(async ({ app, server }) => {
   await app.connectWebDav(server.url);
 });
 
-test('offline, then a conflict', async ({ app, server, saveScreenshot }) => {
+test('offline, then a conflict', async ({ app, page, server, saveScreenshot }) => {
   const { t } = app;
   await server.stop();
   await app.appendToNote('Plan', '로 확정');
-  await app.getText(t('sync.notice.offline')).scrollIntoViewIfNeeded();
+  await expect(app.getText(t('sync.notice.offline'))).toBeVisible();
   await saveScreenshot('sync-offline');
   await app.openSyncSheet();
   await saveScreenshot('sync-sheet-offline');
@@ -20,12 +21,19 @@ test('offline, then a conflict', async ({ app, server, saveScreenshot }) => {
   await app.getButton(t('sync.syncNow')).click();
   await expect(app.getText(t('sync.upToDate'))).toBeVisible();
   await saveScreenshot('sync-sheet-conflict');
+
+  await page.keyboard.press('Escape');
+  await expect(app.getSheet()).toBeHidden();
+  await new FilesDriver(app).scrollToRow(t('files.status.conflict'));
+  await saveScreenshot('files-conflict');
 });
 
 test('a refused upload, then disconnecting', async ({ app, page, saveScreenshot }) => {
   const { t } = app;
   await page.route('**/Plan.md', (route) => route.fulfill({ status: 507 }));
   await app.appendToNote('Plan', '로 확정');
+  await expect(app.getText(t('files.status.syncFailed'))).toBeVisible();
+  await saveScreenshot('files-sync-failure');
   await app.getButton(t('sync.notice.review')).click();
   await saveScreenshot('sync-sheet-failure');
   await page.keyboard.press('Escape');
