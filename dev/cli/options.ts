@@ -5,6 +5,7 @@ export interface DevOptions {
   /** The directory to serve a copy of. Undefined selects the sample vault. */
   vaultPath: string | undefined;
   shouldReset: boolean;
+  isProduction: boolean;
   serverPort: number;
   previewPort: number;
 }
@@ -14,6 +15,7 @@ export function parseDevOptions(): DevOptions {
     options: {
       vault: { type: 'string' },
       reset: { type: 'boolean', default: false },
+      production: { type: 'boolean', default: false },
       'server-port': { type: 'string', default: '8765' },
       'preview-port': { type: 'string', default: '8081' },
     },
@@ -22,6 +24,7 @@ export function parseDevOptions(): DevOptions {
     // npm runs scripts in the package root; INIT_CWD is where the command was typed.
     vaultPath: values.vault && resolve(process.env.INIT_CWD ?? '.', values.vault),
     shouldReset: values.reset,
+    isProduction: values.production,
     serverPort: Number(values['server-port']),
     previewPort: Number(values['preview-port']),
   };

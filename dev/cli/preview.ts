@@ -8,7 +8,7 @@ import { readSampleVaultFiles } from './vaultFiles';
 
 const DEV_PROJECT_PATH = join(__dirname, '..');
 
-export function startPreview({ previewPort }: DevOptions) {
+export function startPreview({ previewPort, isProduction }: DevOptions) {
   writeFileSync(
     join(DEV_PROJECT_PATH, 'public', SAMPLE_VAULT_FILE_NAME),
     serializeVaultFiles(readSampleVaultFiles()),
@@ -28,6 +28,7 @@ Preview        http://localhost:${previewPort}
       '--localhost',
       '--port',
       `${previewPort}`,
+      ...(isProduction ? ['--no-dev'] : []),
     ],
     {
       stdio: 'inherit',
