@@ -1,5 +1,6 @@
 import type { Query, QueryClient } from '@tanstack/react-query';
 
+import type { SyncStatus } from '@/services/sync/syncStatus';
 import type { OpenVault } from '@/services/vaults/openVault';
 
 export type DataEventName = 'entriesChanged' | 'indexChanged' | 'metadataChanged';
@@ -13,8 +14,9 @@ declare module '@tanstack/react-query' {
 const REFRESH_INTERVAL_MS = 200;
 /** The index commits many batches a second while it has a backlog. */
 const INDEX_REFRESH_INTERVAL_MS = 750;
-/** The first download only adds content to entries that are already listed. */
-const DOWNLOAD_REFRESH_INTERVAL_MS = 5000;
+/** While a sync has `BULK_SYNC_FILE_COUNT` or more files left to download or upload. */
+const BULK_SYNC_REFRESH_INTERVAL_MS = 5000;
+const BULK_SYNC_FILE_COUNT = 20;
 
 function refreshQueries(queryClient: QueryClient, vaultId: string, eventName: DataEventName) {
   const filters = {
@@ -32,6 +34,11 @@ function refreshQueries(queryClient: QueryClient, vaultId: string, eventName: Da
       queryClient.invalidateQueries({ queryKey, exact: true }, { cancelRefetch: false });
     void promise?.then(refreshQuery, refreshQuery);
   }
+}
+
+function isBulkSync({ progress }: SyncStatus): boolean {
+  if (!progress || progress.phase === 'listing') return false;
+  return progress.totalCount - progress.completedCount >= BULK_SYNC_FILE_COUNT;
 }
 
 /** Runs `task` at once for a request, then at most once per `intervalMs` while requests continue. */
@@ -60,16 +67,14 @@ export function startQueryRefresh(queryClient: QueryClient, { id, events, sync }
     createThrottle(() => refreshQueries(queryClient, id, eventName), intervalMs);
   const refreshes = {
     entries: createRefresh('entriesChanged', REFRESH_INTERVAL_MS),
-    download: createRefresh('entriesChanged', DOWNLOAD_REFRESH_INTERVAL_MS),
+    bulkSync: createRefresh('entriesChanged', BULK_SYNC_REFRESH_INTERVAL_MS),
     index: createRefresh('indexChanged', INDEX_REFRESH_INTERVAL_MS),
     metadata: createRefresh('metadataChanged', REFRESH_INTERVAL_MS),
   };
 
   function handleEntriesChanged({ origin }: { origin: string }) {
-    const { progress, lastSyncAt } = sync.getStatus();
-    const isFirstDownload =
-      origin === 'sync' && lastSyncAt === null && progress?.phase === 'downloading';
-    (isFirstDownload ? refreshes.download : refreshes.entries).requestRun();
+    const isFromBulkSync = origin === 'sync' && isBulkSync(sync.getStatus());
+    (isFromBulkSync ? refreshes.bulkSync : refreshes.entries).requestRun();
   }
 
   events.on('entriesChanged', handleEntriesChanged);

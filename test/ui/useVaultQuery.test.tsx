@@ -26,7 +26,11 @@ async function renderQuery(options = {}) {
   const vault = {
     id: 'vault',
     events: createVaultEvents(),
-    sync: { getStatus: () => ({ lastSyncAt: null, progress: { phase: 'downloading' } }) },
+    sync: {
+      getStatus: () => ({
+        progress: { phase: 'downloading', completedCount: 0, totalCount: 1000 },
+      }),
+    },
   };
   const store = createStore(() => ({ activeVaultId: vault.id, openVaults: { vault } }));
   const queryClient = new QueryClient();
@@ -115,7 +119,7 @@ test('a result is not reused after its vault has been inactive', async () => {
   expect(screen.getByText('Read 2')).toBeOnTheScreen();
 });
 
-test('a local change is read at once during the first download', async () => {
+test('a local change is read at once during a large download', async () => {
   const { events, getReadCount } = await renderQuery();
   await act(async () => events.emit('entriesChanged', { origin: 'sync', entryIds: [1] }));
   await screen.findByText('Read 2');
