@@ -28,6 +28,14 @@
         display: flex;
         overflow: clip;
       }
+      /*
+       * A covered screen keeps its layout on iOS. Without one, FlashList measures every row as
+       * 0 points high and renders more and more of them.
+       */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       /* iOS draws no focus ring around a text input or a sheet's backdrop. */
       [role='dialog'] button:empty,
       input,

@@ -142,3 +142,17 @@ test('an open directory that is deleted at the source offers the way back', asyn
 
   await expect(app.getRow('Trash')).toBeVisible();
 });
+
+test('a long directory renders only the rows near the screen after a note covered it', async ({
+  app,
+  server,
+}) => {
+  const paths = Array.from({ length: 200 }, (_, index) => `Note ${index}.md`);
+  server.writeFiles(Object.fromEntries(paths.map((path) => [path, 'Text'])));
+  await app.connectWebDav(server.url);
+
+  await app.appendToNote('Note 0', ' edited');
+
+  await expect(app.getText('Text edited')).toBeVisible();
+  expect(await app.getText(/^Note \d+$/).count()).toBeLessThan(40);
+});

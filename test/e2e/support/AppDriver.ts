@@ -91,6 +91,7 @@ export class AppDriver {
   /** Opens the listed note, types `text` at its end, and goes back unless it opened in a pane. */
   async appendToNote(title: string, text: string) {
     await this.getRow(title).click();
+    await expect(this.getEditor()).toHaveAttribute('contenteditable', 'true');
     await this.getEditor().press('ControlOrMeta+End');
     await this.page.keyboard.insertText(text);
     await expect(this.getEditor()).toContainText(text);
