@@ -70,7 +70,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     maxWidth: layout.columnMaxWidth,
     alignSelf: 'center',
     paddingHorizontal: spacing.screenMargin,
-    paddingTop: spacing.sm,
+    paddingTop: spacing.lg,
     paddingBottom: spacing.xl,
     color: colors.text,
     // The caret shows focus.

@@ -73,7 +73,6 @@ export function VersionList({
             {...getRowPosition(index, versions.length)}
             detail={formatBytes(item.sizeBytes)}
             {...describeVersion(item)}
-            hasChevron
             subtitleLineCount={2}
             onPress={() => setOpenVersion(item)}
           />

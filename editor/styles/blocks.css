@@ -1,3 +1,4 @@
+/* At large text sizes a heading stays a fixed step above the body, so that its words still fit. */
 .heading {
   --spaceAbove: 0.45rem;
   --spaceBelow: 0.15rem;
@@ -8,15 +9,15 @@
 }
 
 .heading-1 {
-  font-size: 1.6rem;
+  font-size: min(1.6rem, 1rem + 13px);
 }
 
 .heading-2 {
-  font-size: 1.27rem;
+  font-size: min(1.27rem, 1rem + 6px);
 }
 
 .heading-3 {
-  font-size: 1.12rem;
+  font-size: min(1.12rem, 1rem + 3px);
 }
 
 .heading-5 {

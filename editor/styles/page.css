@@ -51,7 +51,7 @@ body .cm-editor .cm-scroller {
 body .cm-editor .cm-content {
   min-width: 0;
   min-height: 100vh;
-  padding: 8px 0 calc(var(--bottomInset, 0px) + 96px);
+  padding: 16px 0 calc(var(--bottomInset, 0px) + 96px);
   caret-color: var(--accentFill);
   white-space: pre-wrap;
   word-break: keep-all;

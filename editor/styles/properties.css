@@ -5,7 +5,7 @@
   align-items: center;
   padding: 2px 0 0.55rem;
   color: var(--secondaryText);
-  font-size: 0.77rem;
+  font-size: min(0.77rem, 26px);
   line-height: 1.4;
   white-space: normal;
   user-select: none;

@@ -91,17 +91,13 @@ function renderContent(context: RenderContext, embed: Embed, renderNote: RenderN
     case 'file':
       return [renderRow(link, 'paperclip', content.name, content.detail)];
     case 'note': {
-      const header = renderRow(
-        link,
-        'file-text',
-        content.title,
-        link.subpath.replaceAll('#', ' › '),
-      );
       const key = `${content.path}#${link.subpath}`;
-      if (embedKeys.includes(key) || embedKeys.length >= MAX_EMBED_DEPTH) return [header];
+      if (embedKeys.includes(key) || embedKeys.length >= MAX_EMBED_DEPTH) {
+        return [renderRow(link, 'file-text', content.title, link.subpath.replaceAll('#', ' › '))];
+      }
       const noteContext = { state, sourcePath: content.path, embedKeys: [...embedKeys, key] };
       return [
-        header,
+        renderRow(link, 'file-text', content.title, ''),
         createElement('div', { class: 'embed-body' }, renderNote(noteContext, content.text)),
       ];
     }
