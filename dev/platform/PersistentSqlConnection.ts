@@ -1,4 +1,4 @@
-import { createStore, get, promisifyRequest, set, type UseStore } from 'idb-keyval';
+import { createStore, get, promisifyRequest, type UseStore } from 'idb-keyval';
 import type { Database as SqlJsDatabase, SqlJsStatic } from 'sql.js';
 
 import type { SqlConnection, SqlValue } from '@/platform/sqlite';
@@ -13,7 +13,7 @@ interface LoggedStatement {
 
 const SNAPSHOT_KEY = 'snapshot';
 /** Bounds the time that a reload spends replaying the log. */
-const MAX_LOG_DURATION_MS = 2000;
+const MAX_LOG_DURATION_MS = 4000;
 
 export function createDatabaseStore(databaseName: string): UseStore {
   return createStore(`galpi-sqlite-${databaseName}`, 'records');
@@ -55,17 +55,17 @@ export class PersistentSqlConnection implements SqlConnection {
     } else if (sql === 'COMMIT' || sql === 'ROLLBACK') {
       const statements = this.openTransaction ?? [];
       this.openTransaction = null;
-      if (sql === 'COMMIT' && statements.length > 0) await this.saveCommit(statements);
+      if (sql === 'COMMIT' && statements.length > 0) this.saveCommit(statements);
     } else {
       if (!this.openTransaction && sql.startsWith('PRAGMA')) this.connectionPragmas.add(sql);
-      await this.logStatement({ sql, durationMs: performance.now() - startTime });
+      this.logStatement({ sql, durationMs: performance.now() - startTime });
     }
   }
 
   async runStatement(sql: string, parameters: readonly SqlValue[] = []) {
     const startTime = performance.now();
     const result = await this.connection.runStatement(sql, parameters);
-    await this.logStatement({ sql, parameters, durationMs: performance.now() - startTime });
+    this.logStatement({ sql, parameters, durationMs: performance.now() - startTime });
     return result;
   }
 
@@ -73,7 +73,7 @@ export class PersistentSqlConnection implements SqlConnection {
     const startTime = performance.now();
     const rows = await this.connection.selectRows<Row>(sql, parameters);
     if (sql.includes('RETURNING')) {
-      await this.logStatement({ sql, parameters, durationMs: performance.now() - startTime });
+      this.logStatement({ sql, parameters, durationMs: performance.now() - startTime });
     }
     return rows;
   }
@@ -100,9 +100,9 @@ export class PersistentSqlConnection implements SqlConnection {
     }
   }
 
-  private async logStatement(statement: LoggedStatement) {
+  private logStatement(statement: LoggedStatement) {
     if (this.openTransaction) this.openTransaction.push(statement);
-    else await this.saveCommit([statement]);
+    else this.saveCommit([statement]);
   }
 
   private countCommit(statements: LoggedStatement[]) {
@@ -110,24 +110,33 @@ export class PersistentSqlConnection implements SqlConnection {
     for (const { durationMs } of statements) this.logDurationMs += durationMs;
   }
 
-  private async saveCommit(statements: LoggedStatement[]) {
-    await set(this.commitCount, statements, this.store);
+  private saveCommit(statements: LoggedStatement[]) {
+    const logIndex = this.commitCount;
     this.countCommit(statements);
-    if (this.logDurationMs > MAX_LOG_DURATION_MS) await this.replaceLogWithSnapshot();
+    if (this.logDurationMs > MAX_LOG_DURATION_MS) this.replaceLogWithSnapshot();
+    else this.writeRecords((records) => records.put(statements, logIndex));
   }
 
-  private async replaceLogWithSnapshot() {
+  private replaceLogWithSnapshot() {
     const snapshot = new Blob([this.database.export() as Uint8Array<ArrayBuffer>]);
     const pragmas = [...this.connectionPragmas].map((sql) => ({ sql, durationMs: 0 }));
     for (const { sql } of pragmas) this.database.exec(sql);
-    await this.store('readwrite', (records) => {
+    this.writeRecords((records) => {
       records.clear();
       records.put(snapshot, SNAPSHOT_KEY);
       // A replay needs them too: `foreign_keys` decides what a DELETE removes.
-      pragmas.forEach((pragma, index) => records.put([pragma], index));
-      return promisifyRequest(records.transaction);
+      pragmas.forEach((pragma, logIndex) => records.put([pragma], logIndex));
     });
     this.commitCount = pragmas.length;
     this.logDurationMs = 0;
+  }
+
+  /** IndexedDB applies transactions in order, and after `commit` even when the page unloads. */
+  private writeRecords(requestWrites: (records: IDBObjectStore) => void) {
+    void this.store('readwrite', (records) => {
+      requestWrites(records);
+      records.transaction.commit();
+      return promisifyRequest(records.transaction);
+    });
   }
 }

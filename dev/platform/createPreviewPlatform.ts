@@ -2,7 +2,6 @@ import { expo as appConfig } from '@/app.json';
 import type { DevicePlatform } from '@/platform/devicePlatform';
 import type { HttpRequest } from '@/platform/http';
 import { createBufferedHttpClient } from '@/test/fakes/createBufferedHttpClient';
-import { createRequestSender } from '@/test/fakes/createRequestSender';
 import { InMemoryKeyValueStore } from '@/test/fakes/InMemoryKeyValueStore';
 
 import { createBrowserAudioEngine } from '../audio/browserAudioEngine';
@@ -18,6 +17,7 @@ import { PersistentMap } from './PersistentMap';
 import { createSampleSources } from './sampleSources';
 import { createSqliteProvider } from './sqliteProvider';
 import { createSystemUi } from './systemUi';
+import { createWorkerRequestSender } from './workerRequestSender';
 
 export async function createPreviewPlatform(): Promise<DevicePlatform> {
   const sandbox = new BrowserSandbox(await PersistentMap.load('sandbox'));
@@ -26,9 +26,7 @@ export async function createPreviewPlatform(): Promise<DevicePlatform> {
   const speech = createSampleSpeechRecognizer();
   const sqliteCounters = { callCount: 0, selectedRowCount: 0 };
   const sqlite = new FailableSqliteProvider(createSqliteProvider(sqliteCounters));
-  const sendBrowserRequest = createRequestSender((url, init) =>
-    fetch(url, { ...init, cache: 'no-store' }),
-  );
+  const sendBrowserRequest = createWorkerRequestSender();
 
   function sendRequest(request: HttpRequest) {
     graph.isOffline = !navigator.onLine;

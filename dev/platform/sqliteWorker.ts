@@ -3,14 +3,13 @@ import initSqlJs from 'sql.js';
 import type { SqlConnection, SqlValue } from '@/platform/sqlite';
 
 import { PersistentSqlConnection } from './PersistentSqlConnection';
+import { serveCalls } from './workerCalls';
 
 export type SqliteCall =
   | { method: 'open'; databaseName: string; wasmUrl: string }
   | { method: 'runScript'; sql: string }
   | { method: 'runStatement' | 'selectRows'; sql: string; parameters?: readonly SqlValue[] }
   | { method: 'close' };
-
-export type SqliteResponse = { callId: number } & ({ result: unknown } | { error: unknown });
 
 let connection: SqlConnection;
 
@@ -32,12 +31,4 @@ async function executeCall(call: SqliteCall): Promise<unknown> {
   }
 }
 
-function sendResponse(response: SqliteResponse) {
-  self.postMessage(response);
-}
-
-self.onmessage = ({ data: { callId, call } }: MessageEvent<{ callId: number; call: SqliteCall }>) =>
-  executeCall(call).then(
-    (result) => sendResponse({ callId, result }),
-    (error: unknown) => sendResponse({ callId, error }),
-  );
+serveCalls(executeCall);
