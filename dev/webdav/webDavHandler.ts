@@ -77,6 +77,7 @@ export class WebDavHandler {
       case 'MOVE':
         return this.moveEntry(request);
       case 'DELETE':
+        if (!this.matchesEtag(request)) return { status: 412 };
         fs.rmSync(this.resolvePath(request.path), { recursive: true });
         return this.removeLock(request);
       case 'LOCK':
@@ -104,11 +105,15 @@ export class WebDavHandler {
     };
   }
 
+  private matchesEtag({ path, headers }: Pick<DavRequest, 'path' | 'headers'>): boolean {
+    const stats = this.getStats(path);
+    return !headers['if-match'] || headers['if-match'] === (stats && formatEtag(stats));
+  }
+
   private writeFile({ path, headers, body }: DavRequest): DavResponse {
     if (!this.hasParent(path)) return { status: 409 };
     const stats = this.getStats(path);
-    const expectedEtag = headers['if-match'];
-    if (expectedEtag && expectedEtag !== (stats && formatEtag(stats))) return { status: 412 };
+    if (!this.matchesEtag({ path, headers })) return { status: 412 };
     if (headers['if-none-match'] === '*' && stats) return { status: 412 };
     fs.writeFileSync(this.resolvePath(path), body);
     // The kernel's clock is coarse: without this, two quick writes of one size share an ETag.

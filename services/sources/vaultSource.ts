@@ -65,6 +65,8 @@ export interface VaultSource {
   createDirectory(path: string): Promise<void>;
   /** Rejects with `alreadyExists` instead of replacing an entry. A case-only rename works. */
   moveEntry(sourcePath: string, destinationPath: string, isDirectory: boolean): Promise<void>;
+  /** Deletes the file only if it holds `expectedBytes`, and returns whether it did. */
+  deleteFile(path: string, expectedBytes: Uint8Array): Promise<boolean>;
   /** Deletes a file or a directory tree. Succeeds when `path` does not exist. */
   deleteEntry(path: string, isDirectory: boolean): Promise<void>;
 

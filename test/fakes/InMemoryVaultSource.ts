@@ -147,6 +147,13 @@ export class InMemoryVaultSource implements VaultSource {
     }
   }
 
+  async deleteFile(path: string, expectedBytes: Uint8Array) {
+    const item = this.findItem(path);
+    if (!item || !areBytesEqual(item.bytes, expectedBytes)) return false;
+    this.removeTree(item);
+    return true;
+  }
+
   async deleteEntry(path: string) {
     const root = this.findItem(path);
     if (root) this.removeTree(root);

@@ -175,7 +175,7 @@ export class Simulation {
     call: SourceCall,
     send: () => Promise<Result>,
   ): Promise<Result> {
-    // No source can delete conditionally, so the other device never runs between the check that
+    // `deleteEntry` is unconditional, so the other device never runs between the check that
     // precedes a deletion and the deletion itself. See "Limits" in docs/sync.md.
     const otherUser = this.users.find((candidate) => candidate !== user);
     if (otherUser && this.maxConcurrency === 1 && call.method !== 'deleteEntry') {

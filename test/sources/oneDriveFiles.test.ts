@@ -185,3 +185,17 @@ describe('uploading a large file', () => {
     expect(await readText(source, 'a.m4a')).toBe('theirs');
   });
 });
+
+test('keeps an edit that arrives just before the DELETE', async () => {
+  const { source, drive, network } = await createOneDriveFixture({ 'a.md': 'base' });
+  network.interceptNext('DELETE', (request, forward) => {
+    drive.writeFile('Vault/a.md', encodeText('theirs'));
+    return forward(request);
+  });
+
+  await expect(source.deleteFile('a.md', encodeText('base'))).rejects.toMatchObject({
+    code: 'alreadyExists',
+  });
+
+  expect(await readText(source, 'a.md')).toBe('theirs');
+});

@@ -2,6 +2,7 @@ import fs from 'node:fs/promises';
 import { join } from 'node:path';
 
 import type { HttpRequest } from '@/platform/http';
+import { encodeText } from '@/services/files/bytes';
 
 import { createResponse, dropResponse } from './support/InterceptedHttp';
 import { createFiles, listPaths, readText, writeText } from './support/sourceText';
@@ -196,4 +197,17 @@ describe('uploading', () => {
 
     expect(await fs.readdir(directoryPath)).toEqual(['a.m4a']);
   });
+});
+
+test('keeps an edit that arrives just before the DELETE despite a simulated lock', async () => {
+  const { source, otherSource, network } = await createFixture();
+  network.interceptAll('LOCK', () => createResponse(200, { 'lock-token': '<urn:simulated>' }));
+  network.interceptNext('DELETE', async (request, forward) => {
+    await writeText(otherSource, 'a.md', 'theirs', 'base');
+    return forward(request);
+  });
+
+  await source.deleteFile('a.md', encodeText('base'));
+
+  expect(await readText(source, 'a.md')).toBe('theirs');
 });

@@ -46,7 +46,7 @@ describe('a local deletion', () => {
   test('with a lost response does not remove a new note of the same name', async () => {
     const original = await createSyncedDevice({ 'a.md': 'old' });
     await original.deleteEntry('a.md');
-    const device = await crashAfterCall(original, 'deleteEntry');
+    const device = await crashAfterCall(original, 'deleteFile');
     device.remote.setText('a.md', 'new');
 
     await device.sync.syncNow();

@@ -36,6 +36,7 @@ export function interceptSource(
     uploadFile: wrapMethod('uploadFile', source.uploadFile),
     createDirectory: wrapMethod('createDirectory', source.createDirectory),
     moveEntry: wrapMethod('moveEntry', source.moveEntry),
+    deleteFile: wrapMethod('deleteFile', source.deleteFile),
     deleteEntry: wrapMethod('deleteEntry', source.deleteEntry),
     close: () => source.close(),
   };

@@ -21,7 +21,10 @@ describe('a local move', () => {
     await device.sync.syncNow();
 
     expect(device.remote.getTexts()).toEqual({ 'Todo.md': 'A' });
-    expect(device.getCalledPaths('deleteEntry')).toEqual([]);
+    expect([
+      ...device.getCalledPaths('deleteFile'),
+      ...device.getCalledPaths('deleteEntry'),
+    ]).toEqual([]);
   });
 
   test('keeps the NFD spelling of an unchanged name', async () => {

@@ -6,6 +6,7 @@ import {
   type ScopedDirectory,
 } from '@/platform/directoryAccess';
 import type { SandboxPath } from '@/platform/sandbox';
+import { areBytesEqual } from '@/services/files/bytes';
 import { getParentPath, joinPath } from '@/services/files/paths';
 import { moveWithCaseFallback } from '@/services/sources/moveWithCaseFallback';
 import { SourceError, type SourceErrorCode } from '@/services/sources/sourceError';
@@ -103,6 +104,12 @@ export class LocalSource implements VaultSource {
       sendMove: (fromPath, toPath) =>
         this.runOperation((directory) => directory.moveEntry(fromPath, toPath)),
     });
+  }
+
+  async deleteFile(path: string, expectedBytes: Uint8Array) {
+    if (!areBytesEqual(await this.readFile(path), expectedBytes)) return false;
+    await this.deleteEntry(path);
+    return true;
   }
 
   async deleteEntry(path: string) {

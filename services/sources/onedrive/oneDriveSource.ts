@@ -126,6 +126,21 @@ export class OneDriveSource implements VaultSource {
     assertSuccessful(await this.graph.sendJson('PATCH', url, body));
   }
 
+  async deleteFile(path: string, expectedBytes: Uint8Array) {
+    const item = await getItem(this.graph, this.getUrl(path));
+    if (!item?.file) return false;
+    const url = getItemUrl(item.id);
+    if (!areBytesEqual(await this.graph.readContent(url), expectedBytes)) return false;
+
+    const headers = item.eTag ? { 'If-Match': item.eTag } : undefined;
+    const response = await this.graph.sendRequest({ method: 'DELETE', url, headers });
+    if (response.status === 412) {
+      throw new SourceError('alreadyExists', `"${path}" changed during its deletion`);
+    }
+    assertSuccessful(response);
+    return true;
+  }
+
   async deleteEntry(path: string) {
     const response = await this.graph.sendRequest({ method: 'DELETE', url: this.getUrl(path) });
     if (response.status !== 404) assertSuccessful(response);

@@ -8,6 +8,7 @@ import { SourceError } from '@/services/sources/sourceError';
 import type { SourceEntry, WriteResult } from '@/services/sources/vaultSource';
 
 import { acquireLock, getLockHeaders, releaseLock, type Lock } from './locking';
+import { getOperationStatus } from './moveResource';
 import { assertParentExists, getProperties, type EntryProperties } from './propfind';
 import type { WebDavClient } from './webDavClient';
 
@@ -78,6 +79,48 @@ async function compareAndWrite(
       throw createStatusError(`PUT "${path}"`, response.status);
     }
   }
+}
+
+/** Compares and deletes under the lock that a save takes, so that no save lands between the two. */
+export async function deleteFileIfUnchanged(
+  client: WebDavClient,
+  path: string,
+  expectedBytes: Uint8Array,
+): Promise<boolean> {
+  const lock = await acquireLock(client, path, expectedBytes.length);
+  try {
+    return await compareAndDelete(client, expectedBytes, lock);
+  } finally {
+    const deletesFile = lock.hasPlaceholder && (await isEmptyFile(client, path));
+    await releaseLock(client, lock, { deletesFile });
+  }
+}
+
+async function compareAndDelete(client: WebDavClient, expectedBytes: Uint8Array, lock: Lock) {
+  for (let attemptIndex = 0; ; attemptIndex++) {
+    const state = await readFileState(client, lock.path);
+    if (!state || !areBytesEqual(state.bytes, expectedBytes)) return false;
+
+    const isConditional = attemptIndex < CONDITIONAL_ATTEMPT_COUNT;
+    const status = await sendDelete(
+      client,
+      lock,
+      isConditional ? getPreconditionHeaders(state) : {},
+    );
+    if (status < 300) return true;
+    if (status !== 412 || !isConditional) throw createStatusError(`DELETE "${lock.path}"`, status);
+  }
+}
+
+/** Apache answers 424 unless the token names its file, because it also checks the parent. */
+async function sendDelete(client: WebDavClient, lock: Lock, preconditions: Record<string, string>) {
+  async function sendRequest(lockHeaders: Record<string, string>) {
+    const options = { headers: { ...lockHeaders, ...preconditions }, deadline: lock.expiresAt };
+    return getOperationStatus(await client.sendRequest('DELETE', lock.path, options));
+  }
+  const status = await sendRequest(getLockHeaders(lock));
+  if (status !== 424 || lock.token === null) return status;
+  return sendRequest({ If: `<${client.getUrl(lock.path)}> (<${lock.token}>)` });
 }
 
 /** Reads the properties first, so that the validator is never newer than the bytes. */

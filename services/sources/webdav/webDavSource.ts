@@ -6,7 +6,7 @@ import { hasErrorCode, SourceError } from '@/services/sources/sourceError';
 import type { ListingOptions, VaultSource } from '@/services/sources/vaultSource';
 import { walkTree } from '@/services/sources/walkTree';
 
-import { writeFileIfUnchanged } from './conditionalWrite';
+import { deleteFileIfUnchanged, writeFileIfUnchanged } from './conditionalWrite';
 import { retryWhileLocked } from './locking';
 import { getOperationStatus, moveResource } from './moveResource';
 import { assertParentExists, getProperties, listChildren } from './propfind';
@@ -95,6 +95,10 @@ export class WebDavSource implements VaultSource {
       sendMove: (fromPath, toPath) =>
         moveResource(this.client, { sourcePath: fromPath, destinationPath: toPath, isDirectory }),
     });
+  }
+
+  deleteFile(path: string, expectedBytes: Uint8Array) {
+    return deleteFileIfUnchanged(this.client, path, expectedBytes);
   }
 
   async deleteEntry(path: string, isDirectory: boolean) {

@@ -18,7 +18,7 @@ import type { PushResult } from './targetPaths';
 
 /** Deletes an entry only while the source holds nothing there that the user has not seen. */
 export async function pushDeletion(context: SyncContext, record: SyncRecord): Promise<PushResult> {
-  const { database, source } = context;
+  const { database } = context;
   const sourcePath = requireSourcePath(record);
   const dependents = await selectRecords(
     database,
@@ -27,14 +27,11 @@ export async function pushDeletion(context: SyncContext, record: SyncRecord): Pr
   );
   if (dependents.length > 0) return 'blocked';
 
-  const isUnchanged = record.isDirectory
-    ? await isDirectoryDeletable(context, sourcePath)
-    : await isFileUnchanged(context, record, sourcePath);
-  if (isUnchanged) await source.deleteEntry(sourcePath, record.isDirectory);
+  const isDeleted = await deleteIfUnchanged(context, record, sourcePath);
 
   // Without its tombstone, whatever the source still has there is new to the next listing.
   await deleteRecords(database, [record.id]);
-  if (isUnchanged) return 'done';
+  if (isDeleted) return 'done';
   throw new SourceError('alreadyExists', `"${sourcePath}" changed before it was deleted`);
 }
 
@@ -45,17 +42,30 @@ async function isDirectoryDeletable({ source }: SyncContext, sourcePath: string)
 }
 
 /** An absent file throws and keeps its tombstone, because a listing may find that it has moved. */
-async function isFileUnchanged(context: SyncContext, record: SyncRecord, sourcePath: string) {
+async function deleteIfUnchanged(context: SyncContext, record: SyncRecord, sourcePath: string) {
   const { database, signal, source } = context;
   const { baseBytes, sentBytes } = await readSnapshots(database, record.id);
   if (baseBytes || sentBytes) {
     const bytes = await source.readFile(sourcePath, signal);
     if (!bytes) throw createAbsenceError(sourcePath);
     const isOwnUpload = sentBytes !== null && hasBytePrefix(sentBytes, bytes);
-    return isOwnUpload || areBytesEqual(bytes, baseBytes);
+    if (!isOwnUpload && !areBytesEqual(bytes, baseBytes)) return false;
+    return source.deleteFile(sourcePath, bytes);
   }
 
-  const entry = await source.getEntry(sourcePath);
+  const isUnchanged = record.isDirectory
+    ? await isDirectoryDeletable(context, sourcePath)
+    : await isStreamedFileUnchanged(context, record, sourcePath);
+  if (isUnchanged) await source.deleteEntry(sourcePath, record.isDirectory);
+  return isUnchanged;
+}
+
+async function isStreamedFileUnchanged(
+  context: SyncContext,
+  record: SyncRecord,
+  sourcePath: string,
+) {
+  const entry = await context.source.getEntry(sourcePath);
   if (!entry) throw createAbsenceError(sourcePath);
   if (record.stagedPath) {
     return (await compareStagedFile(context, record.id, entry, record.stagedPath)) !== 'different';

@@ -45,8 +45,7 @@ export class FakeDriveApi {
       case 'PATCH item':
         return this.moveItem(request);
       case 'DELETE item':
-        this.drive.deleteItem(this.requireItem(request));
-        return { status: 204, headers: {}, body: new Uint8Array() };
+        return this.deleteItem(request);
       case 'GET children':
         return this.listings.listChildren(this.requireItem(request), request.url);
       case 'POST children':
@@ -108,6 +107,15 @@ export class FakeDriveApi {
     if (headers['if-match'] && headers['if-match'] !== formatETag(item)) {
       throw new GraphError(412, 'resourceModified');
     }
+  }
+
+  private deleteItem(request: ItemRequest) {
+    const item = this.requireItem(request);
+    if ((request.headers['if-match'] ?? formatETag(item)) !== formatETag(item)) {
+      throw new GraphError(412, 'resourceModified');
+    }
+    this.drive.deleteItem(item);
+    return { status: 204, headers: {}, body: new Uint8Array() };
   }
 
   private requireItem({ path, baseId }: ItemRequest): StoredItem {

@@ -1,3 +1,4 @@
+import { encodeText } from '@/services/files/bytes';
 import { createFiles, listPaths, readText } from '@/test/sources/support/sourceText';
 
 import type { CreateSourceFixture } from './sourceFixture';
@@ -92,6 +93,31 @@ export function describeStructure(createFixture: CreateSourceFixture) {
 
       await expect(move).rejects.toMatchObject({ code: 'notFound' });
       expect(await listPaths(source)).toEqual(['a.md']);
+    });
+  });
+
+  describe('deleteFile', () => {
+    test.each([
+      ['deletes a file with the expected text', { 'a.md': 'base' }, []],
+      ['keeps a file with another text', { 'a.md': 'edited' }, ['a.md']],
+      ['creates nothing in place of a missing file', {}, []],
+    ])('%s', async (_, textsByPath, expectedPaths) => {
+      const { source } = await createFixture();
+      await createFiles(source, textsByPath);
+
+      await source.deleteFile('a.md', encodeText('base'));
+
+      expect(await listPaths(source)).toEqual(expectedPaths);
+    });
+
+    test('leaves the name available at once', async () => {
+      const { source } = await createFixture();
+      await createFiles(source, { 'a.md': 'base' });
+      await source.deleteFile('a.md', encodeText('base'));
+
+      await createFiles(source, { 'a.md': 'new' });
+
+      expect(await readText(source, 'a.md')).toBe('new');
     });
   });
 
