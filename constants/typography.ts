@@ -37,5 +37,5 @@ export type TextVariant = keyof typeof typography;
 
 /** The Dynamic Type limit for text in a bar whose height is fixed. */
 export const BAR_MAX_FONT_SCALE = 1.3;
-/** The Dynamic Type limit for inputs, chips, toasts and the text around a list. */
+/** The Dynamic Type limit for inputs, chips, notices, toasts and the text around a list. */
 export const INLINE_MAX_FONT_SCALE = 2;

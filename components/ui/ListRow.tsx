@@ -1,4 +1,4 @@
-import { StyleSheet, View, type AccessibilityProps, type ViewProps } from 'react-native';
+import { StyleSheet, type AccessibilityProps, type ViewProps } from 'react-native';
 
 import type { Action } from './action';
 import { CardRow, type RowPosition } from './CardRow';

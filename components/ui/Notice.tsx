@@ -3,6 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { getToneFill, NOTICE_FILL_OPACITY, type Tone } from '@/constants/colors';
 import { iconSizes, radii, spacing } from '@/constants/spacing';
+import { INLINE_MAX_FONT_SCALE } from '@/constants/typography';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useTheme } from '@/hooks/useTheme';
@@ -42,6 +43,7 @@ export function Notice({ message, tone = 'accent', icon, action, style }: Notice
       <Icon icon={icon ?? TONE_ICONS[tone]} size={iconSizes.md} color={tone} />
       <Text
         variant="label"
+        maxFontSizeMultiplier={INLINE_MAX_FONT_SCALE}
         color={isInformational ? 'textSecondary' : tone}
         style={!isLargeText && styles.message}
       >

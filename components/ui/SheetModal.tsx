@@ -139,6 +139,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     maxHeight: layout.centeredSheetMaxHeight,
     paddingBottom: spacing.screenMargin,
     borderRadius: radii.sheet,
+    boxShadow: `0px 0px 0px 1px ${colors.floatingBorder}`,
   },
   handle: {
     width: 40,

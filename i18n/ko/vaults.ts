@@ -63,7 +63,7 @@ export const vaults: Translation<typeof english> = {
     use: '이 폴더 사용',
     emptyTitle: '하위 폴더가 없어요',
     emptyMessage: '노트가 여기에 있다면 이 폴더를 사용하세요.',
-    loadFailed: 'OneDrive에 연결하지 못했어요. 네트워크를 확인해 주세요.',
+    loadFailed: 'OneDrive가 응답하지 않아요. 네트워크를 확인해 주세요.',
     footnote: '이 폴더의 노트만 기기에 보관해요.',
   },
   indexing: {

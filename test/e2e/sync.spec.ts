@@ -17,6 +17,14 @@ test.describe('an edit made while the server is down', () => {
     await expect.poll(() => server.readText('Plan.md'), { timeout: 60_000 }).toBe('Draft 수정');
   });
 
+  test('keeps the offline notice in view during a retry', async ({ app, page, server }) => {
+    await page.route(`${server.url}**`, () => undefined);
+
+    await expect(app.getButton('Sync status: Syncing')).toBeVisible();
+
+    expect(await app.getText(/You’re offline/).isVisible()).toBe(true);
+  });
+
   test('uploads after a relaunch', async ({ page, server }) => {
     await page.goto('about:blank');
     await server.restart();

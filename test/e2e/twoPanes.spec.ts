@@ -96,3 +96,11 @@ test('switching vaults empties the note pane', async ({ app }) => {
 
   await expect(app.getText('No note open')).toBeVisible();
 });
+
+test('the empty note pane creates a note', async ({ app, page }) => {
+  await page.reload();
+
+  await app.getRow('New note').click();
+
+  await expect(app.getEditor()).toBeFocused();
+});

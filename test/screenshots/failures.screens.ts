@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import { NoteDriver } from '../e2e/support/NoteDriver';
-import { SearchDriver } from '../e2e/support/SearchDriver';
+import { NoteDriver } from '@/test/e2e/support/NoteDriver';
+import { SearchDriver } from '@/test/e2e/support/SearchDriver';
+
 import { expect, test } from './fixtures';
 
 function rejectStatements(page: Page, sqlPattern: RegExp) {

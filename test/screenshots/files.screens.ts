@@ -1,4 +1,5 @@
-import { FilesDriver } from '../e2e/support/FilesDriver';
+import { FilesDriver } from '@/test/e2e/support/FilesDriver';
+
 import { expect, test } from './fixtures';
 
 const LONG_NAME = '2027 봄 음악회 준비 Spring concert planning and rehearsal schedule';

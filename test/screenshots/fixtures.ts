@@ -6,13 +6,15 @@ import type { Page } from '@playwright/test';
 import { test as appTest } from '../e2e/support/fixtures';
 
 const MAX_ATTEMPT_COUNT = 12;
+/** Hides the browser's focus ring, which a test's key press turns on. */
+const SCREENSHOT_OPTIONS = { style: 'button:focus-visible { outline: none }' };
 
 /** Repeats until two frames match. A screen with a spinner never settles, so it gives its last. */
 async function captureSettledFrame(page: Page) {
-  let frame = await page.screenshot();
+  let frame = await page.screenshot(SCREENSHOT_OPTIONS);
   for (let attemptCount = 1; attemptCount < MAX_ATTEMPT_COUNT; attemptCount++) {
     const previousFrame = frame;
-    frame = await page.screenshot();
+    frame = await page.screenshot(SCREENSHOT_OPTIONS);
     if (frame.equals(previousFrame)) break;
   }
   return frame;

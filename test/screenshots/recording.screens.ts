@@ -1,4 +1,5 @@
-import { RecordingDriver } from '../e2e/support/RecordingDriver';
+import { RecordingDriver } from '@/test/e2e/support/RecordingDriver';
+
 import { expect, test } from './fixtures';
 
 const TITLE = '1월 기획 회의';

@@ -1,4 +1,5 @@
-import { SearchDriver } from '../e2e/support/SearchDriver';
+import { SearchDriver } from '@/test/e2e/support/SearchDriver';
+
 import { expect, test } from './fixtures';
 
 test('searching', async ({ app, page, saveScreenshot }) => {

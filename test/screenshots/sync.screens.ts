@@ -1,4 +1,5 @@
-import { FilesDriver } from '../e2e/support/FilesDriver';
+import { FilesDriver } from '@/test/e2e/support/FilesDriver';
+
 import { expect, test } from './fixtures';
 
 test.beforeEach(async ({ app, server }) => {
@@ -30,7 +31,9 @@ test('offline, then a conflict', async ({ app, page, server, saveScreenshot }) =
 
 test('a refused upload, then disconnecting', async ({ app, page, saveScreenshot }) => {
   const { t } = app;
-  await page.route('**/Plan.md', (route) => route.fulfill({ status: 507 }));
+  await page.route('**/Plan.md', (route) =>
+    route.request().method() === 'PUT' ? route.fulfill({ status: 507 }) : route.continue(),
+  );
   await app.appendToNote('Plan', '로 확정');
   await expect(app.getText(t('files.status.syncFailed'))).toBeVisible();
   await saveScreenshot('files-sync-failure');
