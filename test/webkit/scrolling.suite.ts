@@ -1,6 +1,7 @@
+import { waitUntil } from '@/test/support/waitUntil';
+
 import { Key } from './support/EditorPage';
 import { page, setUpEditorPage } from './support/setUpEditorPage';
-import { waitUntil } from '@/test/support/waitUntil';
 
 setUpEditorPage();
 

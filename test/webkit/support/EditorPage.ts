@@ -1,11 +1,11 @@
 import { editorPageHtml } from '@/editor/generated/page';
 import type { HostMessage, LoadMessage, PageMessage } from '@/editor/messages';
 import { parseMarkedText } from '@/test/editor/markedText';
+import { waitUntil } from '@/test/support/waitUntil';
 
 import { APPEARANCE, injectHost } from './pageHost';
 import { serveHtml, type HtmlServer } from './serveHtml';
 import { startWebKit, type WebKitSession } from './startWebKit';
-import { waitUntil } from '@/test/support/waitUntil';
 
 /** WebDriver's code points for keys that type no character. */
 export const Key = {
