@@ -24,6 +24,15 @@ export function stripMarkdown(markdown: string): string {
   return collapseWhiteSpace(splitLines(markdown).map(stripLine).join(' '));
 }
 
+/** Replaces each link and embed with the name of its target, which `stripMarkdown` may omit. */
+export function replaceLinksWithTargets(markdown: string): string {
+  return replaceInlineElements(markdown, (text, element) =>
+    element.kind === 'link'
+      ? escapeMarkdown(getLinkLabel(text, { ...element.link, displayRange: null }))
+      : text.slice(element.from, element.to),
+  );
+}
+
 /** The first block of a note's prose or, when it has none, its first heading other than `title`. */
 export function createPreview(text: string, title: string): string {
   const bodyOffset = getBodyOffset(text);
@@ -108,14 +117,14 @@ function isLiteralText(markup: string, before: string, after: string): boolean {
   }
 }
 
-function replaceInlineElements(text: string): string {
+function replaceInlineElements(text: string, getReplacement = getElementText): string {
   if (!text.includes('[') && !text.includes('`')) return text;
   let result = '';
   let end = text.length;
   // From the end, so that a link is seen before the elements nested in its display text.
   for (const element of listInlineElements(text).reverse()) {
     if (element.to > end) continue;
-    result = getElementText(text, element) + text.slice(element.to, end) + result;
+    result = getReplacement(text, element) + text.slice(element.to, end) + result;
     end = element.from;
   }
   return text.slice(0, end) + result;

@@ -2,6 +2,7 @@ import { normalizeText } from '@/services/markdown/normalizeText';
 import {
   collapseWhiteSpace,
   isTitleHeading,
+  replaceLinksWithTargets,
   splitLines,
   stripMarkdown,
   truncateEnd,
@@ -40,6 +41,7 @@ export function createSnippet(
   // A match in markup, such as a link's URL, is shown in its source.
   return (
     trimAroundMatch(stripMarkdown(source), terms) ??
+    trimAroundMatch(stripMarkdown(replaceLinksWithTargets(source)), terms) ??
     trimAroundMatch(collapseWhiteSpace(source), terms) ??
     trimAroundMatch(source, terms)
   );

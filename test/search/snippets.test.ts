@@ -14,6 +14,8 @@ async function findSnippets(text: string, query: string): Promise<string[]> {
 test.each([
   ['every term', '새찬송가 21장, 예배 후', '예배 찬송가', '새«찬송가» 21장, «예배» 후'],
   ['text without its Markdown', '- [ ] **새찬송가** [[악보|준비]]', '찬송가', '새«찬송가» 준비'],
+  ['the target of a labelled link', '- [ ] Send [[Budget|예산안]]', 'budget', 'Send «Budget»'],
+  ['the target of an embed', '![[plan_a.png|300]]', 'plan', '«plan»_a.png'],
   ['a match inside markup', '[a](https://b.kr)', 'b.kr', '[a](https://«b.kr»)'],
   ['overlapping matches as one', 'ㅋㅋㅋ!', 'ㅋㅋ', '«ㅋㅋㅋ»!'],
   ['a match far into the note', `${FILLER}새찬송가\r\n${FILLER}`, '찬송', '새«찬송»가'],
