@@ -14,6 +14,8 @@ interface LoggedStatement {
 const SNAPSHOT_KEY = 'snapshot';
 /** Bounds the time that a reload spends replaying the log. */
 const MAX_LOG_DURATION_MS = 4000;
+const MAX_IDLE_LOG_DURATION_MS = 300;
+const IDLE_DELAY_MS = 3000;
 
 export function createDatabaseStore(databaseName: string): UseStore {
   return createStore(`galpi-sqlite-${databaseName}`, 'records');
@@ -30,6 +32,7 @@ export class PersistentSqlConnection implements SqlConnection {
   private openTransaction: LoggedStatement[] | null = null;
   private commitCount = 0;
   private logDurationMs = 0;
+  private idleTimer?: ReturnType<typeof setTimeout>;
 
   static async open(sqlJs: SqlJsStatic, databaseName: string) {
     const store = createDatabaseStore(databaseName);
@@ -79,6 +82,7 @@ export class PersistentSqlConnection implements SqlConnection {
   }
 
   async close() {
+    clearTimeout(this.idleTimer);
     await this.connection.close();
     this.database.close();
   }
@@ -115,6 +119,13 @@ export class PersistentSqlConnection implements SqlConnection {
     this.countCommit(statements);
     if (this.logDurationMs > MAX_LOG_DURATION_MS) this.replaceLogWithSnapshot();
     else this.writeRecords((records) => records.put(statements, logIndex));
+
+    clearTimeout(this.idleTimer);
+    this.idleTimer = setTimeout(() => {
+      if (!this.openTransaction && this.logDurationMs > MAX_IDLE_LOG_DURATION_MS) {
+        this.replaceLogWithSnapshot();
+      }
+    }, IDLE_DELAY_MS);
   }
 
   private replaceLogWithSnapshot() {
