@@ -116,7 +116,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: spacing.md,
   },
   date: { flexShrink: 0 },
-  shrinkable: { flexShrink: 1 },
+  shrinkable: { flexShrink: 1, minWidth: 0 },
   location: { flexDirection: 'row', alignItems: 'center', gap: 5 },
   skeleton: { height: 111, justifyContent: 'space-evenly', paddingHorizontal: spacing.lg },
   skeletonLine: { height: 12, borderRadius: radii.pill, backgroundColor: colors.mutedFill },
