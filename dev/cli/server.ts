@@ -4,7 +4,6 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { WEBDAV_TEST_LOGIN } from '../testLogins';
-import { startWebDavServer } from '../webdav/startWebDavServer';
 import type { DevOptions } from './options';
 import {
   readSampleVaultFiles,
@@ -12,6 +11,7 @@ import {
   SAMPLE_VAULT_PATH,
   writeVaultFile,
 } from './vaultFiles';
+import { startWebDavServer } from '../webdav/startWebDavServer';
 
 /** The copy's name derives from `vaultPath`, so a restart serves the same directory. */
 function prepareVaultCopy({ vaultPath, shouldReset }: DevOptions): string {
