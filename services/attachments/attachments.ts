@@ -6,7 +6,7 @@ import type { Downloads } from '@/services/downloads/downloads';
 import { encodeBase64 } from '@/services/files/base64';
 import type { FileStore, VaultEntry } from '@/services/files/fileStore';
 import { getNoteTitle, joinPath } from '@/services/files/paths';
-import { findAvailablePath, getNumberedPath } from '@/services/files/uniquePaths';
+import { findNumberedPath } from '@/services/files/uniquePaths';
 import type { Links } from '@/services/links/links';
 import type { LinkTarget } from '@/services/markdown/linkTarget';
 import { truncateEnd } from '@/services/markdown/plainText';
@@ -50,8 +50,8 @@ export class Attachments {
     const { files, config, links, sandbox } = this.dependencies;
     try {
       const directoryPath = getAttachmentDirectoryPath(await config.getSettings(), notePath);
-      const firstPath = joinPath(directoryPath, createAttachmentName(file.name));
-      const path = await findAvailablePath(files, (ordinal) => getNumberedPath(firstPath, ordinal));
+      const preferredPath = joinPath(directoryPath, createAttachmentName(file.name));
+      const path = await findNumberedPath(files, preferredPath);
       const entry = await files.importFile(path, file.path);
       return await links.formatLink({
         sourcePath: notePath,

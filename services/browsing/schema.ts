@@ -1,8 +1,4 @@
-/**
- * Selects the rows of `entries` that are notes outside dot directories. SQLite uses the partial
- * indexes below only for a query that repeats this exact expression.
- */
-export const VISIBLE_NOTE_CONDITION = `kind = 'note' AND instr('/' || path, '/.') = 0`;
+import { VISIBLE_NOTE_CONDITION } from '@/services/files/pathConditions';
 
 export const BROWSING_SCHEMA = `
   CREATE INDEX visible_notes_by_path ON entries (path) WHERE ${VISIBLE_NOTE_CONDITION};

@@ -1,9 +1,13 @@
 import type { SqlExecutor } from '@/platform/sqlite';
 import { omitOwnedAssets } from '@/services/fileOperations/noteAssets';
 import type { FileTree, VaultEntry } from '@/services/files/fileStore';
+import {
+  getDescendantCondition,
+  getVisibleCondition,
+  VISIBLE_NOTE_CONDITION,
+} from '@/services/files/pathConditions';
 import { isHiddenPath } from '@/services/files/paths';
 
-import { VISIBLE_NOTE_CONDITION } from './schema';
 import { type EntrySort, sortEntries } from './sortEntries';
 
 interface VaultBrowserDependencies {
@@ -69,13 +73,13 @@ export class VaultBrowser {
          SELECT id, path, (
            SELECT count(*) FROM entries INDEXED BY visible_notes_by_path
            WHERE ${VISIBLE_NOTE_CONDITION}
-             AND path > directory.path || '/' AND path < directory.path || '0'
+             AND ${getDescendantCondition('path', 'directory.path')}
          ) AS noteCount
          FROM entries AS directory WHERE parent_path = ? AND kind = 'directory'
        )
        SELECT id, noteCount, iif(noteCount > 0, 0, (
          SELECT count(*) FROM entries
-         WHERE parent_path = directories.path AND instr('/' || entries.path, '/.') = 0
+         WHERE parent_path = directories.path AND ${getVisibleCondition('entries.path')}
        )) AS otherCount
        FROM directories`,
       [directoryPath],

@@ -16,7 +16,7 @@ export async function recordConflict(
   );
 }
 
-/** The original of a conflict is a location, so it stays when two entries exchange theirs. */
+/** After two entries swap paths, points each conflict at the entry now at its original path. */
 export async function swapConflictOriginals(
   transaction: SqlExecutor,
   firstEntryId: number,

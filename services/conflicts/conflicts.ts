@@ -85,14 +85,14 @@ async function keepOneNote(
   { mine, theirs }: ConflictSides,
   bytes: Uint8Array,
 ) {
-  const survivingId = mine.entry.id;
+  const retainedId = mine.entry.id;
   const deletedId = theirs.entry.id;
-  await recordVersions(transaction, [survivingId, deletedId], 'resolved');
-  await transferVersions(transaction, deletedId, survivingId);
+  await recordVersions(transaction, [retainedId, deletedId], 'resolved');
+  await transferVersions(transaction, deletedId, retainedId);
 
   await files.swapLocations(mine.entry, theirs.entry);
-  await writeContent(transaction, survivingId, bytes, Date.now());
-  if (!areBytesEqual(bytes, theirs.bytes)) await queueEdit(transaction, survivingId, theirs.bytes);
+  await writeContent(transaction, retainedId, bytes, Date.now());
+  if (!areBytesEqual(bytes, theirs.bytes)) await queueEdit(transaction, retainedId, theirs.bytes);
 
   // The deletion is conditional on the content of the copy at the source.
   await writeContent(transaction, deletedId, mine.bytes, Date.now());

@@ -1,17 +1,17 @@
 import { diff3Merge, diffComm } from 'node-diff3';
 
+import { getBom, stripBom } from '@/services/files/bom';
+
 export type DiffBlock =
   | { type: 'common'; lines: string[] }
   | { type: 'different'; mineLines: string[]; theirsLines: string[] };
-
-const BOM = '\uFEFF';
 
 /** A diff takes quadratic time at worst, so it is limited by the span of the changed lines. */
 const MAX_DIFF_LINE_COUNT = 10_000;
 
 /** A BOM and the style of line endings are not differences. */
 function splitLines(text: string): string[] {
-  return (text.startsWith(BOM) ? text.slice(1) : text).split(/\r?\n/);
+  return stripBom(text).split(/\r?\n/);
 }
 
 /** Separates the lines that all texts start and end with from the rest of each text. */
@@ -64,5 +64,5 @@ export function mergeLines(mineText: string, baseText: string, theirsText: strin
 
   const lines = [...prefix, ...regions.flatMap((region) => region.ok ?? []), ...suffix];
   const lineEnding = theirsText.includes('\r\n') ? '\r\n' : '\n';
-  return (theirsText.startsWith(BOM) ? BOM : '') + lines.join(lineEnding);
+  return getBom(theirsText) + lines.join(lineEnding);
 }

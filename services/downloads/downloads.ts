@@ -1,4 +1,5 @@
 import type { SandboxPath } from '@/platform/sandbox';
+import { selectNumber } from '@/services/database/queries';
 import { insertContents } from '@/services/files/entryTable';
 import {
   type FileSnapshot,
@@ -31,11 +32,11 @@ export class Downloads {
 
   /** Returns a cached copy of any file, under its own name. */
   fetchFile(entryId: number): Promise<SandboxPath> {
-    const fetching =
+    const runningFetch =
       this.runningFetches.get(entryId) ??
       this.ensureCached(entryId).finally(() => this.runningFetches.delete(entryId));
-    this.runningFetches.set(entryId, fetching);
-    return fetching;
+    this.runningFetches.set(entryId, runningFetch);
+    return runningFetch;
   }
 
   /** Returns a note's content, first storing it in the database if sync has not. */
@@ -50,7 +51,7 @@ export class Downloads {
     await files.runSyncTransaction(async (tree, transaction) => {
       const insertedIds = await insertContents(transaction, [{ entryId, bytes }]);
       if (insertedIds.length === 0) return;
-      // A listing can overtake this download, so the next sync must read the file again.
+      // A concurrent listing can store a newer validator, so the next sync reads the file again.
       await transaction.runStatement(
         `UPDATE sync_records SET validator = NULL, is_stale = FALSE, staged_path = NULL,
            copied_record_id = NULL
@@ -65,10 +66,11 @@ export class Downloads {
   /** The bytes that `clearCache` would free. */
   async getCacheSize(): Promise<number> {
     const { cache, database } = this.dependencies;
-    const [row] = await database.selectRows<{ sizeBytes: number }>(
-      `SELECT total(length(bytes)) AS sizeBytes FROM contents WHERE ${EVICTABLE_CONTENT_CONDITION}`,
+    const noteBytes = await selectNumber(
+      database,
+      `SELECT total(length(bytes)) FROM contents WHERE ${EVICTABLE_CONTENT_CONDITION}`,
     );
-    return (row?.sizeBytes ?? 0) + (await cache.getSize());
+    return noteBytes + (await cache.getSize());
   }
 
   /** Deletes only what can be downloaded again. */

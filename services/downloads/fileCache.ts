@@ -1,6 +1,7 @@
-import type { Sandbox, SandboxFile, SandboxPath } from '@/platform/sandbox';
+import type { Sandbox, SandboxPath } from '@/platform/sandbox';
 import type { VaultEntry } from '@/services/files/fileStore';
 import { getBaseName } from '@/services/files/paths';
+import { sumFileSizes } from '@/services/files/sandboxFiles';
 
 const DEFAULT_MAX_BYTES = 500 * 1024 * 1024;
 
@@ -9,10 +10,6 @@ interface FileCacheDependencies {
   /** A directory that nothing else uses. */
   cachePath: SandboxPath;
   maxBytes?: number;
-}
-
-function sumSizes(files: readonly SandboxFile[]): number {
-  return files.reduce((total, file) => total + file.sizeBytes, 0);
 }
 
 /** Disposable copies of vault files, under their own names. Never the only copy of anything. */
@@ -51,7 +48,7 @@ export class FileCache {
   }
 
   async getSize(): Promise<number> {
-    return sumSizes(await this.dependencies.sandbox.listFiles(this.dependencies.cachePath));
+    return sumFileSizes(await this.dependencies.sandbox.listFiles(this.dependencies.cachePath));
   }
 
   deleteFiles(): Promise<void> {
@@ -69,7 +66,7 @@ export class FileCache {
   private async evictOldestFiles(retainedEntry: VaultEntry) {
     const { sandbox, cachePath, maxBytes = DEFAULT_MAX_BYTES } = this.dependencies;
     const files = await sandbox.listFiles(`${cachePath}/files`);
-    let totalBytes = sumSizes(files);
+    let totalBytes = sumFileSizes(files);
     for (const file of files.sort((left, right) => left.modifiedAt - right.modifiedAt)) {
       if (totalBytes <= maxBytes) return;
       if (file.path.startsWith(`${this.getDirectoryPath(retainedEntry)}/`)) continue;

@@ -1,7 +1,7 @@
 import { encodeText } from '@/services/files/bytes';
-import type { FileStore, FileTree, VaultEntry } from '@/services/files/fileStore';
+import type { FileStore, VaultEntry } from '@/services/files/fileStore';
 import { getBaseName, getParentPath, isHiddenPath, joinPath } from '@/services/files/paths';
-import { findAvailablePath, getNumberedPath } from '@/services/files/uniquePaths';
+import { findNumberedPath } from '@/services/files/uniquePaths';
 import type { Links } from '@/services/links/links';
 import { isExplicitlyRelative, resolveRelativePath } from '@/services/links/relativePaths';
 
@@ -23,12 +23,6 @@ interface FileOperationsDependencies {
   fileTasks: FileTaskQueue;
   links: Pick<Links, 'planLinkUpdates'>;
   flushOpenNotes(): Promise<void>;
-}
-
-async function requireEntry(files: FileTree, entryId: number): Promise<VaultEntry> {
-  const entry = await files.getEntry(entryId);
-  if (!entry) throw new Error(`No entry has entryId ${entryId}`);
-  return entry;
 }
 
 /**
@@ -84,9 +78,7 @@ export class FileOperations {
     const parentPath = await this.resolveDirectoryPath(directoryPath);
     const preferredPath = joinPath(parentPath, parseEntryName(defaultName, NOTE_EXTENSION));
     return this.dependencies.files.runTransaction(async (files) => {
-      const path = await findAvailablePath(files, (ordinal) =>
-        getNumberedPath(preferredPath, ordinal),
-      );
+      const path = await findNumberedPath(files, preferredPath);
       return files.createFile(path, new Uint8Array());
     });
   }
@@ -100,7 +92,7 @@ export class FileOperations {
   renameEntry(entryId: number, typedName: string): Promise<void> {
     const { files, fileTasks, links } = this.dependencies;
     return fileTasks.runTasks(async () => {
-      const entry = await requireEntry(files, entryId);
+      const entry = await files.requireEntry(entryId);
       const destinationPath = await this.resolveRenamedPath(entry, typedName);
       if (destinationPath === entry.path) return [];
       return planMoveTasks(files, links, [{ entry, destinationPath }]);
@@ -121,7 +113,7 @@ export class FileOperations {
   async copyEntry(entryId: number): Promise<VaultEntry> {
     await this.dependencies.flushOpenNotes();
     return this.dependencies.files.runTransaction(async (files) => {
-      const entry = await requireEntry(files, entryId);
+      const entry = await files.requireEntry(entryId);
       const isOriginalPath = (path: string) => path === entry.path;
       const copyPath = await findAvailableDestination(files, entry, entry.path, isOriginalPath);
       const copy = await copyWithAssets(files, entry, copyPath);

@@ -1,9 +1,10 @@
 import { Mutex } from 'async-mutex';
 
 import type { SqlExecutor } from '@/platform/sqlite';
+import { waitForTimeout } from '@/services/common/waitForTimeout';
+import { selectNumber } from '@/services/database/queries';
 import type { FileStore } from '@/services/files/fileStore';
 import type { LinkUpdate } from '@/services/links/linkUpdates';
-import { waitForTimeout } from '@/services/sources/waitForTimeout';
 import type { VaultEvents } from '@/services/vaults/vaultEvents';
 
 import { executeFileTask, type FileTask } from './fileTasks';
@@ -143,10 +144,8 @@ export class FileTaskQueue {
     });
   }
 
-  private async countConfirmedTasks(): Promise<number> {
-    const [row] = await this.dependencies.database.selectRows<{ taskCount: number }>(
-      'SELECT count(*) AS taskCount FROM file_tasks WHERE is_confirmed',
-    );
-    return row?.taskCount ?? 0;
+  private countConfirmedTasks(): Promise<number> {
+    const { database } = this.dependencies;
+    return selectNumber(database, 'SELECT count(*) FROM file_tasks WHERE is_confirmed');
   }
 }

@@ -27,3 +27,13 @@ export function areBytesEqual(left: Uint8Array | null, right: Uint8Array | null)
   if (left === null || right === null) return left === right;
   return left.length === right.length && hasBytePrefix(left, right);
 }
+
+export function concatenateBytes(chunks: readonly Uint8Array[]): Uint8Array {
+  const bytes = new Uint8Array(chunks.reduce((length, chunk) => length + chunk.length, 0));
+  let offset = 0;
+  for (const chunk of chunks) {
+    bytes.set(chunk, offset);
+    offset += chunk.length;
+  }
+  return bytes;
+}

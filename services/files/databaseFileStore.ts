@@ -15,7 +15,10 @@ interface FileStoreDependencies {
   stagingPath: SandboxPath;
 }
 
-type FileTask<Result> = (files: TransactionFileTree, transaction: SqlExecutor) => Promise<Result>;
+type TransactionTask<Result> = (
+  files: TransactionFileTree,
+  transaction: SqlExecutor,
+) => Promise<Result>;
 
 export class DatabaseFileStore extends FileReader implements FileStore {
   readonly stagingPath: SandboxPath;
@@ -25,12 +28,12 @@ export class DatabaseFileStore extends FileReader implements FileStore {
     this.stagingPath = dependencies.stagingPath;
   }
 
-  runTransaction<Result>(task: FileTask<Result>) {
+  runTransaction<Result>(task: TransactionTask<Result>) {
     return this.commitChanges('local', task);
   }
 
   /** Like `runTransaction`, for changes that come from the source. */
-  runSyncTransaction<Result>(task: FileTask<Result>) {
+  runSyncTransaction<Result>(task: TransactionTask<Result>) {
     return this.commitChanges('sync', task);
   }
 
@@ -66,7 +69,7 @@ export class DatabaseFileStore extends FileReader implements FileStore {
     return this.runTransaction((files) => files.deleteEntry(entryId));
   }
 
-  private async commitChanges<Result>(origin: 'local' | 'sync', task: FileTask<Result>) {
+  private async commitChanges<Result>(origin: 'local' | 'sync', task: TransactionTask<Result>) {
     const { database, events, sandbox, stagingPath } = this.dependencies;
     const { result, entryIds } = await database.runTransaction(async (transaction) => {
       const files = new TransactionFileTree(transaction, sandbox, stagingPath);

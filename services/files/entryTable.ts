@@ -1,4 +1,5 @@
 import type { SqlExecutor, SqlValue } from '@/platform/sqlite';
+import { selectNumber } from '@/services/database/queries';
 
 import type { EntryKind, VaultEntry } from './fileStore';
 import { getBaseName, getParentPath, getPathKey, isNotePath, TRASH_DIRECTORY_PATH } from './paths';
@@ -27,14 +28,6 @@ export function getEntryKind(path: string, isDirectory: boolean): EntryKind {
   return isNotePath(path) ? 'note' : 'attachment';
 }
 
-/**
- * An index range over the paths below the directory bound to `?1`, which must not be the root.
- * `0` is the character after `/`.
- */
-export function getDescendantCondition(pathColumn: string): string {
-  return `(${pathColumn} > ?1 || '/' AND ${pathColumn} < ?1 || '0')`;
-}
-
 /** `condition` is SQL over the `entries` table, and may end with ORDER BY and LIMIT. */
 export async function selectEntries(
   executor: SqlExecutor,
@@ -60,10 +53,11 @@ export async function selectEntries(
 
 /** The lowest id that no entry has ever had. Valid until `transaction` inserts an entry. */
 export async function getNextEntryId(transaction: SqlExecutor): Promise<number> {
-  const [row] = await transaction.selectRows<{ seq: number }>(
+  const lastId = await selectNumber(
+    transaction,
     `SELECT seq FROM sqlite_sequence WHERE name = 'entries'`,
   );
-  return (row?.seq ?? 0) + 1;
+  return lastId + 1;
 }
 
 function serializeLocations(locations: readonly EntryLocation[]): string {

@@ -1,7 +1,8 @@
 import type { SqlExecutor } from '@/platform/sqlite';
 
-import { getDescendantCondition, selectEntries } from './entryTable';
+import { selectEntries } from './entryTable';
 import type { VaultEntry } from './fileStore';
+import { getDescendantCondition } from './pathConditions';
 import { getPathKey } from './paths';
 
 /** The `FileTree` queries that are one statement, and so need no transaction. */
@@ -42,7 +43,7 @@ export class FileReader {
 
   listDescendants(directoryPath: string): Promise<VaultEntry[]> {
     if (directoryPath === '') return selectEntries(this.executor, 'TRUE');
-    return selectEntries(this.executor, getDescendantCondition('path'), [
+    return selectEntries(this.executor, getDescendantCondition('path', '?1'), [
       directoryPath.normalize('NFC'),
     ]);
   }

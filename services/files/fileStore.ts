@@ -46,6 +46,8 @@ export class PathCollisionError extends Error {
  */
 export interface FileTree {
   getEntry(entryId: number): Promise<VaultEntry | null>;
+  /** Rejects when the entry does not exist. */
+  requireEntry(entryId: number): Promise<VaultEntry>;
   /** Omits ids that do not exist. */
   getEntries(entryIds: readonly number[]): Promise<VaultEntry[]>;
   /** Prefers the exact path, then one with the same path key. */
@@ -78,7 +80,7 @@ export interface FileTree {
   deleteEntry(entryId: number): Promise<void>;
 }
 
-/** The file tree inside a transaction, where no other change can follow a read. */
+/** The file tree inside a transaction, where no concurrent change can invalidate a read. */
 interface LockedFileTree extends FileTree {
   /** Replaces `current`, which this transaction read, and always keeps it as a version. */
   replaceFile(current: FileSnapshot, bytes: Uint8Array, reason: VersionReason): Promise<VaultEntry>;

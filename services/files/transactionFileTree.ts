@@ -37,6 +37,7 @@ import {
   OBSIDIAN_DIRECTORY_PATH,
   rebasePath,
 } from './paths';
+import { requireSandboxFile } from './sandboxFiles';
 import { isStoredInDatabase } from './storagePolicy';
 import { findAvailablePath, findRecoveryPath, getConflictPath } from './uniquePaths';
 
@@ -113,8 +114,7 @@ export class TransactionFileTree extends FileReader implements FileTree {
   }
 
   async importFile(path: string, sourcePath: SandboxPath): Promise<VaultEntry> {
-    const file = await this.sandbox.getFile(sourcePath);
-    if (!file) throw new Error(`sourcePath "${sourcePath}" does not exist`);
+    const file = await requireSandboxFile(this.sandbox, sourcePath);
     if (isStoredInDatabase(path, file.sizeBytes)) {
       return this.createFile(path, await this.sandbox.readFile(sourcePath));
     }

@@ -45,6 +45,14 @@ export async function findAvailablePath(
   }
 }
 
+/** Returns `path`, or its first numbered variant that is not in use. */
+export function findNumberedPath(
+  files: Pick<FileTree, 'findEntry'>,
+  path: string,
+): Promise<string> {
+  return findAvailablePath(files, (ordinal) => getNumberedPath(path, ordinal));
+}
+
 /**
  * An available path for a file that returns to `path`. It is in the vault root when a file has
  * since taken the path of one of the directories.
@@ -57,5 +65,5 @@ export async function findRecoveryPath(
     const entry = await files.findEntry(ancestor);
     if (entry && entry.kind !== 'directory') return findRecoveryPath(files, getBaseName(path));
   }
-  return findAvailablePath(files, (ordinal) => getNumberedPath(path, ordinal));
+  return findNumberedPath(files, path);
 }

@@ -69,7 +69,7 @@ export async function transferVersions(
   ]);
 }
 
-/** Over the size limit, versions of existing notes go before the last text of a deleted one. */
+/** Over `MAX_HISTORY_BYTES`, the last text of a deleted note is the last to be pruned. */
 export async function pruneVersions(executor: SqlExecutor) {
   await executor.runStatement(
     `DELETE FROM versions WHERE id IN (

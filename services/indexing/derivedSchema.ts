@@ -1,3 +1,5 @@
+import { getVisibleCondition } from '@/services/files/pathConditions';
+
 import { TOKENIZER_OPTION } from './tokenizer';
 
 /**
@@ -132,7 +134,7 @@ const TRIGGERS_SQL = `
   CREATE TRIGGER enqueue_after_entry_update AFTER UPDATE OF path ON entries
   WHEN 'note' IN (old.kind, new.kind) AND (
     old.name_key <> new.name_key
-    OR (instr('/' || old.path, '/.') = 0) <> (instr('/' || new.path, '/.') = 0)
+    OR (${getVisibleCondition('old.path')}) <> (${getVisibleCondition('new.path')})
   ) BEGIN
     ${createEnqueueSql('new.id', HIGHEST_PRIORITY)}
   END;

@@ -1,6 +1,7 @@
 import type { SqlExecutor } from '@/platform/sqlite';
-import { VISIBLE_NOTE_CONDITION } from '@/services/browsing/schema';
+import { selectNumber } from '@/services/database/queries';
 import { MAX_INDEXED_NOTE_BYTES } from '@/services/files/fileStore';
+import { VISIBLE_NOTE_CONDITION } from '@/services/files/pathConditions';
 
 import { HIGHEST_PRIORITY } from './derivedSchema';
 
@@ -94,9 +95,6 @@ export async function dequeueNotes<Note extends { sequence: number }>(
   return notes.filter((note) => sequences.has(note.sequence));
 }
 
-export async function countQueuedNotes(database: SqlExecutor): Promise<number> {
-  const [row] = await database.selectRows<{ noteCount: number }>(
-    'SELECT count(*) AS noteCount FROM index_queue',
-  );
-  return row?.noteCount ?? 0;
+export function countQueuedNotes(database: SqlExecutor): Promise<number> {
+  return selectNumber(database, 'SELECT count(*) FROM index_queue');
 }

@@ -1,4 +1,5 @@
 import type { SqlExecutor } from '@/platform/sqlite';
+import { selectNumber } from '@/services/database/queries';
 
 import type { IndexChange, NoteRecord, NoteTokens } from './noteRecords';
 
@@ -27,9 +28,8 @@ export async function mergeSegments(transaction: SqlExecutor): Promise<boolean> 
   return (await getTotalChangeCount(transaction)) - previousChangeCount > 1;
 }
 
-async function getTotalChangeCount(transaction: SqlExecutor): Promise<number> {
-  const [row] = await transaction.selectRows<{ count: number }>('SELECT total_changes() AS count');
-  return row?.count ?? 0;
+function getTotalChangeCount(transaction: SqlExecutor): Promise<number> {
+  return selectNumber(transaction, 'SELECT total_changes()');
 }
 
 async function deleteNotes(transaction: SqlExecutor, rows: readonly TokenRow[]) {

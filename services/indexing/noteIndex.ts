@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 
+import { TimeSlice } from '@/services/common/timeSlice';
 import type { Database } from '@/services/database/database';
 import type { VaultEvents } from '@/services/vaults/vaultEvents';
 
@@ -13,7 +14,6 @@ import {
 } from './indexQueue';
 import { mergeSegments, writeIndexChanges } from './indexWriter';
 import { type IndexChange, prepareIndexChange } from './noteRecords';
-import { TimeSlice } from './timeSlice';
 
 /** How long the vault must be unchanged before large edits are indexed and failures retried. */
 const DEFERRED_INDEXING_DELAY_MS = 8000;

@@ -1,4 +1,5 @@
 import { getNaturalSortKey } from '@/services/browsing/sortEntries';
+import type { TimeSlice } from '@/services/common/timeSlice';
 import { decodeText, encodeText } from '@/services/files/bytes';
 import { getNoteTitle } from '@/services/files/paths';
 import { getLinkKey, getLinkName } from '@/services/links/linkKeys';
@@ -10,7 +11,6 @@ import { createPreview } from '@/services/markdown/plainText';
 import { type NoteProperties, parseProperties } from '@/services/markdown/properties';
 
 import type { QueuedNote } from './indexQueue';
-import type { TimeSlice } from './timeSlice';
 import { createTokens } from './tokenizer';
 
 export type NoteTokens = Record<'body' | 'title' | 'aliases' | 'names', Uint8Array>;

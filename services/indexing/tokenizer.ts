@@ -1,8 +1,7 @@
 // Text is indexed as overlapping n-grams, so the FTS phrase of a term's n-grams matches exactly the
 // texts that contain the term. docs/search.md explains the scheme with examples.
-import { encodeText } from '@/services/files/bytes';
-
-import type { TimeSlice } from './timeSlice';
+import type { TimeSlice } from '@/services/common/timeSlice';
+import { concatenateBytes, encodeText } from '@/services/files/bytes';
 
 /** Occurrences of a term in a body beyond this count do not raise its relevance. */
 export const MAX_COUNTED_HITS = 5;
@@ -150,14 +149,4 @@ function decodeCodePoint(input: Uint8Array, from: number, to: number): number {
     codePoint = (codePoint << 6) | ((input[index] ?? 0) & 0x3f);
   }
   return codePoint;
-}
-
-function concatenateBytes(chunks: readonly Uint8Array[]): Uint8Array {
-  const bytes = new Uint8Array(chunks.reduce((length, chunk) => length + chunk.length, 0));
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return bytes;
 }

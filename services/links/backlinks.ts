@@ -1,11 +1,11 @@
 import type { SqlExecutor } from '@/platform/sqlite';
+import { TimeSlice } from '@/services/common/timeSlice';
 import { getNoteTitle } from '@/services/files/paths';
 import {
   decodeExcerpt,
   EXCERPT_BYTES_AFTER,
   EXCERPT_BYTES_BEFORE,
 } from '@/services/indexing/excerpts';
-import { TimeSlice } from '@/services/indexing/timeSlice';
 import { listInlineElements } from '@/services/markdown/inlineSyntax';
 import { getLinkLabel } from '@/services/markdown/linkSyntax';
 import {

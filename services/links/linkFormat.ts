@@ -6,6 +6,7 @@ import type { LinkResolver } from './linkResolver';
 import { getRelativePath, isExplicitlyRelative } from './relativePaths';
 
 const WIKI_LINK_DELIMITER_PATTERN = /[#|]|\[\[|\]\]|\]$/;
+const WIKI_LABEL_DELIMITER_PATTERN = /\[\[|\]\]|\]$/;
 
 export interface NewLink {
   sourcePath: string;
@@ -62,7 +63,7 @@ export function createLinkText(
   if (
     usesMarkdownLinks ||
     !canWriteInWikiLink(wikiPath) ||
-    /\[\[|\]\]|\]$/.test(link.alias ?? '')
+    WIKI_LABEL_DELIMITER_PATTERN.test(link.alias ?? '')
   ) {
     const path = createLinkPath(link, { format, hasNoteExtension: true }, resolver);
     const label = link.alias ?? (link.isEmbed ? '' : title);

@@ -1,3 +1,4 @@
+import { appendToGroup } from '@/services/common/appendToGroup';
 import { getBaseName, getParentPath } from '@/services/files/paths';
 
 import { getLinkKey } from './linkKeys';
@@ -27,7 +28,7 @@ export class LinkResolver {
     );
     for (const { entryId, path, kind, aliasKey } of sortedCandidates) {
       if (aliasKey === null) this.addFile({ entryId, path, kind });
-      else appendFile(this.filesByAlias, aliasKey, { entryId, path, kind });
+      else appendToGroup(this.filesByAlias, aliasKey, { entryId, path, kind });
     }
   }
 
@@ -58,10 +59,10 @@ export class LinkResolver {
 
   private addFile(file: ResolvedLink): void {
     const key = getLinkKey(file.path);
-    appendFile(this.filesByPath, key, file);
+    appendToGroup(this.filesByPath, key, file);
     let suffixFrom = 0;
     do {
-      appendFile(this.filesBySuffix, key.slice(suffixFrom), file);
+      appendToGroup(this.filesBySuffix, key.slice(suffixFrom), file);
       suffixFrom = key.indexOf('/', suffixFrom) + 1;
     } while (suffixFrom > 0);
   }
@@ -86,10 +87,4 @@ export class LinkResolver {
     const files = this.filesByPath.get(getLinkKey(path));
     return files?.find((file) => file.path === path.normalize('NFC')) ?? files?.[0];
   }
-}
-
-function appendFile(filesByKey: Map<string, ResolvedLink[]>, key: string, file: ResolvedLink) {
-  const files = filesByKey.get(key);
-  if (files) files.push(file);
-  else filesByKey.set(key, [file]);
 }

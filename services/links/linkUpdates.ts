@@ -1,7 +1,8 @@
 import type { SqlExecutor } from '@/platform/sqlite';
+import { TimeSlice } from '@/services/common/timeSlice';
+import { getDescendantCondition } from '@/services/files/pathConditions';
 import { getParentPath, isHiddenPath, isNotePath, joinPath } from '@/services/files/paths';
 import type { NoteIndex } from '@/services/indexing/noteIndex';
-import { TimeSlice } from '@/services/indexing/timeSlice';
 
 import { createLinkPath, type LinkPathStyle } from './linkFormat';
 import { getLinkKey, listLinkFragments } from './linkKeys';
@@ -56,14 +57,13 @@ export async function findLinkUpdates(
 }
 
 function selectMovedFiles(database: SqlExecutor, moves: readonly PathMove[]) {
-  // `0` is the character after `/`.
   return database.selectRows<{ entryId: number; path: string; newPath: string }>(
     `WITH moves AS MATERIALIZED (
        SELECT value ->> 0 AS source, value ->> 1 AS destination FROM json_each(?)
      )
      SELECT id AS entryId, path, destination || substr(path, length(source) + 1) AS newPath
      FROM moves CROSS JOIN entries
-       ON path = source OR (path > source || '/' AND path < source || '0')
+       ON path = source OR ${getDescendantCondition('path', 'source')}
      WHERE kind <> 'directory'`,
     [JSON.stringify(moves.map((move) => [move.sourcePath, move.destinationPath]))],
   );

@@ -4,8 +4,7 @@ import { disassemble } from 'es-hangul';
 
 import { BREAK_PATTERN } from '@/services/indexing/tokenizer';
 import { normalizeText } from '@/services/markdown/normalizeText';
-import type { TextRange } from '@/services/markdown/textRange';
-import { mergeRanges } from '@/services/search/textMatches';
+import { mergeRanges, type TextRange } from '@/services/markdown/textRange';
 
 /** Encloses each spelling in a match key, so that a substring search can test for a prefix. */
 export const NAME_BOUNDARY = '\u007f';

@@ -1,5 +1,5 @@
 import type { SqlExecutor } from '@/platform/sqlite';
-import { VISIBLE_NOTE_CONDITION } from '@/services/browsing/schema';
+import { VISIBLE_NOTE_CONDITION } from '@/services/files/pathConditions';
 import { getNoteTitle } from '@/services/files/paths';
 import { createMatchExpression } from '@/services/indexing/tokenizer';
 import type { TextRange } from '@/services/markdown/textRange';

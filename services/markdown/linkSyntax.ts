@@ -85,8 +85,9 @@ export function findFrontMatterLinks(yamlText: string): NoteLink[] {
   const links: NoteLink[] = [];
   if (!yamlText.includes('[[')) return links;
 
-  for (const { 0: quote, index } of yamlText.matchAll(QUOTED_LINK_START_PATTERN)) {
-    const link = matchWikiLink(yamlText, index + 1);
+  for (const match of yamlText.matchAll(QUOTED_LINK_START_PATTERN)) {
+    const [quote] = match;
+    const link = matchWikiLink(yamlText, match.index + 1);
     if (!link || yamlText[link.to] !== quote) continue;
     links.push(
       quote === "'"

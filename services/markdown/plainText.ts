@@ -1,4 +1,4 @@
-import { type Block, listBlocks } from './blocks';
+import { listBlocks } from './blocks';
 import { getBodyOffset } from './frontMatter';
 import { type InlineElement, listInlineElements } from './inlineSyntax';
 import { getLinkLabel } from './linkSyntax';

@@ -38,7 +38,7 @@ function splitAfterLineBreaks(text: string): string[] {
   return text.match(/[^\n]*\n|[^\n]+/g) ?? [];
 }
 
-/** Leaves unchanged lines alone, so that the caret, scroll position and line stamps stay put. */
+/** Excludes unchanged lines, which preserves the caret, scroll position and line stamps. */
 export function diffDocuments(oldDocument: Text, newDocument: Text): ChangeSet {
   const region = findChangedRange(oldDocument.toString(), newDocument.toString());
   const oldLines = splitAfterLineBreaks(oldDocument.sliceString(region.from, region.to));

@@ -1,12 +1,12 @@
 import { ChangeSet, Text } from '@codemirror/state';
 
-const BOM = '\uFEFF';
+import { getBom, stripBom } from '@/services/files/bom';
+
 const LINE_ENDING_PATTERN = /\r\n?|\n/;
 
 /** Converts the text of a file to the editor's text, which has no BOM and one kind of line break. */
 export function createDocument(fileText: string): Text {
-  const body = fileText.startsWith(BOM) ? fileText.slice(1) : fileText;
-  return Text.of(body.split(LINE_ENDING_PATTERN));
+  return Text.of(stripBom(fileText).split(LINE_ENDING_PATTERN));
 }
 
 /** Returns a function that maps ascending editor positions to offsets into `body`. */
@@ -63,8 +63,8 @@ export class NoteBuffer {
   private body: string;
 
   constructor(fileText: string) {
-    this.bom = fileText.startsWith(BOM) ? BOM : '';
-    this.body = fileText.slice(this.bom.length);
+    this.bom = getBom(fileText);
+    this.body = stripBom(fileText);
     this.document = createDocument(fileText);
     this.patchedDocument = this.document;
     this.unpatchedChanges = ChangeSet.empty(this.document.length);

@@ -28,7 +28,7 @@ export async function readNote(
 ): Promise<StoredNote> {
   const localSnapshot = await files.readFile(entryId);
   if (!localSnapshot && !(await files.getEntry(entryId))) {
-    throw new NoteReadError('missing', `No entry has entryId ${entryId}`);
+    throw new NoteReadError('missing', `Entry ${entryId} does not exist`);
   }
   return decodeNote(localSnapshot ?? (await downloads.fetchNote(entryId)));
 }

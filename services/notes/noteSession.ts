@@ -87,7 +87,7 @@ export class NoteSession {
     return this.mutex.runExclusive(() => this.saveText({ isForced: true }));
   }
 
-  /** Takes over a rename, a deletion or new content from the local copy. */
+  /** Applies a rename, a deletion or new content from the local copy. */
   followStoredFile(): Promise<void> {
     return this.mutex.runExclusive(async () => {
       const { files, downloads } = this.dependencies;

@@ -37,7 +37,7 @@ export class NoteSessions {
     return session;
   }
 
-  /** Saves the note. If that rejects, the session keeps its text in memory and goes on retrying. */
+  /** Saves the note. If that rejects, the session keeps its text in memory and retries. */
   async releaseSession(session: NoteSession): Promise<void> {
     this.referenceCounts.set(session, (this.referenceCounts.get(session) ?? 1) - 1);
     await this.flushAndUpload(session);

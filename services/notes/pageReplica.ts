@@ -84,19 +84,19 @@ export class PageReplica {
     if (this.sentChanges && message.editId === this.editId) {
       this.pageDocument = this.sentChanges.apply(this.pageDocument);
       this.sentChanges = null;
-    } else if (!this.isAwaitingText && this.fitsPageDocument(message)) {
+    } else if (!this.isAwaitingText && this.matchesDocumentLength(message)) {
       this.applyPageEdit(ChangeSet.of(message.changes, this.pageDocument.length));
     } else {
       this.requestText();
     }
   }
 
-  private fitsPageDocument({ changes, length }: ChangeMessage): boolean {
-    const growth = changes.reduce(
+  private matchesDocumentLength({ changes, length }: ChangeMessage): boolean {
+    const lengthDelta = changes.reduce(
       (sum, { from, to, insert }) => sum + insert.length - to + from,
       0,
     );
-    return this.pageDocument.length + growth === length;
+    return this.pageDocument.length + lengthDelta === length;
   }
 
   private applyPageEdit(pageChanges: ChangeSet): void {

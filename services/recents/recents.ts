@@ -1,8 +1,8 @@
 import type { SqlExecutor } from '@/platform/sqlite';
-import { VISIBLE_NOTE_CONDITION } from '@/services/browsing/schema';
 import { sortEntries } from '@/services/browsing/sortEntries';
 import { selectEntries } from '@/services/files/entryTable';
 import type { FileTree, VaultEntry } from '@/services/files/fileStore';
+import { VISIBLE_NOTE_CONDITION } from '@/services/files/pathConditions';
 import type { VaultEvents } from '@/services/vaults/vaultEvents';
 
 interface RecentsDependencies {

@@ -5,7 +5,7 @@ import type { Sandbox, SandboxPath } from '@/platform/sandbox';
 import type { Database } from '@/services/database/database';
 import type { FileStore, VaultEntry } from '@/services/files/fileStore';
 import { isHiddenPath } from '@/services/files/paths';
-import { findAvailablePath, getNumberedPath } from '@/services/files/uniquePaths';
+import { findNumberedPath } from '@/services/files/uniquePaths';
 import type { Links } from '@/services/links/links';
 import type { NoteSessions } from '@/services/notes/noteSessions';
 import type { VaultEvents } from '@/services/vaults/vaultEvents';
@@ -73,7 +73,7 @@ export class Captures {
     return result;
   }
 
-  /** Saves what an earlier process left behind, and returns the captures that it saved. */
+  /** Saves the captures that an earlier process did not finish, and returns those it saved. */
   async recoverCaptures(): Promise<Capture[]> {
     const recoveredCaptures: Capture[] = [];
     for (const capture of await selectCaptures(this.dependencies.database)) {
@@ -140,8 +140,11 @@ export class Captures {
     });
 
     return fileStore.runTransaction(async (files, transaction) => {
-      const basePath = getAudioPath(await getAssetsOwnerPath(transaction, note), capture.startedAt);
-      const path = await findAvailablePath(files, (ordinal) => getNumberedPath(basePath, ordinal));
+      const preferredPath = getAudioPath(
+        await getAssetsOwnerPath(transaction, note),
+        capture.startedAt,
+      );
+      const path = await findNumberedPath(files, preferredPath);
       const audioEntry = await files.importFile(path, exportPath);
       await files.createFile(getSidecarPath(path), sidecarBytes);
       await insertJob(transaction, audioEntry.id, capture.language);

@@ -1,8 +1,7 @@
 import { z } from 'zod';
 
-import { encodeText } from '@/services/files/bytes';
+import { decodeJson, encodeJson } from '@/services/common/json';
 import type { FileStore, FileTree } from '@/services/files/fileStore';
-import { parseJsonFile } from '@/services/vaultConfig/jsonFile';
 
 import { MAX_EXCERPT_LENGTH } from './stamps/lineAnchors';
 
@@ -32,13 +31,13 @@ export interface StoredSidecar extends Sidecar {
 }
 
 export function encodeSidecar({ version, startedAt, durationMs, stamps }: Sidecar): Uint8Array {
-  return encodeText(`${JSON.stringify({ version, startedAt, durationMs, stamps }, null, 2)}\n`);
+  return encodeJson({ version, startedAt, durationMs, stamps });
 }
 
 export async function readSidecar(files: FileTree, entryId: number): Promise<StoredSidecar | null> {
   const snapshot = await files.readFile(entryId);
   if (!snapshot) return null;
-  const sidecar = parseJsonFile(snapshot.bytes, sidecarSchema);
+  const sidecar = decodeJson(snapshot.bytes, sidecarSchema);
   return sidecar && { ...sidecar, entryId, revision: snapshot.entry.revision };
 }
 

@@ -1,5 +1,5 @@
 import { normalizeText } from '@/services/markdown/normalizeText';
-import type { TextRange } from '@/services/markdown/textRange';
+import { mergeRanges, type TextRange } from '@/services/markdown/textRange';
 
 /** The earliest occurrence of any of the normalised `terms`, in offsets of `text`. */
 export function findFirstMatch(
@@ -29,17 +29,6 @@ export function findMatches(text: string, terms: readonly string[]): TextRange[]
   }
   if (matches.length === 0) return matches;
   return mergeRanges(mapToOriginalRanges(text, normalizedText, matches));
-}
-
-/** Orders `ranges` and joins those that overlap or touch. */
-export function mergeRanges(ranges: readonly TextRange[]): TextRange[] {
-  const mergedRanges: TextRange[] = [];
-  for (const { from, to } of [...ranges].sort((left, right) => left.from - right.from)) {
-    const previous = mergedRanges.at(-1);
-    if (previous && from <= previous.to) previous.to = Math.max(previous.to, to);
-    else mergedRanges.push({ from, to });
-  }
-  return mergedRanges;
 }
 
 function mapToOriginalRanges(text: string, normalizedText: string, ranges: TextRange[]) {

@@ -1,9 +1,9 @@
 import pLimit, { type LimitFunction } from 'p-limit';
 
 import { HttpTransportError, type HttpResponse } from '@/platform/http';
+import { waitForTimeout } from '@/services/common/waitForTimeout';
 
 import { SourceError } from './sourceError';
-import { waitForTimeout } from './waitForTimeout';
 
 const THROTTLE_STATUSES = [429, 503, 509];
 const MAX_ATTEMPT_COUNT = 4;

@@ -35,7 +35,7 @@ export type WriteResult =
  * `SourceError`; a destination's parent directory must exist, or the code is `notFound`.
  */
 export interface VaultSource {
-  /** How many calls are worth running at once. */
+  /** The maximum number of concurrent calls. */
   readonly maxConcurrency: number;
 
   /** Rejects with `rootMissing` when the vault root does not exist. */

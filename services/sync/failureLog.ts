@@ -43,7 +43,8 @@ export class FailureLog {
       operation: 'list',
       code: 'forbidden',
     }));
-    return [...[...this.failures.values()].map(({ failure }) => failure), ...listingFailures];
+    const fileFailures = [...this.failures.values()].map(({ failure }) => failure);
+    return [...fileFailures, ...listingFailures];
   }
 
   clearAll() {

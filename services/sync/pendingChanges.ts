@@ -1,5 +1,6 @@
 import type { SandboxPath } from '@/platform/sandbox';
 import type { SqlExecutor } from '@/platform/sqlite';
+import { selectNumber } from '@/services/database/queries';
 import { readContent } from '@/services/files/entryTable';
 
 import type { TransferDependencies } from './syncContext';
@@ -18,11 +19,8 @@ function getChangeType(record: SyncRecord): PendingChange['type'] {
   return record.isDirty ? 'edit' : 'move';
 }
 
-export async function countPendingChanges(executor: SqlExecutor): Promise<number> {
-  const [row] = await executor.selectRows<{ count: number }>(
-    'SELECT count(*) AS count FROM sync_records WHERE is_pending',
-  );
-  return row?.count ?? 0;
+export function countPendingChanges(executor: SqlExecutor): Promise<number> {
+  return selectNumber(executor, 'SELECT count(*) FROM sync_records WHERE is_pending');
 }
 
 export async function listPendingChanges(executor: SqlExecutor): Promise<PendingChange[]> {

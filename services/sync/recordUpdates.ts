@@ -1,5 +1,6 @@
 import type { SqlExecutor } from '@/platform/sqlite';
-import { BLOB_PARAMETER, getDescendantCondition } from '@/services/files/entryTable';
+import { BLOB_PARAMETER } from '@/services/files/entryTable';
+import { getDescendantCondition } from '@/services/files/pathConditions';
 import { getPathKey } from '@/services/files/paths';
 import type { SourceEntry } from '@/services/sources/vaultSource';
 
@@ -54,7 +55,7 @@ export async function setSourcePath(
   await transaction.runStatement(
     `UPDATE sync_records SET source_path = ?2 || substr(source_path, length(?1) + 1),
        source_path_key = ?4 || substr(source_path_key, length(?3) + 1)
-     WHERE ${getDescendantCondition('source_path')}`,
+     WHERE ${getDescendantCondition('source_path', '?1')}`,
     [record.sourcePath, sourcePath, getPathKey(record.sourcePath), pathKey],
   );
 }

@@ -113,7 +113,7 @@ export class SyncEngine {
     this.abortController.abort();
   }
 
-  /** Cancels for good, and resolves once the database and the source are no longer in use. */
+  /** Disables further cycles, and resolves once the database and the source are not in use. */
   async stop() {
     this.isStopped = true;
     this.cancel();

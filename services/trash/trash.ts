@@ -8,7 +8,7 @@ import { getBaseName, isHiddenPath, TRASH_DIRECTORY_PATH } from '@/services/file
 
 import {
   getTrashSidecarPath,
-  parseTrashSidecar,
+  decodeTrashSidecar,
   TRASH_SIDECAR_SUFFIX,
   type TrashSidecar,
 } from './trashSidecar';
@@ -91,6 +91,6 @@ export class Trash {
        WHERE parent_path = ? AND path LIKE '%' || ?`,
       [TRASH_DIRECTORY_PATH, TRASH_SIDECAR_SUFFIX],
     );
-    return new Map(rows.map(({ path, bytes }) => [path, parseTrashSidecar(bytes)]));
+    return new Map(rows.map(({ path, bytes }) => [path, decodeTrashSidecar(bytes)]));
   }
 }

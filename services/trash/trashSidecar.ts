@@ -1,8 +1,7 @@
 import { z } from 'zod';
 
-import { encodeText } from '@/services/files/bytes';
+import { decodeJson, encodeJson } from '@/services/common/json';
 import { isHiddenPath } from '@/services/files/paths';
-import { parseJsonFile } from '@/services/vaultConfig/jsonFile';
 
 export const TRASH_SIDECAR_SUFFIX = '.trashinfo.json';
 
@@ -22,11 +21,10 @@ export function getTrashSidecarPath(trashPath: string): string {
   return trashPath + TRASH_SIDECAR_SUFFIX;
 }
 
-export function parseTrashSidecar(bytes: Uint8Array): TrashSidecar | null {
-  return parseJsonFile(bytes, sidecarSchema);
+export function decodeTrashSidecar(bytes: Uint8Array): TrashSidecar | null {
+  return decodeJson(bytes, sidecarSchema);
 }
 
-export function serializeTrashSidecar({ originalPath, deletedAt }: TrashSidecar): Uint8Array {
-  const json = { originalPath, deletedAt: new Date(deletedAt).toISOString() };
-  return encodeText(`${JSON.stringify(json, null, 2)}\n`);
+export function encodeTrashSidecar({ originalPath, deletedAt }: TrashSidecar): Uint8Array {
+  return encodeJson({ originalPath, deletedAt: new Date(deletedAt).toISOString() });
 }

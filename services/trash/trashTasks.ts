@@ -17,7 +17,7 @@ import {
 } from '@/services/files/paths';
 import { isConflictPath } from '@/services/files/uniquePaths';
 
-import { getTrashSidecarPath, parseTrashSidecar, serializeTrashSidecar } from './trashSidecar';
+import { getTrashSidecarPath, decodeTrashSidecar, encodeTrashSidecar } from './trashSidecar';
 
 const LONGEST_NUMERIC_SUFFIX = ' 9999';
 
@@ -29,7 +29,7 @@ function getTrashName(entry: VaultEntry): string {
 }
 
 /** True when `entry` at `trashPath` would take over the sidecar or the assets of another item. */
-async function hasCompanionEntry(files: FileTree, entry: VaultEntry, trashPath: string) {
+async function hasSidecarOrAssetsAt(files: FileTree, entry: VaultEntry, trashPath: string) {
   if (await files.findEntry(getTrashSidecarPath(trashPath))) return true;
   return entry.kind === 'note' && (await files.findEntry(getAssetsPath(trashPath))) !== null;
 }
@@ -47,20 +47,20 @@ async function removeSidecar(files: FileTree, entry: VaultEntry) {
   if (!sidecarEntry) return null;
   const snapshot = await files.readFile(sidecarEntry.id);
   await files.deleteEntry(sidecarEntry.id);
-  return snapshot && parseTrashSidecar(snapshot.bytes);
+  return snapshot && decodeTrashSidecar(snapshot.bytes);
 }
 
 export async function moveToTrash(files: FileTree, entry: VaultEntry): Promise<void> {
   if (isTrashedPath(entry.path)) return;
   const preferredPath = joinPath(TRASH_DIRECTORY_PATH, getTrashName(entry));
   const trashPath = await findAvailableDestination(files, entry, preferredPath, (path) =>
-    hasCompanionEntry(files, entry, path),
+    hasSidecarOrAssetsAt(files, entry, path),
   );
   if (await hasSharedAssets(files, entry)) await files.moveEntry(entry.id, trashPath);
   else await moveWithAssets(files, entry, trashPath);
   await files.createFile(
     getTrashSidecarPath(trashPath),
-    serializeTrashSidecar({ originalPath: entry.path, deletedAt: Date.now() }),
+    encodeTrashSidecar({ originalPath: entry.path, deletedAt: Date.now() }),
   );
 }
 

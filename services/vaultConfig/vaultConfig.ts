@@ -1,7 +1,7 @@
 import type { SqlExecutor } from '@/platform/sqlite';
+import { decodeJson } from '@/services/common/json';
 import type { VaultEvents } from '@/services/vaults/vaultEvents';
 
-import { parseJsonFile } from './jsonFile';
 import { OBSIDIAN_SETTINGS_FILES } from './obsidianSettings';
 import { DEFAULT_VAULT_SETTINGS, type VaultSettings } from './vaultSettings';
 
@@ -76,7 +76,7 @@ export class VaultConfig {
     );
     const pairs = OBSIDIAN_SETTINGS_FILES.flatMap(({ path, schema }) => {
       const bytes = rows.find((row) => row.pathKey === path)?.bytes;
-      return Object.entries((bytes && parseJsonFile(bytes, schema)) ?? {});
+      return Object.entries((bytes && decodeJson(bytes, schema)) ?? {});
     });
     return Object.fromEntries(pairs.filter(([, value]) => value !== undefined));
   }

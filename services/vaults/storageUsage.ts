@@ -1,4 +1,6 @@
 import type { Sandbox } from '@/platform/sandbox';
+import { getDatabaseSizeBytes } from '@/services/database/queries';
+import { sumFileSizes } from '@/services/files/sandboxFiles';
 
 import type { OpenVault } from './openVault';
 import { getVaultStorage } from './vaultStorage';
@@ -8,14 +10,8 @@ export async function measureStorageUsage(
   { id, database, downloads }: OpenVault,
   sandbox: Sandbox,
 ) {
-  const databases = await database.selectRows<{ sizeBytes: number }>(
-    'SELECT page_count * page_size AS sizeBytes FROM pragma_page_count, pragma_page_size',
-  );
+  const databaseBytes = await getDatabaseSizeBytes(database);
   const dataFiles = await sandbox.listFiles(getVaultStorage(id).dataPath);
   const cacheBytes = await downloads.getCacheSize();
-  const totalBytes = [...databases, ...dataFiles].reduce(
-    (sum, { sizeBytes }) => sum + sizeBytes,
-    cacheBytes,
-  );
-  return { totalBytes, cacheBytes };
+  return { totalBytes: databaseBytes + sumFileSizes(dataFiles) + cacheBytes, cacheBytes };
 }

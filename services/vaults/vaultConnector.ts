@@ -15,7 +15,7 @@ import { getHrefSegments } from '@/services/sources/webdav/webDavUrl';
 
 import { createGraphClient, createMicrosoftSession } from './createSource';
 import { registerCredentialKey } from './credentialKeys';
-import { hasSyncedNotes } from './directoryIdentity';
+import { hasSyncedNotes } from './hasSyncedNotes';
 import type { VaultManager } from './vaultManager';
 
 export interface WebDavConnection extends WebDavCredentials {

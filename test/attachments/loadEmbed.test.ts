@@ -55,15 +55,22 @@ test.each(['Absent', 'absent.png', 'Plan#Three'])('![[%s]] is missing', async (t
   expect(await loadEmbed(target)).toEqual({ kind: 'unavailable', reason: 'missing' });
 });
 
-test.each([
-  ['an image that was never fetched is unavailable offline', false, { reason: 'offline' }],
-  ['an image that was shown before is available offline', true, { kind: 'image' }],
-])('%s', async (_title, wasShown, expectedEmbed) => {
-  const { attachments, source } = await createTestVault(TEXTS_BY_PATH);
+describe('while the source is unreachable', () => {
   const link = parseLinkTarget('Photo.PNG');
-  if (wasShown) await attachments.loadEmbed('Source.md', link);
+  const rejectDownload = () => Promise.reject(new SourceError('unreachable', 'No connection'));
 
-  source.downloadFile = () => Promise.reject(new SourceError('unreachable', 'No connection'));
+  test('an image that was never fetched is unavailable', async () => {
+    const { attachments, source } = await createTestVault(TEXTS_BY_PATH);
+    source.downloadFile = rejectDownload;
 
-  expect(await attachments.loadEmbed('Source.md', link)).toMatchObject(expectedEmbed);
+    expect(await attachments.loadEmbed('Source.md', link)).toMatchObject({ reason: 'offline' });
+  });
+
+  test('an image that was fetched before loads from the cache', async () => {
+    const { attachments, source } = await createTestVault(TEXTS_BY_PATH);
+    await attachments.loadEmbed('Source.md', link);
+    source.downloadFile = rejectDownload;
+
+    expect(await attachments.loadEmbed('Source.md', link)).toMatchObject({ kind: 'image' });
+  });
 });

@@ -1,8 +1,9 @@
 import type { VaultEntry } from '@/services/files/fileStore';
 import { createTestVault } from '@/test/support/createTestVault';
+import { createEmptyTexts } from '@/test/support/noteTexts';
 
 function createVault(paths: string[]) {
-  return createTestVault(Object.fromEntries(paths.map((path) => [path, ''])));
+  return createTestVault(createEmptyTexts(paths));
 }
 
 function getPaths(entries: VaultEntry[] | undefined) {

@@ -28,12 +28,19 @@ test('does not list a conflict whose copy is in the trash', async () => {
   expect(await device.conflicts.listConflicts()).toEqual([]);
 });
 
-test('cannot resolve a conflict into an original that is in the trash', async () => {
+test('does not flag a copy whose original is in the trash', async () => {
   const { device, copyId } = await createConflict();
 
   await device.moveEntry('a.md', '.trash/a.md');
 
   expect(await device.files.getEntry(copyId)).toMatchObject({ isConflictCopy: false });
+});
+
+test('rejects a resolution when the original is in the trash', async () => {
+  const { device, copyId } = await createConflict();
+
+  await device.moveEntry('a.md', '.trash/a.md');
+
   await expect(device.conflicts.resolveConflict(copyId, 'mine')).rejects.toThrow('not a conflict');
 });
 
@@ -53,6 +60,11 @@ test('offers no merge when the edits overlap', async () => {
   const { device, copyId } = await createConflict('uno\ntwo\nthree');
 
   expect(await device.conflicts.compareConflict(copyId)).toMatchObject({ mergedText: null });
+});
+
+test('rejects a merge when the edits overlap', async () => {
+  const { device, copyId } = await createConflict('uno\ntwo\nthree');
+
   await expect(device.conflicts.resolveConflict(copyId, 'merge')).rejects.toThrow('overlap');
 });
 
@@ -89,6 +101,13 @@ test('keeps the discarded text in the history of the remaining note', async () =
   await device.conflicts.resolveConflict(copyId, 'mine');
 
   expect(await device.getVersionTexts('a.md')).toContain(THEIRS_TEXT);
+});
+
+test('does not list the discarded side as a deleted note', async () => {
+  const { device, copyId } = await createConflict();
+
+  await device.conflicts.resolveConflict(copyId, 'mine');
+
   expect(await device.history.listDeletedNotes()).toEqual([]);
 });
 

@@ -1,7 +1,8 @@
 import type { HttpClient } from '@/platform/http';
 import type { Sandbox } from '@/platform/sandbox';
+import { isSuccessful } from '@/services/sources/httpProtocol';
 
-/** Stands in for the device's streaming transfers by holding each file in memory. */
+/** Fakes the device's streaming transfers by holding each file in memory. */
 export function createBufferedHttpClient(
   sendRequest: HttpClient['sendRequest'],
   sandbox: Sandbox,
@@ -10,7 +11,7 @@ export function createBufferedHttpClient(
     sendRequest,
     async downloadFile(request, destinationPath) {
       const response = await sendRequest(request);
-      if (response.status >= 200 && response.status < 300) {
+      if (isSuccessful(response)) {
         await sandbox.writeFile(destinationPath, response.body);
       }
       return { ...response, body: new Uint8Array() };

@@ -5,11 +5,12 @@ import {
   type HttpRequest,
   type HttpResponse,
 } from '@/platform/http';
+import { concatenateBytes } from '@/services/files/bytes';
 
 /** `fetch` reports no upload progress, so a request body extends the timeout at this rate. */
 const MIN_UPLOAD_BYTES_PER_MS = 16;
 
-/** Stands in for the device's `HttpClient.sendRequest` with the `fetch` of Node or a browser. */
+/** Implements `HttpClient.sendRequest` with the `fetch` of Node or a browser. */
 export function createRequestSender(
   fetchResponse: typeof fetch,
   idleTimeoutMs = IDLE_TIMEOUT_MS,
@@ -73,13 +74,7 @@ async function readBody(response: Response, onProgress: () => void): Promise<Uin
     onProgress();
   }
 
-  const body = new Uint8Array(chunks.reduce((byteCount, chunk) => byteCount + chunk.length, 0));
-  let byteOffset = 0;
-  for (const chunk of chunks) {
-    body.set(chunk, byteOffset);
-    byteOffset += chunk.length;
-  }
-  return body;
+  return concatenateBytes(chunks);
 }
 
 /** Node names a TLS failure in `cause`. A browser does not say why a request failed. */

@@ -1,18 +1,18 @@
-import { createFilesVault } from './createFilesVault';
+import { createVaultDriver } from '@/test/support/createVaultDriver';
 
 test('uploads a new note together with its missing directories', async () => {
-  const vault = await createFilesVault();
+  const vault = await createVaultDriver();
 
   await vault.operations.createNote('a/b', 'Plan', 'text');
 
-  expect(await vault.readSource()).toEqual({ 'a/b/Plan.md': 'text' });
+  expect(await vault.syncAndReadSource()).toEqual({ 'a/b/Plan.md': 'text' });
 });
 
 test.each([
   ['letter case', 'Todo.md', 'todo'],
   ['Unicode form', '회의.md'.normalize('NFD'), '회의'],
 ])('rejects a name that differs from an existing one only in %s', async (_, path, typedName) => {
-  const vault = await createFilesVault({ [path]: 'text' });
+  const vault = await createVaultDriver({ [path]: 'text' });
 
   await expect(vault.operations.createNote('', typedName)).rejects.toMatchObject({
     code: 'collision',
@@ -20,7 +20,7 @@ test.each([
 });
 
 test('creates a note in an existing directory whose name is invalid for a new one', async () => {
-  const vault = await createFilesVault({ 'Why?/a.md': '' });
+  const vault = await createVaultDriver({ 'Why?/a.md': '' });
 
   const note = await vault.operations.createNote('why?', 'b');
 
@@ -28,7 +28,7 @@ test('creates a note in an existing directory whose name is invalid for a new on
 });
 
 test('numbers untitled notes that are created at the same time', async () => {
-  const { operations } = await createFilesVault({ 'untitled.md': 'text' });
+  const { operations } = await createVaultDriver({ 'untitled.md': 'text' });
 
   const notes = await Promise.all([1, 2].map(() => operations.createUntitledNote('', 'Untitled')));
 
@@ -36,7 +36,7 @@ test('numbers untitled notes that are created at the same time', async () => {
 });
 
 test('uploads an empty directory', async () => {
-  const vault = await createFilesVault();
+  const vault = await createVaultDriver();
 
   await vault.operations.createDirectory('', 'Drafts');
   await vault.sync.syncNow();
@@ -51,7 +51,7 @@ test.each([
   ['./Plan', 'a/b/Plan.md'],
   ['../Plan', 'a/Plan.md'],
 ])('creates the note for link %s at %s', async (linkPath, expectedPath) => {
-  const vault = await createFilesVault();
+  const vault = await createVaultDriver();
 
   const note = await vault.operations.createLinkedNote(linkPath, 'a/b', 'Inbox');
 
@@ -61,7 +61,7 @@ test.each([
 test.each(['../Plan', '.obsidian/Plan', '.trash/Plan'])(
   'refuses to create a note for link %s',
   async (linkPath) => {
-    const vault = await createFilesVault({ '.obsidian/app.json': '{}', '.trash/a.md': '' });
+    const vault = await createVaultDriver({ '.obsidian/app.json': '{}', '.trash/a.md': '' });
 
     await expect(vault.operations.createLinkedNote(linkPath, '', '')).rejects.toMatchObject({
       code: 'leadingPeriod',

@@ -1,21 +1,16 @@
 import { openTestVault } from '@/test/support/createTestVault';
+import {
+  createVaultDriver,
+  type VaultDriver,
+  syncAndReadSource,
+} from '@/test/support/createVaultDriver';
+import { createNoteTexts } from '@/test/support/noteTexts';
 
-import { createFilesVault, type FilesVault, syncAndReadSource } from './createFilesVault';
-
-function createNotes(directoryPath: string, noteCount: number, text = '') {
-  return Object.fromEntries(
-    Array.from({ length: noteCount }, (_, index) => [
-      `${directoryPath}/${index}.md`,
-      `${text} ${index}`,
-    ]),
-  );
-}
-
-function stopAfterNextBatch(vault: FilesVault) {
+function stopAfterNextBatch(vault: VaultDriver) {
   vault.events.on('entriesChanged', () => void vault.fileTasks.stop());
 }
 
-async function restartVault({ index, sync, platform, source }: FilesVault) {
+async function restartVault({ index, sync, platform, source }: VaultDriver) {
   await sync.stop();
   await index.stop();
   const vault = await openTestVault({ platform, source });
@@ -24,33 +19,34 @@ async function restartVault({ index, sync, platform, source }: FilesVault) {
 }
 
 test('finishes an interrupted move of 500 notes after a restart', async () => {
-  const notes = createNotes('a', 500);
-  const vault = await createFilesVault(notes);
+  const notes = createNoteTexts(500, 'a');
+  const vault = await createVaultDriver(notes);
   stopAfterNextBatch(vault);
   await vault.movePaths(Object.keys(notes), 'b');
   expect(await vault.files.listDirectory('a')).not.toHaveLength(0);
 
   const restartedVault = await restartVault(vault);
 
-  expect(await syncAndReadSource(restartedVault)).toEqual(createNotes('b', 500));
+  expect(await syncAndReadSource(restartedVault)).toEqual(createNoteTexts(500, 'b'));
 });
 
 test('finishes an interrupted update of 1,000 backlinks after a restart', async () => {
-  const vault = await createFilesVault({ 'Old.md': '', ...createNotes('a', 1000, '[[Old]]') });
+  const vault = await createVaultDriver({ 'Old.md': '', ...createNoteTexts(1000, 'a', '[[Old]]') });
   await vault.renamePath('Old.md', 'New');
   stopAfterNextBatch(vault);
   await vault.fileTasks.confirmLinkUpdates();
+  expect((await vault.sync.listPendingChanges()).length).toBeLessThan(1000);
 
   const restartedVault = await restartVault(vault);
 
   expect(await syncAndReadSource(restartedVault)).toEqual({
     'New.md': '',
-    ...createNotes('a', 1000, '[[New]]'),
+    ...createNoteTexts(1000, 'a', '[[New]]'),
   });
 });
 
 test('repeats an unanswered link offer after a restart', async () => {
-  const vault = await createFilesVault({ 'Old.md': '', 'a.md': '[[Old]]' });
+  const vault = await createVaultDriver({ 'Old.md': '', 'a.md': '[[Old]]' });
   await vault.renamePath('Old.md', 'New');
 
   const { fileTasks } = await restartVault(vault);
@@ -59,8 +55,8 @@ test('repeats an unanswered link offer after a restart', async () => {
 });
 
 test('reports progress after each batch, and none at the end', async () => {
-  const notes = createNotes('a', 50);
-  const vault = await createFilesVault(notes);
+  const notes = createNoteTexts(50, 'a');
+  const vault = await createVaultDriver(notes);
   const completedCounts: (number | undefined)[] = [];
   const recordProgress = () => completedCounts.push(vault.fileTasks.getProgress()?.completedCount);
   vault.events.on('entriesChanged', recordProgress);
@@ -72,10 +68,10 @@ test('reports progress after each batch, and none at the end', async () => {
 });
 
 test('runs later tasks after one has failed', async () => {
-  const vault = await createFilesVault({ 'a.md': 'A', 'file.png': '' });
+  const vault = await createVaultDriver({ 'a.md': 'A', 'file.png': '' });
   await expect(vault.movePaths(['a.md'], 'file.png')).rejects.toThrow();
 
   await vault.renamePath('a.md', 'b');
 
-  expect(await vault.readSource()).toEqual({ 'b.md': 'A', 'file.png': '' });
+  expect(await vault.syncAndReadSource()).toEqual({ 'b.md': 'A', 'file.png': '' });
 });

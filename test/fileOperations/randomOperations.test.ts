@@ -3,8 +3,8 @@ import * as fc from 'fast-check';
 import { InvalidNameError } from '@/services/fileOperations/entryNames';
 import { canMoveInto } from '@/services/fileOperations/planMoves';
 import { getAssetsPath, getBaseName, isHiddenPath, isNotePath } from '@/services/files/paths';
-
-import { createFilesVault, type FilesVault } from './createFilesVault';
+import { createVaultDriver, type VaultDriver } from '@/test/support/createVaultDriver';
+import { PROPERTY_SEED } from '@/test/support/propertySeed';
 
 const NOTE_PATHS = ['a.md', 'b.md', 'x/a.md', 'x/y/b.md'];
 
@@ -29,7 +29,7 @@ function ignoreNameError(error: unknown) {
   if (!(error instanceof InvalidNameError)) throw error;
 }
 
-async function runStep(vault: FilesVault, { operation, entryIndex, directoryIndex, name }: Step) {
+async function runStep(vault: VaultDriver, { operation, entryIndex, directoryIndex, name }: Step) {
   const entries = (await vault.files.listDescendants('')).filter(
     ({ path }) => !isHiddenPath(path) && !path.includes('.assets'),
   );
@@ -56,14 +56,14 @@ test('any sequence of operations leaves each note at the source once, with its r
   const property = fc.asyncProperty(
     fc.array(stepArbitrary, { minLength: 1, maxLength: 25, size: 'max' }),
     async (steps) => {
-      const vault = await createFilesVault(
+      const vault = await createVaultDriver(
         Object.assign({}, ...NOTE_PATHS.map((path) => createRecordedNote(path, path))),
       );
 
       for (const step of steps) await runStep(vault, step);
       await vault.restorePaths((await vault.trash.listItems()).map(({ entry }) => entry.path));
 
-      const texts = await vault.readSource();
+      const texts = await vault.syncAndReadSource();
       const notePaths = (await vault.files.listDescendants(''))
         .map(({ path }) => path)
         .filter(isNotePath);
@@ -78,5 +78,5 @@ test('any sequence of operations leaves each note at the source once, with its r
     },
   );
 
-  await fc.assert(property, { seed: 20270109, numRuns: 30 });
+  await fc.assert(property, { seed: PROPERTY_SEED, numRuns: 30 });
 });

@@ -1,5 +1,6 @@
 import type { OpenVault } from '@/services/vaults/openVault';
 import { readText } from '@/test/sources/support/sourceText';
+import { getEntryId } from '@/test/support/vaultEntries';
 import { VAULT_CONNECTORS } from '@/test/vaults/appHarness';
 
 const TEXTS_BY_PATH = {
@@ -20,7 +21,7 @@ async function syncAndReadTexts({ source, sync }: OpenVault) {
 describe.each(VAULT_CONNECTORS)('a %s vault', (_source, connectVault) => {
   async function connectRecordedNote() {
     const { vault } = await connectVault(TEXTS_BY_PATH);
-    return { vault, noteId: (await vault.files.findEntry('회의/plan.md')).id };
+    return { vault, noteId: await getEntryId(vault, '회의/plan.md') };
   }
 
   test('moves a note with its assets and updates its links', async () => {

@@ -10,7 +10,7 @@ function advanceClock(durationMs: number) {
   jest.spyOn(Date, 'now').mockReturnValue(time);
 }
 
-function restoreNewest(device: TestDevice, [version]: NoteVersion[]) {
+function restoreNewestVersion(device: TestDevice, [version]: NoteVersion[]) {
   if (!version) throw new Error('There is no version to restore');
   return device.history.restoreVersion(version.id);
 }
@@ -64,22 +64,30 @@ test('keeps every text that a download replaces', async () => {
   expect(await device.getVersionTexts('a.md')).toEqual(['v2', 'v1']);
 });
 
-test('restores a version, uploads it and keeps the text that it replaces', async () => {
+test('uploads a restored version', async () => {
   const device = await createSyncedDevice({ 'a.md': 'v1' });
   const { id } = await device.editNote('a.md', 'v2');
   await device.sync.requestUpload();
 
-  await restoreNewest(device, await device.history.listVersions(id));
+  await restoreNewestVersion(device, await device.history.listVersions(id));
   await device.sync.requestUpload();
 
   expect(device.remote.getTexts()).toEqual({ 'a.md': 'v1' });
+});
+
+test('keeps the text that a restore replaces', async () => {
+  const device = await createSyncedDevice({ 'a.md': 'v1' });
+  const { id } = await device.editNote('a.md', 'v2');
+
+  await restoreNewestVersion(device, await device.history.listVersions(id));
+
   expect(await device.getVersionTexts('a.md')).toEqual(['v2', 'v1']);
 });
 
 test('recovers a note that was deleted at the source', async () => {
   const device = await createRemotelyDeletedNote('d/a.md');
 
-  await restoreNewest(device, await device.history.listDeletedNotes());
+  await restoreNewestVersion(device, await device.history.listDeletedNotes());
 
   expect(await device.getTexts()).toEqual({ 'd/a.md': 'deleted text' });
   expect(await device.history.listDeletedNotes()).toEqual([]);
@@ -89,7 +97,7 @@ test('recovers a deleted note beside a new one of the same name', async () => {
   const device = await createRemotelyDeletedNote('a.md');
   await device.createNote('a.md', 'new text');
 
-  await restoreNewest(device, await device.history.listDeletedNotes());
+  await restoreNewestVersion(device, await device.history.listDeletedNotes());
 
   expect(await device.getTexts()).toEqual({ 'a.md': 'new text', 'a 2.md': 'deleted text' });
 });
@@ -97,7 +105,7 @@ test('recovers a deleted note beside a new one of the same name', async () => {
 test('recovers a note that was deleted from the trash to the vault root', async () => {
   const device = await createRemotelyDeletedNote('.trash/a.md');
 
-  await restoreNewest(device, await device.history.listDeletedNotes());
+  await restoreNewestVersion(device, await device.history.listDeletedNotes());
 
   expect(await device.getTexts()).toEqual({ 'a.md': 'deleted text' });
 });

@@ -3,8 +3,8 @@ import { MAX_INDEXED_NOTE_BYTES } from '@/services/files/fileStore';
 import type { VaultServices } from '@/services/vaults/createVaultServices';
 import { findPaths } from '@/test/search/findPaths';
 import { createTestVault, openTestVault } from '@/test/support/createTestVault';
-
-import { getEntryId, movePath, saveText } from './vaultEdits';
+import { createNoteTexts } from '@/test/support/noteTexts';
+import { getEntryId, movePath, saveText } from '@/test/support/vaultEntries';
 
 function waitForBatch({ events }: VaultServices): Promise<void> {
   return new Promise((resolve) => events.on('indexChanged', resolve));
@@ -105,8 +105,7 @@ test('retries a batch that fails to commit', async () => {
 });
 
 test('keeps committed batches and indexes the rest after a crash', async () => {
-  const notes = Array.from({ length: 250 }, (_, index) => [`${index}.md`, '글']);
-  const vault = await createTestVault(Object.fromEntries(notes));
+  const vault = await createTestVault(createNoteTexts(250, '', '글'));
   await vault.database.runScript('UPDATE index_state SET version = 0');
   const interrupted = await openTestVault(vault);
   interrupted.events.on('indexChanged', () => void interrupted.database.close());

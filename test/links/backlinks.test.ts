@@ -1,6 +1,6 @@
 import type { VaultServices } from '@/services/vaults/createVaultServices';
-import { getEntryId, movePath, saveText } from '@/test/indexing/vaultEdits';
 import { createTestVault } from '@/test/support/createTestVault';
+import { getEntryId, movePath, saveText } from '@/test/support/vaultEntries';
 
 async function listBacklinks(vault: VaultServices, path: string) {
   return vault.links.listBacklinks(await getEntryId(vault, path));

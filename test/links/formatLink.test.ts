@@ -1,4 +1,5 @@
 import { createTestVault } from '@/test/support/createTestVault';
+import { createEmptyTexts } from '@/test/support/noteTexts';
 
 const PATHS = ['a/source.md', 'a/todo.md', 'todo.md', 'b/기획 회의.md', 'b/C#.md', 'b/a (1).png'];
 
@@ -22,7 +23,7 @@ test.each([
   ],
 ])('with settings %j, writes %j as %s', async (settings, link, expectedText) => {
   const { links } = await createTestVault({
-    ...Object.fromEntries(PATHS.map((path) => [path, ''])),
+    ...createEmptyTexts(PATHS),
     '.obsidian/app.json': JSON.stringify(settings),
   });
 

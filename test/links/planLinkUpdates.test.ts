@@ -1,4 +1,5 @@
 import { createTestVault, openTestVault } from '@/test/support/createTestVault';
+import { createNoteTexts } from '@/test/support/noteTexts';
 
 async function planReplacements(
   textsByPath: Record<string, string>,
@@ -91,7 +92,7 @@ test('finds the links in unindexed notes without waiting for the rest of the vau
     'plain.md': '[[회의]]',
     'decomposed.md': '[[회의]]'.normalize('NFD'),
     'encoded.md': '[x](%ED%9A%8C%EC%9D%98.md)',
-    ...Object.fromEntries(Array.from({ length: 800 }, (_, index) => [`${index}.md`, 'newer'])),
+    ...createNoteTexts(800),
   });
   await vault.database.runScript('UPDATE index_state SET version = 0');
   const { links, index } = await openTestVault(vault);

@@ -1,7 +1,8 @@
 import { encodeText } from '@/services/files/bytes';
 import type { VaultServices } from '@/services/vaults/createVaultServices';
-import { movePath, saveText } from '@/test/indexing/vaultEdits';
 import { createTestVault } from '@/test/support/createTestVault';
+import { createEmptyTexts } from '@/test/support/noteTexts';
+import { movePath, saveText } from '@/test/support/vaultEntries';
 
 const SOURCE_PATH = 'b/c/source.md';
 
@@ -10,7 +11,7 @@ async function resolvePath({ links }: VaultServices, linkPath: string): Promise<
 }
 
 function createVaultWithPaths(paths: string[]) {
-  return createTestVault(Object.fromEntries([SOURCE_PATH, ...paths].map((path) => [path, ''])));
+  return createTestVault(createEmptyTexts([SOURCE_PATH, ...paths]));
 }
 
 test.each([

@@ -1,7 +1,8 @@
 import type { VaultServices } from '@/services/vaults/createVaultServices';
-import { movePath } from '@/test/indexing/vaultEdits';
 import { markRanges } from '@/test/search/markRanges';
 import { createTestVault } from '@/test/support/createTestVault';
+import { createEmptyTexts } from '@/test/support/noteTexts';
+import { movePath } from '@/test/support/vaultEntries';
 
 async function suggestNames({ links }: VaultServices, queryText: string): Promise<string[]> {
   const suggestions = await links.suggestNotes(queryText);
@@ -65,9 +66,7 @@ test('ranks a whole name, then the newest note, first among hundreds of matches'
   const titles = Array.from({ length: 300 }, (_, index) =>
     index === 150 ? '회의' : `회의 ${index}`,
   );
-  const vault = await createTestVault(
-    Object.fromEntries(titles.map((title) => [`${title}.md`, ''])),
-  );
+  const vault = await createTestVault(createEmptyTexts(titles.map((title) => `${title}.md`)));
 
   expect((await suggestNames(vault, '회의')).slice(0, 2)).toEqual(['«회의»', '«회의» 299']);
 });

@@ -2,10 +2,9 @@ import * as fc from 'fast-check';
 
 import { diffDocuments, findChangedRange } from '@/services/notes/documentDiff';
 import { createDocument } from '@/services/notes/noteBuffer';
+import { PROPERTY_SEED } from '@/test/support/propertySeed';
 
-const SEED = 20270109;
-
-test(`the changes turn the old text into the new text (seed ${SEED})`, () => {
+test('the changes turn the old text into the new text', () => {
   const text = fc.string({ unit: fc.constantFrom('a', 'b', '한', '😀', '😁', '\n', '\n\n') });
 
   fc.assert(
@@ -14,7 +13,7 @@ test(`the changes turn the old text into the new text (seed ${SEED})`, () => {
       const changes = diffDocuments(oldDocument, createDocument(newText));
       expect(changes.apply(oldDocument).toString()).toBe(newText);
     }),
-    { seed: SEED, numRuns: 2000 },
+    { seed: PROPERTY_SEED, numRuns: 2000 },
   );
 });
 

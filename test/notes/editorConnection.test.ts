@@ -1,11 +1,10 @@
 import * as fc from 'fast-check';
 
 import { PING_TIMEOUT_MS } from '@/services/notes/editorConnection';
+import { PROPERTY_SEED } from '@/test/support/propertySeed';
 
 import { FakeEditorPage } from './FakeEditorPage';
 import { connectPage, openTestNote } from './openTestNote';
-
-const SEED = 20270109;
 
 async function openInPage(text: string) {
   const note = await openTestNote(text);
@@ -79,21 +78,28 @@ test('a restarted page shows the unsaved text at the same position', async () =>
   expect(newPage.lastLoad).toMatchObject({ text: 'ab', position });
 });
 
-test.each([
-  ['replaces a page that does not answer a ping', false, 1],
-  ['keeps a page that answers a ping', true, 0],
-])('%s', async (_title, isAnswering, expectedPageKey) => {
+test('replaces a page that does not answer a ping', async () => {
+  const { editor } = await openInPage('a');
+  jest.useFakeTimers();
+
+  editor.checkPage();
+  jest.advanceTimersByTime(PING_TIMEOUT_MS);
+
+  expect(editor.store.getState().pageKey).toBe(1);
+});
+
+test('keeps a page that answers a ping', async () => {
   const { editor, page } = await openInPage('a');
   jest.useFakeTimers();
 
   editor.checkPage();
-  if (isAnswering) page.deliverAll();
+  page.deliverAll();
   jest.advanceTimersByTime(PING_TIMEOUT_MS);
 
-  expect(editor.store.getState().pageKey).toBe(expectedPageKey);
+  expect(editor.store.getState().pageKey).toBe(0);
 });
 
-test('holds stamp positions back until the page has the text that they refer to', async () => {
+test('defers stamp positions until the page has the text that they refer to', async () => {
   const { session, editor, page } = await openInPage('a');
   session.applyEdit({ from: 0, insert: 'first\n' });
 
@@ -109,7 +115,7 @@ test('holds stamp positions back until the page has the text that they refer to'
   expect(page.inbox).toMatchObject([{ type: 'setStamps', version: 1 }]);
 });
 
-test(`two pages on one note converge and keep every character in any delivery order (seed ${SEED})`, async () => {
+test('two pages on one note converge and keep every character in any delivery order', async () => {
   const { session } = await openTestNote('');
   const step = fc.record({
     action: fc.constantFrom('type', 'delete', 'hostEdit', 'toHost', 'toPage'),
@@ -148,6 +154,6 @@ test(`two pages on one note converge and keep every character in any delivery or
       ]);
       expect([...text.replaceAll('.', '')].sort()).toEqual(typedCharacters);
     }),
-    { seed: SEED, numRuns: 1000 },
+    { seed: PROPERTY_SEED, numRuns: 1000 },
   );
 });

@@ -2,8 +2,7 @@ import { ChangeSet } from '@codemirror/state';
 import * as fc from 'fast-check';
 
 import { createDocument, NoteBuffer } from '@/services/notes/noteBuffer';
-
-const SEED = 20270109;
+import { PROPERTY_SEED } from '@/test/support/propertySeed';
 
 function editBuffer(buffer: NoteBuffer, from: number, to: number, insert: string) {
   buffer.applyChanges(ChangeSet.of({ from, to, insert }, buffer.document.length));
@@ -43,7 +42,7 @@ test('keeps mixed line endings when a deletion is undone', () => {
   expect(buffer.getFileText()).toBe('a\nb\r\nc');
 });
 
-test(`the file text reads back as the edited text for any line endings (seed ${SEED})`, () => {
+test('the file text reads back as the edited text for any line endings', () => {
   const text = fc.string({ unit: fc.constantFrom('a', '가', '\n', '\r', '\r\n') });
   const edits = fc.array(fc.tuple(fc.nat(), fc.nat(3), text));
 
@@ -56,7 +55,7 @@ test(`the file text reads back as the edited text for any line endings (seed ${S
       }
       expect(createDocument(buffer.getFileText()).toString()).toBe(buffer.document.toString());
     }),
-    { seed: SEED, numRuns: 2000 },
+    { seed: PROPERTY_SEED, numRuns: 2000 },
   );
 });
 

@@ -1,10 +1,10 @@
 import * as fc from 'fast-check';
 
 import { encodeText } from '@/services/files/bytes';
+import { PROPERTY_SEED } from '@/test/support/propertySeed';
 
 import { connectPage, NOTE_PATH, openTestNote } from './openTestNote';
 
-const SEED = 20270109;
 const BOM = '\uFEFF';
 const TEXT_UNITS = ['a', ' ', '\t', '\u00A0', '\0', '한', '\u1112', '\u1161', '\u2028', '#', '😀'];
 
@@ -25,7 +25,7 @@ function getEditorPosition(units: readonly string[], unitIndex: number): number 
   return units.slice(0, unitIndex).join('').replaceAll('\r\n', '\n').length;
 }
 
-test(`random edits save exactly the expected bytes (seed ${SEED})`, async () => {
+test('random edits save exactly the expected bytes', async () => {
   const { vault } = await openTestNote('');
   const fileUnits = fc.array(fc.constantFrom(...TEXT_UNITS, '\n', '\r\n', '\r\n'), {
     maxLength: 40,
@@ -76,6 +76,6 @@ test(`random edits save exactly the expected bytes (seed ${SEED})`, async () => 
         expect(savedFile?.bytes).toEqual(encodeText(prefix + units.join('')));
       },
     ),
-    { seed: SEED, numRuns: 300 },
+    { seed: PROPERTY_SEED, numRuns: 300 },
   );
 });

@@ -1,5 +1,5 @@
-import { createRecentItems } from '@/components/files/recentItems';
-import { createFilesVault } from '@/test/fileOperations/createFilesVault';
+import { createVaultDriver } from '@/test/support/createVaultDriver';
+import { getEntryId } from '@/test/support/vaultEntries';
 
 /** Later than every modification time of the in-memory source. */
 const NOW = new Date(2028, 0, 9, 12).getTime();
@@ -9,7 +9,7 @@ afterEach(() => jest.restoreAllMocks());
 
 /** `c.md` is the most recently modified note. */
 async function createVault(otherTexts = {}) {
-  const vault = await createFilesVault({ 'a.md': '', 'b.md': '', 'c.md': '', ...otherTexts });
+  const vault = await createVaultDriver({ 'a.md': '', 'b.md': '', 'c.md': '', ...otherTexts });
   return {
     ...vault,
     listRecentPaths: async (limit = 10) =>
@@ -21,7 +21,7 @@ async function createVault(otherTexts = {}) {
 test('lists an opened note once, before notes that were modified earlier', async () => {
   const vault = await createVault();
 
-  await vault.recents.recordOpen(await vault.findId('a.md'));
+  await vault.recents.recordOpen(await getEntryId(vault, 'a.md'));
 
   expect(await vault.listRecentPaths()).toEqual(['a.md', 'c.md', 'b.md']);
 });
@@ -40,7 +40,7 @@ test('omits attachments and transcripts', async () => {
 
 test('omits an opened note that is in the trash', async () => {
   const vault = await createVault();
-  await vault.recents.recordOpen(await vault.findId('a.md'));
+  await vault.recents.recordOpen(await getEntryId(vault, 'a.md'));
 
   await vault.trashPaths(['a.md']);
 
@@ -49,7 +49,7 @@ test('omits an opened note that is in the trash', async () => {
 
 test('keeps a pin through a rename', async () => {
   const vault = await createVault();
-  await vault.recents.setPinned(await vault.findId('a.md'), true);
+  await vault.recents.setPinned(await getEntryId(vault, 'a.md'), true);
 
   await vault.renamePath('a.md', 'z');
 
@@ -58,7 +58,7 @@ test('keeps a pin through a rename', async () => {
 
 test('hides a pin only while its note is in the trash', async () => {
   const vault = await createVault();
-  await vault.recents.setPinned(await vault.findId('a.md'), true);
+  await vault.recents.setPinned(await getEntryId(vault, 'a.md'), true);
 
   await vault.trashPaths(['a.md']);
   expect(await vault.listPinnedPaths()).toEqual([]);
@@ -67,22 +67,12 @@ test('hides a pin only while its note is in the trash', async () => {
 });
 
 test('unpins a note', async () => {
-  const { recents, findId } = await createVault();
-  const entryId = await findId('a.md');
+  const vault = await createVault();
+  const { recents } = vault;
+  const entryId = await getEntryId(vault, 'a.md');
   await recents.setPinned(entryId, true);
 
   await recents.setPinned(entryId, false);
 
   expect(await recents.isPinned(entryId)).toBe(false);
-});
-
-test('starts a new group at local midnight', async () => {
-  const { files } = await createVault();
-  const times = [new Date(2028, 0, 9, 8), new Date(2028, 0, 9, 0), new Date(2028, 0, 8, 23, 59)];
-  const entries = await files.listDirectory('');
-  const notes = entries.map((entry, index) => ({ entry, usedAt: times[index].getTime() }));
-
-  const items = createRecentItems([], notes);
-
-  expect(items.map((item) => item.isFirst)).toEqual([true, false, true]);
 });

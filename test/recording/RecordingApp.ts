@@ -3,13 +3,12 @@ import type { NoteSession } from '@/services/notes/noteSession';
 import { Playback } from '@/services/recording/playback';
 import { Recorder } from '@/services/recording/recorder';
 import type { Recording } from '@/services/recording/recording';
-import { openTestVault } from '@/test/support/createTestVault';
+import { openTestVault, type TestVault } from '@/test/support/createTestVault';
+import { getEntryId } from '@/test/support/vaultEntries';
 
 import { annotateLines } from './StampedDocument';
 
 export const NOTE_PATH = '회의/Meeting.md';
-
-type TestVault = Awaited<ReturnType<typeof openTestVault>>;
 
 // A simulated termination abandons the recorder's interval timer, so that timer must be a fake.
 beforeEach(() => jest.useFakeTimers({ advanceTimers: 1, now: new Date(2027, 0, 9, 14, 30) }));
@@ -37,9 +36,8 @@ export class RecordingApp {
   private static async launch(vault: TestVault, notePath: string): Promise<RecordingApp> {
     await vault.sync.syncNow();
     await vault.recordings.start();
-    const note = await vault.files.findEntry(notePath);
-    if (!note) throw new Error(`No entry exists at notePath "${notePath}"`);
-    return new RecordingApp(vault, await vault.notes.openSession(note.id));
+    const session = await vault.notes.openSession(await getEntryId(vault, notePath));
+    return new RecordingApp(vault, session);
   }
 
   get platform() {

@@ -38,7 +38,7 @@ test('holds its position while paused', async () => {
   expect(playback.store.getState()).toMatchObject({ status: 'paused', positionMs: 12_000 });
 });
 
-test('starts over when played at the end', async () => {
+test('restarts from offset 0 when played at the end', async () => {
   const { audio, playback } = await createPlayback();
 
   await playback.play(track, 60_000);
@@ -86,7 +86,7 @@ test('starts at the last offset that was requested during the download', async (
   expect(audio.players).toMatchObject([{ isPlaying: true, positionMs: 20_000 }]);
 });
 
-test('stays silent when it is unloaded during the download', async () => {
+test('creates no player when it is unloaded during the download', async () => {
   const { audio, playback } = await createPlayback();
 
   const loading = playback.play(track, 0);
@@ -98,7 +98,7 @@ test('stays silent when it is unloaded during the download', async () => {
 
 test('reports a failed download', async () => {
   const { playback } = await createPlayback();
-  const fetchFile = () => Promise.reject(new SourceError('offline', 'No connection'));
+  const fetchFile = () => Promise.reject(new SourceError('unreachable', 'No connection'));
 
   await playback.play({ ...track, fetchFile }, 0);
 

@@ -1,3 +1,5 @@
+import { getEntryId } from '@/test/support/vaultEntries';
+
 import { NOTE_PATH, RecordingApp } from './RecordingApp';
 
 async function recordForTenMinutes() {
@@ -109,7 +111,7 @@ test('saves outside the trash when the original of a conflict copy was trashed',
   const app = await recordForTenMinutes();
   app.vault.source.setText(NOTE_PATH, '# Remote title');
   await app.syncVault();
-  await app.vault.trash.trashEntries([(await app.vault.files.findEntry(NOTE_PATH)).id]);
+  await app.vault.trash.trashEntries([await getEntryId(app.vault, NOTE_PATH)]);
 
   await app.recorder.stop();
 

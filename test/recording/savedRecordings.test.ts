@@ -1,5 +1,6 @@
 import { getBaseName } from '@/services/files/paths';
 import { getSidecarPath } from '@/services/recording/recordingPaths';
+import { getEntryId } from '@/test/support/vaultEntries';
 
 import { NOTE_PATH, RecordingApp } from './RecordingApp';
 
@@ -176,7 +177,7 @@ test.each([
   ['회의', '회의 2/Meeting'],
 ])('a copy of %s lists only its own copy of the recording', async (copiedPath, stemPath) => {
   const { app, recording } = await createRecordedNote();
-  await app.vault.operations.copyEntry((await app.vault.files.findEntry(copiedPath)).id);
+  await app.vault.operations.copyEntry(await getEntryId(app.vault, copiedPath));
 
   const recordings = await (await app.relaunch(`${stemPath}.md`)).listRecordings();
 

@@ -1,5 +1,7 @@
 import * as fc from 'fast-check';
 
+import { PROPERTY_SEED } from '@/test/support/propertySeed';
+
 import { StampedDocument } from './StampedDocument';
 
 describe('during a recording', () => {
@@ -174,5 +176,5 @@ test('saving and reopening preserves the stamps after any sequence of edits', ()
     expect(note.reopenAs(stripStamps(note)).listLines()).toEqual(note.listLines());
   });
 
-  fc.assert(property, { seed: 6, numRuns: 500 });
+  fc.assert(property, { seed: PROPERTY_SEED, numRuns: 500 });
 });

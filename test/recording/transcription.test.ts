@@ -1,6 +1,7 @@
 import { SpeechError, type SpokenWord } from '@/platform/speech';
 import { decodeText, encodeText } from '@/services/files/bytes';
 import { getTranscriptPath } from '@/services/recording/recordingPaths';
+import { DEFAULT_SEARCH_OPTIONS } from '@/test/search/findPaths';
 
 import { RecordingApp } from './RecordingApp';
 
@@ -167,11 +168,7 @@ test('a search for spoken words leads to the note and the time of their paragrap
   const { index, search, recordings } = app.vault;
   await index.waitUntilIdle();
 
-  const { entryIds, terms } = await search.findNotes('문장 둘째', {
-    titleOnly: false,
-    exact: false,
-    sort: 'relevance',
-  });
+  const { entryIds, terms } = await search.findNotes('문장 둘째', DEFAULT_SEARCH_OPTIONS);
   const targets = await Promise.all(
     entryIds.map((id) => recordings.findTranscriptTarget(id, terms)),
   );

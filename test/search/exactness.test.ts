@@ -3,8 +3,8 @@ import { Random } from '@/bench/support/random';
 import { encodeText } from '@/services/files/bytes';
 import { parseSearchQuery } from '@/services/search/searchQuery';
 import type { VaultServices } from '@/services/vaults/createVaultServices';
-import { saveText } from '@/test/indexing/vaultEdits';
 import { createTestVault } from '@/test/support/createTestVault';
+import { saveText } from '@/test/support/vaultEntries';
 
 import { findPaths } from './findPaths';
 

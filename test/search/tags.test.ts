@@ -1,5 +1,5 @@
-import { saveText } from '@/test/indexing/vaultEdits';
 import { createTestVault } from '@/test/support/createTestVault';
+import { saveText } from '@/test/support/vaultEntries';
 
 test('counts each note once, across front matter, case and nested tags', async () => {
   const { tags } = await createTestVault({

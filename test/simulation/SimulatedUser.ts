@@ -13,7 +13,7 @@ import {
 import { selectRecords } from '@/services/sync/syncRecords';
 import type { TestDevice } from '@/test/sync/TestDevice';
 
-import type { TextLedger } from './TextLedger';
+import type { SavedTextTracker } from './SavedTextTracker';
 
 // Few names, so that the devices often choose the same path.
 const NAMES_BY_KIND = {
@@ -33,7 +33,7 @@ export class SimulatedUser {
   constructor(
     public device: TestDevice,
     private readonly random: Random,
-    private readonly ledger: TextLedger,
+    private readonly textTracker: SavedTextTracker,
   ) {}
 
   /** Returns a description for the trace. */
@@ -73,16 +73,16 @@ export class SimulatedUser {
   }
 
   private async createNote(path: string) {
-    const line = this.ledger.createLine();
+    const line = this.textTracker.createLine();
     await this.device.createNote(path, line);
-    this.ledger.recordSave(line);
+    this.textTracker.recordSave(line);
     return `create ${path} ${line}`;
   }
 
   private async importAttachment(path: string) {
-    const line = this.ledger.createLine();
+    const line = this.textTracker.createLine();
     await this.device.importAttachment(path, line);
-    this.ledger.recordSave(line);
+    this.textTracker.recordSave(line);
     return `import ${path} ${line}`;
   }
 
@@ -93,18 +93,18 @@ export class SimulatedUser {
 
   private async editNote(note: VaultEntry) {
     const { files } = this.device;
-    const staysInOpenNote = this.random.nextFraction() < 0.3;
+    const staysInOpenNote = this.random.nextBoolean(0.3);
     const base = (staysInOpenNote && this.openNote) || (await files.readFile(note.id));
     if (!base) return `skip ${note.path}, which is not downloaded`;
 
     const baseText = decoder.decode(base.bytes);
-    const retainedText = this.random.nextFraction() < 0.1 ? '' : baseText;
-    const line = this.ledger.createLine();
-    const text = this.random.nextFraction() < 0.5 ? line + retainedText : retainedText + line;
+    const retainedText = this.random.nextBoolean(0.1) ? '' : baseText;
+    const line = this.textTracker.createLine();
+    const text = this.random.nextBoolean(0.5) ? line + retainedText : retainedText + line;
     const bytes = encodeText(text);
     this.openNote = { entry: await files.saveFile(base, bytes), bytes };
-    this.ledger.recordDiscard(baseText, text);
-    this.ledger.recordSave(line);
+    this.textTracker.recordDiscard(baseText, text);
+    this.textTracker.recordSave(line);
     return `edit ${this.openNote.entry.path} ${line}`;
   }
 
@@ -144,7 +144,7 @@ export class SimulatedUser {
   private async deleteEntry(root: VaultEntry) {
     await this.device.files.runTransaction(async (files, transaction) => {
       for (const { id } of [root, ...(await files.listDescendants(root.path))]) {
-        this.ledger.recordDiscard(await this.readKnownText(transaction, id));
+        this.textTracker.recordDiscard(await this.readKnownText(transaction, id));
       }
       await files.deleteEntry(root.id);
     });
@@ -173,8 +173,8 @@ export class SimulatedUser {
       ? 'merge'
       : this.random.pickItem(['mine', 'theirs', 'both'] as const);
     await conflicts.resolveConflict(copy.id, resolution);
-    if (resolution === 'mine') this.ledger.recordDiscard(theirsText, mineText);
-    if (resolution === 'theirs') this.ledger.recordDiscard(mineText, theirsText);
+    if (resolution === 'mine') this.textTracker.recordDiscard(theirsText, mineText);
+    if (resolution === 'theirs') this.textTracker.recordDiscard(mineText, theirsText);
     return `resolve ${copy.path} with ${resolution}`;
   }
 }

@@ -8,8 +8,8 @@ import type { SourceCall } from '@/test/sync/interceptSource';
 import { TestDevice } from '@/test/sync/TestDevice';
 
 import { assertConverged, readSourceFiles } from './convergence';
+import { SavedTextTracker } from './SavedTextTracker';
 import { SimulatedUser } from './SimulatedUser';
-import { TextLedger } from './TextLedger';
 
 const STEP_COUNT = 60;
 const SETTLING_ROUND_COUNT = 4;
@@ -39,7 +39,7 @@ export class Simulation {
   readonly trace: string[] = [];
   readonly eventCounts = new Map<string, number>();
   private readonly random: Random;
-  private readonly ledger = new TextLedger();
+  private readonly textTracker = new SavedTextTracker();
   private readonly storage: InMemoryStorage;
   private readonly maxConcurrency: number;
   private readonly users: SimulatedUser[] = [];
@@ -52,9 +52,9 @@ export class Simulation {
     this.random = new Random(seed);
     this.maxConcurrency = this.random.pickItem([1, 4]);
     this.storage = new InMemoryStorage({
-      hasItemIds: this.occursWith(0.4),
-      isCaseInsensitive: this.occursWith(0.5),
-      omitsValidators: this.occursWith(0.15),
+      hasItemIds: this.random.nextBoolean(0.4),
+      isCaseInsensitive: this.random.nextBoolean(0.5),
+      omitsValidators: this.random.nextBoolean(0.15),
     });
   }
 
@@ -74,17 +74,17 @@ export class Simulation {
     for (const isFirst of [true, false]) {
       const device = await TestDevice.launch(this.storage, this.maxConcurrency);
       for (const path of isFirst ? INITIAL_PATHS : []) {
-        const text = this.ledger.createLine() + this.ledger.createLine();
+        const text = this.textTracker.createLine() + this.textTracker.createLine();
         device.remote.setText(path, text);
-        this.ledger.recordSave(text);
+        this.textTracker.recordSave(text);
       }
-      const user = new SimulatedUser(device, this.random, this.ledger);
+      const user = new SimulatedUser(device, this.random, this.textTracker);
       this.users.push(user);
       // The second device makes its first sync under faults.
       if (isFirst) await device.sync.syncNow();
       this.connectDevice(user, device);
     }
-    this.activeUsers = this.users.slice(0, this.occursWith(0.2) ? 1 : 2);
+    this.activeUsers = this.users.slice(0, this.random.nextBoolean(0.2) ? 1 : 2);
     this.expectedTree = await this.readSoleUserTree();
   }
 
@@ -112,14 +112,10 @@ export class Simulation {
     }
 
     const sourceTexts = readSourceFiles(this.storage).map(({ text }) => text);
-    const missingTokens = this.ledger.findMissingTokens(sourceTexts);
+    const missingTokens = this.textTracker.findMissingTokens(sourceTexts);
     assert(missingTokens.length === 0, `The source lacks ${missingTokens.join()}`);
     for (const device of devices) await assertConverged(device);
     assert.deepEqual(await this.readSoleUserTree(), this.expectedTree);
-  }
-
-  private occursWith(probability: number): boolean {
-    return this.random.nextFraction() < probability;
   }
 
   private logEvent(user: SimulatedUser, name: string, detail = '') {
@@ -151,7 +147,7 @@ export class Simulation {
     const { sync } = device;
     this.logEvent(user, 'sync');
     if (sync.getStatus().massDeletion) await sync.resolveMassDeletion('delete');
-    else await (this.occursWith(0.6) ? sync.syncNow() : sync.requestUpload());
+    else await (this.random.nextBoolean(0.6) ? sync.syncNow() : sync.requestUpload());
 
     const { errorCode, failures } = sync.getStatus();
     const codes = [errorCode, ...failures.map(({ code }) => code)];
@@ -160,7 +156,7 @@ export class Simulation {
   }
 
   private changeNetwork(user: SimulatedUser) {
-    const isOffline = this.occursWith(0.4);
+    const isOffline = this.random.nextBoolean(0.4);
     this.logEvent(user, isOffline ? 'offline' : 'online');
     user.device.network.setConnectionType(isOffline ? 'none' : 'unmetered');
   }
@@ -179,28 +175,28 @@ export class Simulation {
     // precedes a deletion and the deletion itself. See "Limits" in docs/sync.md.
     const otherUser = this.users.find((candidate) => candidate !== user);
     if (otherUser && this.maxConcurrency === 1 && call.method !== 'deleteEntry') {
-      await this.interleave(0.08, () => this.syncDevice(otherUser));
+      await this.interleaveTask(0.08, () => this.syncDevice(otherUser));
     }
     this.logEvent(user, 'request', `${call.method} ${call.path}`);
     // The engine looks up the root only after a dropped connection, which often stays down.
     const isProbe = call.method === 'getEntry' && call.path === '';
-    if (this.occursWith(isProbe ? 0.7 : this.faultRate))
+    if (this.random.nextBoolean(isProbe ? 0.7 : this.faultRate))
       throw this.createFault(user, 'lost request');
 
     const result = await send();
-    if (isCompletedUpload(call, result) && this.occursWith(this.faultRate)) {
+    if (isCompletedUpload(call, result) && this.random.nextBoolean(this.faultRate)) {
       user.device.remote.truncateFile(call.path, this.random.nextFraction());
       throw this.createFault(user, 'truncated upload');
     }
-    await this.interleave(0.08, () => this.performUserAction());
-    await this.interleave(this.faultRate, () => this.restartDevice(user));
-    if (this.occursWith(this.faultRate * 2)) throw this.createFault(user, 'lost response');
+    await this.interleaveTask(0.08, () => this.performUserAction());
+    await this.interleaveTask(this.faultRate, () => this.restartDevice(user));
+    if (this.random.nextBoolean(this.faultRate * 2)) throw this.createFault(user, 'lost response');
     return result;
   }
 
   /** Runs `task` while a request is in flight. Such tasks do not nest. */
-  private async interleave(probability: number, task: () => Promise<void>) {
-    if (this.isInterleaving || !this.occursWith(probability)) return;
+  private async interleaveTask(probability: number, task: () => Promise<void>) {
+    if (this.isInterleaving || !this.random.nextBoolean(probability)) return;
     this.isInterleaving = true;
     await task().finally(() => (this.isInterleaving = false));
   }

@@ -77,9 +77,9 @@ describe('token refresh', () => {
 
     await reopenSource().listTree();
 
-    expect([previousToken, null]).not.toContain(
-      await account.keychain.getItem(account.credentialKey),
-    );
+    const nextToken = await account.keychain.getItem(account.credentialKey);
+    expect(nextToken).toEqual(expect.any(String));
+    expect(nextToken).not.toBe(previousToken);
   });
 
   test('succeeds when the keychain rejects the new refresh token', async () => {

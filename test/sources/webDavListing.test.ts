@@ -107,7 +107,7 @@ describe('validators', () => {
     expect(await getValidator(etag)).toBe(await getValidator('"abc"'));
   });
 
-  test('tells ETags apart that are equal as numbers', async () => {
+  test('distinguishes ETags that are equal as numbers', async () => {
     expect(await getValidator('1e3')).not.toBe(await getValidator('1000'));
   });
 

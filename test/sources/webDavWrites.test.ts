@@ -186,7 +186,7 @@ describe('uploading', () => {
     expect(await readText(source, 'a.m4a')).toBe('theirs');
   });
 
-  test('reuses the staging file of an interrupted attempt', async () => {
+  test('reuses the temporary file of an interrupted attempt', async () => {
     const { source, sandbox, network, directoryPath } = await createFixture({});
     await sandbox.writeFile('data/upload', new Uint8Array(10));
     network.interceptNext('PUT', dropResponse);

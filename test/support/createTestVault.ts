@@ -1,9 +1,9 @@
-import { openDatabase } from '@/services/database/database';
-import { createVaultServices } from '@/services/vaults/createVaultServices';
-import { VAULT_MIGRATIONS } from '@/services/vaults/vaultSchema';
 import { InMemoryVaultSource } from '@/test/fakes/InMemoryVaultSource';
 
 import { createTestPlatform } from './createTestPlatform';
+import { openVaultServices } from './openVaultServices';
+
+export type TestVault = Awaited<ReturnType<typeof openTestVault>>;
 
 const stopFunctions: (() => Promise<void>)[] = [];
 
@@ -17,20 +17,11 @@ export async function openTestVault({
   platform = createTestPlatform(),
   source = new InMemoryVaultSource(platform.sandbox),
 } = {}) {
-  const database = await openDatabase(platform.sqlite, 'vault.db', VAULT_MIGRATIONS);
-  const vault = createVaultServices({
-    id: 'test',
-    platform,
-    database,
-    source,
-    isNetworkSource: true,
-    getIsWifiOnly: () => false,
-  });
+  const vault = await openVaultServices(platform, source);
   stopFunctions.push(async () => {
     const { fileTasks, recordings, notes, sync, index } = vault;
     for (const service of [fileTasks, recordings, notes, sync, index]) await service.stop();
   });
-  await vault.sync.loadStatus();
   await vault.index.start();
   return { ...vault, platform, source };
 }

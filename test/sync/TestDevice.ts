@@ -17,6 +17,7 @@ import { FakeNetworkMonitor } from '@/test/fakes/FakeNetworkMonitor';
 import { InMemorySandbox } from '@/test/fakes/InMemorySandbox';
 import { InMemorySqliteProvider } from '@/test/fakes/InMemorySqliteProvider';
 import { InMemoryStorage, InMemoryVaultSource } from '@/test/fakes/InMemoryVaultSource';
+import { getEntry, getEntryId } from '@/test/support/vaultEntries';
 
 import { type Interceptor, interceptSource, type SourceCall } from './interceptSource';
 
@@ -110,14 +111,12 @@ export class TestDevice {
     await this.environment.sqlite.deleteDatabase(DATABASE_NAME);
   }
 
-  async getEntry(path: string) {
-    const entry = await this.files.findEntry(path);
-    if (!entry) throw new Error(`No entry exists at path "${path}"`);
-    return entry;
+  getEntry(path: string) {
+    return getEntry(this, path);
   }
 
-  async getEntryId(path: string) {
-    return (await this.getEntry(path)).id;
+  getEntryId(path: string) {
+    return getEntryId(this, path);
   }
 
   async openNote(path: string) {

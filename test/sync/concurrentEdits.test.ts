@@ -72,7 +72,7 @@ test('detects a change that is made between the listing and the write', async ()
   expect(device.remote.getTexts()).toEqual({ 'a.md': 'theirs', [getConflictName('a')]: 'mine' });
 });
 
-test('does not take a shortened note for its own truncated upload', async () => {
+test('does not treat a shortened note as its own truncated upload', async () => {
   const device = await createSyncedDevice({ 'a.md': 'AB' });
   device.remote.setText('a.md', 'A');
   await device.editNote('a.md', 'ABC');

@@ -1,8 +1,8 @@
 import { SourceError } from '@/services/sources/sourceError';
+import { createNoteTexts } from '@/test/support/noteTexts';
 
 import {
   crashAfterCall,
-  createNoteTexts,
   createSyncedDevice,
   rejectCalls,
   runBeforeResponse,
@@ -30,7 +30,7 @@ describe('a local deletion', () => {
   });
 
   test.each(['d/a.md', 'd/b.png', 'd/new.md'])(
-    'spares %s when it is written after the listing',
+    'keeps %s when it is written after the listing',
     async (path) => {
       const device = await createSyncedDevice({ 'd/a.md': 'A', 'd/b.png': 'B' });
       await device.deleteEntry('d');
@@ -89,7 +89,7 @@ describe('a note that the listing lacks', () => {
     expect(await device.listPaths()).toEqual(['b.md']);
   });
 
-  test('is kept when the listing was cut short', async () => {
+  test('is kept when the listing is truncated', async () => {
     const device = await createSyncedDevice({ ...createNoteTexts(999), 'd/e/a.md': 'A' });
     transformListings(device, (listing) => ({
       ...listing,
@@ -170,12 +170,12 @@ describe('a mass deletion', () => {
     expect(device.sync.getStatus()).toMatchObject({ massDeletion: null, pendingCount: 0 });
   });
 
-  test('is not suspected when a large directory is renamed', async () => {
-    const device = await createSyncedDevice(createNoteTexts(100, 'old/'));
+  test('is not reported when a large directory is renamed', async () => {
+    const device = await createSyncedDevice(createNoteTexts(100, 'old'));
     await device.remote.moveEntry('old', 'new');
 
     await device.sync.syncNow();
 
-    expect(await device.getTexts()).toEqual(createNoteTexts(100, 'new/'));
+    expect(await device.getTexts()).toEqual(createNoteTexts(100, 'new'));
   });
 });

@@ -1,10 +1,10 @@
-import { openDatabase } from '@/services/database/database';
 import { decodeText, encodeText } from '@/services/files/bytes';
 import type { VaultSource } from '@/services/sources/vaultSource';
-import { createVaultServices, type VaultServices } from '@/services/vaults/createVaultServices';
-import { VAULT_MIGRATIONS } from '@/services/vaults/vaultSchema';
+import type { VaultServices } from '@/services/vaults/createVaultServices';
 import type { InMemorySandbox } from '@/test/fakes/InMemorySandbox';
-import { createTestPlatform } from '@/test/support/createTestPlatform';
+import { InMemorySqliteProvider } from '@/test/fakes/InMemorySqliteProvider';
+import { openVaultServices } from '@/test/support/openVaultServices';
+import { saveText } from '@/test/support/vaultEntries';
 
 import { getConflictName } from './scenarios';
 
@@ -13,17 +13,8 @@ interface SourceFixture {
   sandbox: InMemorySandbox;
 }
 
-async function connectDevice({ source, sandbox }: SourceFixture, id: string) {
-  const platform = { ...createTestPlatform(), sandbox };
-  const database = await openDatabase(platform.sqlite, id, VAULT_MIGRATIONS);
-  return createVaultServices({
-    id,
-    platform,
-    database,
-    source,
-    isNetworkSource: true,
-    getIsWifiOnly: () => false,
-  });
+function connectDevice({ source, sandbox }: SourceFixture) {
+  return openVaultServices({ sqlite: new InMemorySqliteProvider(), sandbox }, source);
 }
 
 async function syncInOrder(...devices: VaultServices[]) {
@@ -35,13 +26,6 @@ async function syncInOrder(...devices: VaultServices[]) {
       pendingCount: 0,
     });
   }
-}
-
-async function editNote({ files }: VaultServices, path: string, text: string) {
-  const entry = await files.findEntry(path);
-  const base = entry && (await files.readFile(entry.id));
-  if (!base) throw new Error(`No note exists at path "${path}"`);
-  await files.saveFile(base, encodeText(text));
 }
 
 async function fetchTexts({ downloads, files }: VaultServices, { sandbox }: SourceFixture) {
@@ -57,8 +41,8 @@ async function fetchTexts({ downloads, files }: VaultServices, { sandbox }: Sour
 export function describeSyncThroughSource(createFixture: () => Promise<SourceFixture>) {
   async function connectDevices() {
     const fixture = await createFixture();
-    const phone = await connectDevice(fixture, 'phone');
-    const tablet = await connectDevice(fixture, 'tablet');
+    const phone = await connectDevice(fixture);
+    const tablet = await connectDevice(fixture);
     const directory = await phone.files.createDirectory('자료');
     const note = await phone.files.createFile('자료/todo.md', encodeText('v1'));
     await fixture.sandbox.writeFile('cache/picked', encodeText('audio'));
@@ -71,7 +55,7 @@ export function describeSyncThroughSource(createFixture: () => Promise<SourceFix
     const { fixture, phone, tablet, directory, note, attachment } = await connectDevices();
     await phone.files.moveEntry(directory.id, '보관/자료');
     await phone.files.moveEntry(note.id, '보관/자료/Todo.md');
-    await editNote(phone, '보관/자료/Todo.md', 'v2');
+    await saveText(phone, '보관/자료/Todo.md', 'v2');
     await phone.files.copyEntry(attachment.id, 'copy.m4a');
     await phone.files.moveEntry(attachment.id, '.trash/a.m4a');
     await phone.files.createFile('empty.md', encodeText(''));
@@ -88,8 +72,8 @@ export function describeSyncThroughSource(createFixture: () => Promise<SourceFix
 
   test('keeps both texts when two devices edit one note', async () => {
     const { fixture, phone, tablet } = await connectDevices();
-    await editNote(phone, '자료/todo.md', 'v2');
-    await editNote(tablet, '자료/todo.md', 'v3');
+    await saveText(phone, '자료/todo.md', 'v2');
+    await saveText(tablet, '자료/todo.md', 'v3');
 
     await syncInOrder(phone, tablet, phone);
 

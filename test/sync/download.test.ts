@@ -1,7 +1,7 @@
 import { MAX_INDEXED_NOTE_BYTES } from '@/services/files/fileStore';
+import { createNoteTexts } from '@/test/support/noteTexts';
 
 import {
-  createNoteTexts,
   createSyncedDevice,
   createUnsyncedDevice,
   rejectCalls,
@@ -108,7 +108,7 @@ describe('the first sync', () => {
 
 describe('a later sync', () => {
   test('only lists an unchanged vault', async () => {
-    const device = await createSyncedDevice(createNoteTexts(5, 'd/'));
+    const device = await createSyncedDevice(createNoteTexts(5, 'd'));
 
     await device.sync.syncNow();
 

@@ -5,7 +5,7 @@ export interface SourceCall {
   path: string;
 }
 
-/** Stands between a device and its source, as the network does. `send` performs the call. */
+/** Intercepts each call from a device to its source. `send` performs the call. */
 export type Interceptor = <Result>(
   call: SourceCall,
   send: () => Promise<Result>,

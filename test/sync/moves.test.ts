@@ -58,7 +58,7 @@ describe('a local move', () => {
     expect(device.remote.getTexts()).toEqual({ 'e/d/a.md': 'A', 'e/b.md': 'B' });
   });
 
-  test('carries a remote edit along', async () => {
+  test('keeps a remote edit of the moved note', async () => {
     const device = await createSyncedDevice({ 'a.md': 'A' });
     await device.moveEntry('a.md', 'b.md');
     device.remote.setText('a.md', 'AB');
@@ -164,7 +164,7 @@ describe('a remote move', () => {
   });
 });
 
-test('leaves no stray directory when one is renamed after a creation with a lost response', async () => {
+test('leaves no orphaned directory when one is renamed after a creation with a lost response', async () => {
   const original = await createSyncedDevice();
   await original.files.createDirectory('d');
   const device = await crashAfterCall(original, 'createDirectory');

@@ -29,16 +29,6 @@ export async function createUnsyncedDevice(
   return device;
 }
 
-/** `0.md`, `1.md` and so on, from oldest to newest. */
-export function createNoteTexts(noteCount: number, directoryPrefix = ''): Record<string, string> {
-  return Object.fromEntries(
-    Array.from({ length: noteCount }, (_, index) => [
-      `${directoryPrefix}${index}.md`,
-      `note ${index}`,
-    ]),
-  );
-}
-
 export function getConflictName(stem: string, suffix = ''): string {
   return `${stem} (conflict ${dayjs().format('YYYY-MM-DD')})${suffix}.md`;
 }

@@ -1,6 +1,7 @@
 import { startSyncScheduler } from '@/services/sync/syncScheduler';
+import { createNoteTexts } from '@/test/support/noteTexts';
 
-import { createNoteTexts, createSyncedDevice, rejectCalls, runBeforeResponse } from './scenarios';
+import { createSyncedDevice, rejectCalls, runBeforeResponse } from './scenarios';
 
 async function createScheduledDevice(isNetworkSource = true) {
   const device = await createSyncedDevice({ 'a.md': 'A' });

@@ -120,13 +120,21 @@ describe('after a write with no response', () => {
     expect(device.remote.getTexts()).toEqual({ 'a.md': 'later text' });
   });
 
-  test('repairs a truncated file, and keeps the fragment as a version', async () => {
+  test('repairs a truncated file', async () => {
     const device = await createInterruptedEdit();
     device.remote.setText('a.md', 'sent');
 
     await device.sync.syncNow();
 
     expect(device.remote.getTexts()).toEqual({ 'a.md': 'sent text' });
+  });
+
+  test('keeps the content of a truncated file as a version', async () => {
+    const device = await createInterruptedEdit();
+    device.remote.setText('a.md', 'sent');
+
+    await device.sync.syncNow();
+
     const [version] = await device.history.listVersions(await device.getEntryId('a.md'));
     expect(version).toMatchObject({ reason: 'interrupted', sizeBytes: 4 });
   });

@@ -1,6 +1,6 @@
 import { renderTemplate } from '@/services/templates/renderTemplate';
 import { TemplateEncodingError } from '@/services/templates/templates';
-import { createFilesVault } from '@/test/fileOperations/createFilesVault';
+import { createVaultDriver } from '@/test/support/createVaultDriver';
 
 const DATE_CONTEXT = { now: new Date(2027, 0, 9, 14, 5).getTime(), language: 'en' };
 
@@ -30,7 +30,7 @@ describe('renderTemplate', () => {
 
 describe('templates', () => {
   test('lists the notes at any depth of the configured directory', async () => {
-    const vault = await createFilesVault({
+    const vault = await createVaultDriver({
       '.obsidian/templates.json': '{"folder":"/forms/"}',
       'Forms/Work/b.md': '',
       'Forms/a.md': '',
@@ -44,7 +44,7 @@ describe('templates', () => {
   });
 
   test('creates a note with the typed title and the configured date format', async () => {
-    const vault = await createFilesVault({
+    const vault = await createVaultDriver({
       '.obsidian/templates.json': '{"dateFormat":"D.M.YYYY"}',
       'Templates/Meeting.md': '{{title}} {{date}}',
     });
@@ -52,11 +52,11 @@ describe('templates', () => {
 
     await vault.templates.createFromTemplate(templates[0], 'Work', ' Review.md', DATE_CONTEXT);
 
-    expect(await vault.readSource()).toMatchObject({ 'Work/Review.md': 'Review 9.1.2027' });
+    expect(await vault.syncAndReadSource()).toMatchObject({ 'Work/Review.md': 'Review 9.1.2027' });
   });
 
   test('refuses a template that is not UTF-8', async () => {
-    const { files, templates } = await createFilesVault();
+    const { files, templates } = await createVaultDriver();
     const template = await files.createFile(
       'Templates/a.md',
       Uint8Array.of(0xc8, 0xb8, 0xc0, 0xc7),
@@ -70,37 +70,37 @@ describe('templates', () => {
 
 describe('daily notes', () => {
   test('creates the note in the configured directory from its template', async () => {
-    const vault = await createFilesVault({
+    const vault = await createVaultDriver({
       '.obsidian/daily-notes.json': '{"folder":"Daily","format":"YYYY/MM-DD","template":"T/Day"}',
       'T/Day.md': '# {{title}}',
     });
 
     await vault.templates.ensureDailyNote(DATE_CONTEXT);
 
-    expect(await vault.readSource()).toMatchObject({ 'Daily/2027/01-09.md': '# 01-09' });
+    expect(await vault.syncAndReadSource()).toMatchObject({ 'Daily/2027/01-09.md': '# 01-09' });
   });
 
   test('returns an existing note unchanged', async () => {
-    const vault = await createFilesVault({ '2027-01-09.md': '회의' });
+    const vault = await createVaultDriver({ '2027-01-09.md': '회의' });
 
     const { outcome } = await vault.templates.ensureDailyNote(DATE_CONTEXT);
 
     expect(outcome).toBe('found');
-    expect(await vault.readSource()).toEqual({ '2027-01-09.md': '회의' });
+    expect(await vault.syncAndReadSource()).toEqual({ '2027-01-09.md': '회의' });
   });
 
   test('keeps a note that another device created since the last sync', async () => {
-    const vault = await createFilesVault({ 'Day.md': 'template' });
+    const vault = await createVaultDriver({ 'Day.md': 'template' });
     await vault.config.updateSettings({ dailyNoteTemplatePath: 'Day.md' });
     vault.source.setText('2027-01-09.md', '회의');
 
     await vault.templates.ensureDailyNote(DATE_CONTEXT);
 
-    expect(await vault.readSource()).toMatchObject({ '2027-01-09.md': '회의' });
+    expect(await vault.syncAndReadSource()).toMatchObject({ '2027-01-09.md': '회의' });
   });
 
-  test('creates an empty note and says so when the template is missing', async () => {
-    const vault = await createFilesVault({ '.obsidian/daily-notes.json': '{"template":"Gone"}' });
+  test('creates an empty note and reports templateMissing when the template is missing', async () => {
+    const vault = await createVaultDriver({ '.obsidian/daily-notes.json': '{"template":"Gone"}' });
 
     expect(await vault.templates.ensureDailyNote(DATE_CONTEXT)).toMatchObject({
       entry: { path: '2027-01-09.md', sizeBytes: 0 },
@@ -109,7 +109,7 @@ describe('daily notes', () => {
   });
 
   test('refuses a format that produces an invalid name', async () => {
-    const vault = await createFilesVault({ '.obsidian/daily-notes.json': '{"format":"HH:mm"}' });
+    const vault = await createVaultDriver({ '.obsidian/daily-notes.json': '{"format":"HH:mm"}' });
 
     await expect(vault.templates.ensureDailyNote(DATE_CONTEXT)).rejects.toMatchObject({
       code: 'forbiddenCharacter',

@@ -1,7 +1,8 @@
 import { InMemoryVaultSource } from '@/test/fakes/InMemoryVaultSource';
-import { createFilesVault, syncAndReadSource } from '@/test/fileOperations/createFilesVault';
 import { createTestPlatform } from '@/test/support/createTestPlatform';
 import { openTestVault } from '@/test/support/createTestVault';
+import { createVaultDriver, syncAndReadSource } from '@/test/support/createVaultDriver';
+import { getEntryId } from '@/test/support/vaultEntries';
 
 function createSidecar(originalPath: string, deletedAt = '2027-01-09T09:00:00.000Z') {
   return JSON.stringify({ originalPath, deletedAt });
@@ -9,22 +10,22 @@ function createSidecar(originalPath: string, deletedAt = '2027-01-09T09:00:00.00
 
 describe('deleting', () => {
   test('moves the note to .trash and records its original path beside it', async () => {
-    const vault = await createFilesVault({ 'a/Plan.md': 'text' });
+    const vault = await createVaultDriver({ 'a/Plan.md': 'text' });
 
     await vault.trashPaths(['a/Plan.md']);
 
-    expect(await vault.readSource()).toEqual({
+    expect(await vault.syncAndReadSource()).toEqual({
       '.trash/Plan.md': 'text',
       '.trash/Plan.md.trashinfo.json': expect.stringContaining('"originalPath": "a/Plan.md"'),
     });
   });
 
   test('numbers a name that is already in the trash', async () => {
-    const vault = await createFilesVault({ '.trash/plan.md': 'first', 'Plan.md': 'second' });
+    const vault = await createVaultDriver({ '.trash/plan.md': 'first', 'Plan.md': 'second' });
 
     await vault.trashPaths(['Plan.md']);
 
-    expect(await vault.readSource()).toMatchObject({
+    expect(await vault.syncAndReadSource()).toMatchObject({
       '.trash/plan.md': 'first',
       '.trash/Plan 2.md': 'second',
     });
@@ -32,18 +33,18 @@ describe('deleting', () => {
 
   test('keeps the sidecar of the longest name within 255 bytes', async () => {
     const path = `${'a'.repeat(252)}.md`;
-    const vault = await createFilesVault({ [path]: 'text' });
+    const vault = await createVaultDriver({ [path]: 'text' });
 
     await vault.trashPaths([path]);
 
-    const nameLengths = (await vault.listSourcePaths()).map(
+    const nameLengths = (await vault.syncAndListSource()).map(
       ({ length }) => length - '.trash/'.length,
     );
     expect(Math.max(...nameLengths)).toBeLessThanOrEqual(255);
   });
 
   test('excludes the note from link suggestions', async () => {
-    const vault = await createFilesVault({ 'Plan.md': '' });
+    const vault = await createVaultDriver({ 'Plan.md': '' });
 
     await vault.trashPaths(['Plan.md']);
     await vault.index.waitUntilIdle();
@@ -54,7 +55,7 @@ describe('deleting', () => {
 
 describe('listing', () => {
   test('lists the latest deletion first and the items of other apps last', async () => {
-    const vault = await createFilesVault({
+    const vault = await createVaultDriver({
       '.trash/a.md': '',
       '.trash/b.md': '',
       '.trash/b.md.trashinfo.json': createSidecar('x/b.md', '2027-01-01T00:00:00Z'),
@@ -70,7 +71,7 @@ describe('listing', () => {
   });
 
   test('counts a note, its assets and its sidecar as one item', async () => {
-    const vault = await createFilesVault({ 'a.md': '', 'a.assets/r.m4a': '' });
+    const vault = await createVaultDriver({ 'a.md': '', 'a.assets/r.m4a': '' });
 
     await vault.trashPaths(['a.md', 'a.assets']);
 
@@ -81,17 +82,17 @@ describe('listing', () => {
 describe('restoring', () => {
   test('restores a directory with its contents', async () => {
     const texts = { 'a/b/c.md': 'C', 'a/b/d.png': 'D' };
-    const vault = await createFilesVault(texts);
+    const vault = await createVaultDriver(texts);
     await vault.trashPaths(['a/b']);
     await vault.sync.syncNow();
 
     await vault.restorePaths(['.trash/b']);
 
-    expect(await vault.readSource()).toEqual(texts);
+    expect(await vault.syncAndReadSource()).toEqual(texts);
   });
 
   test('restores to the vault root when the original directory is missing', async () => {
-    const vault = await createFilesVault({ 'a/Plan.md': 'text' });
+    const vault = await createVaultDriver({ 'a/Plan.md': 'text' });
     await vault.trashPaths(['a/Plan.md']);
     await vault.trashPaths(['a']);
 
@@ -100,15 +101,15 @@ describe('restoring', () => {
 
   test('restores the full name of a note that was shortened in the trash', async () => {
     const path = `${'한'.repeat(28)}.md`;
-    const vault = await createFilesVault({ [path]: 'text' });
-    const entryId = await vault.findId(path);
+    const vault = await createVaultDriver({ [path]: 'text' });
+    const entryId = await getEntryId(vault, path);
     await vault.trash.trashEntries([entryId]);
 
     expect(await vault.trash.restoreEntries([entryId])).toMatchObject([{ path }]);
   });
 
   test('restores on another device', async () => {
-    const vault = await createFilesVault({ 'a/Plan.md': 'text' });
+    const vault = await createVaultDriver({ 'a/Plan.md': 'text' });
     await vault.trashPaths(['a/Plan.md']);
     await vault.sync.syncNow();
     const platform = createTestPlatform();
@@ -123,49 +124,49 @@ describe('restoring', () => {
   });
 
   test('restores an item without a sidecar to the vault root', async () => {
-    const vault = await createFilesVault({ '.trash/a.md': 'text' });
+    const vault = await createVaultDriver({ '.trash/a.md': 'text' });
 
     await vault.restorePaths(['.trash/a.md']);
 
-    expect(await vault.readSource()).toEqual({ 'a.md': 'text' });
+    expect(await vault.syncAndReadSource()).toEqual({ 'a.md': 'text' });
   });
 
   test.each([
     '{',
     ...['../b.md', '.obsidian/b.md', '/b.md', ''].map((path) => createSidecar(path)),
   ])('ignores the invalid sidecar %s', async (sidecar) => {
-    const vault = await createFilesVault({
+    const vault = await createVaultDriver({
       '.trash/a.md': 'text',
       '.trash/a.md.trashinfo.json': sidecar,
     });
 
     await vault.restorePaths(['.trash/a.md']);
 
-    expect(await vault.readSource()).toEqual({ 'a.md': 'text' });
+    expect(await vault.syncAndReadSource()).toEqual({ 'a.md': 'text' });
   });
 });
 
 describe('deleting permanently', () => {
   test('deletes a note with its assets and sidecar, and no other item', async () => {
-    const vault = await createFilesVault({ 'a.md': '', 'a.assets/r.m4a': '', '.trash/b.md': '' });
+    const vault = await createVaultDriver({ 'a.md': '', 'a.assets/r.m4a': '', '.trash/b.md': '' });
     await vault.trashPaths(['a.md']);
     await vault.sync.syncNow();
 
-    await vault.trash.deleteEntries([await vault.findId('.trash/a.md')]);
+    await vault.trash.deleteEntries([await getEntryId(vault, '.trash/a.md')]);
 
-    expect(await vault.listSourcePaths()).toEqual(['.trash/b.md']);
+    expect(await vault.syncAndListSource()).toEqual(['.trash/b.md']);
   });
 
   test('does not delete an entry that is outside the trash', async () => {
-    const vault = await createFilesVault({ 'a.md': 'text' });
+    const vault = await createVaultDriver({ 'a.md': 'text' });
 
-    await vault.trash.deleteEntries([await vault.findId('a.md')]);
+    await vault.trash.deleteEntries([await getEntryId(vault, 'a.md')]);
 
-    expect(await vault.readSource()).toEqual({ 'a.md': 'text' });
+    expect(await vault.syncAndReadSource()).toEqual({ 'a.md': 'text' });
   });
 
   test('empties the trash, including sidecars whose items are missing', async () => {
-    const vault = await createFilesVault({
+    const vault = await createVaultDriver({
       'kept.md': '',
       '.trash/a/b.md': '',
       '.trash/c.md': '',
@@ -174,6 +175,6 @@ describe('deleting permanently', () => {
 
     await vault.trash.emptyTrash();
 
-    expect(await vault.listSourcePaths()).toEqual(['kept.md']);
+    expect(await vault.syncAndListSource()).toEqual(['kept.md']);
   });
 });

@@ -3,12 +3,12 @@ import {
   getAttachmentDirectoryPath,
   getNewNoteDirectoryPath,
 } from '@/services/vaultConfig/vaultSettings';
-import { createFilesVault } from '@/test/fileOperations/createFilesVault';
+import { createVaultDriver } from '@/test/support/createVaultDriver';
 
 const APP_JSON_PATH = '.obsidian/app.json';
 
 async function readSettings(appJson: string) {
-  const vault = await createFilesVault({ [APP_JSON_PATH]: appJson });
+  const vault = await createVaultDriver({ [APP_JSON_PATH]: appJson });
   return vault.config.getSettings();
 }
 
@@ -35,7 +35,7 @@ test('ignores an invalid value and keeps the others', async () => {
 });
 
 test('applies a device setting only where .obsidian has none', async () => {
-  const { config } = await createFilesVault({ [APP_JSON_PATH]: '{"newLinkFormat":"absolute"}' });
+  const { config } = await createVaultDriver({ [APP_JSON_PATH]: '{"newLinkFormat":"absolute"}' });
 
   await config.updateSettings({ linkFormat: 'relative', usesMarkdownLinks: true });
 
@@ -46,21 +46,21 @@ test('applies a device setting only where .obsidian has none', async () => {
 });
 
 test('lists the settings that .obsidian defines', async () => {
-  const { config } = await createFilesVault({ [APP_JSON_PATH]: '{"attachmentFolderPath":"a"}' });
+  const { config } = await createVaultDriver({ [APP_JSON_PATH]: '{"attachmentFolderPath":"a"}' });
 
   expect(await config.listObsidianKeys()).toEqual(['attachmentLocation']);
 });
 
 test('writes nothing to the vault when a setting changes', async () => {
-  const vault = await createFilesVault({ [APP_JSON_PATH]: '{}' });
+  const vault = await createVaultDriver({ [APP_JSON_PATH]: '{}' });
 
   await vault.config.updateSettings({ dailyNoteDirectoryPath: 'Daily' });
 
-  expect(await vault.readSource()).toEqual({ [APP_JSON_PATH]: '{}' });
+  expect(await vault.syncAndReadSource()).toEqual({ [APP_JSON_PATH]: '{}' });
 });
 
 test('follows a setting that changes at the source', async () => {
-  const { config, source, sync } = await createFilesVault({ [APP_JSON_PATH]: '{"tabSize":2}' });
+  const { config, source, sync } = await createVaultDriver({ [APP_JSON_PATH]: '{"tabSize":2}' });
   await config.getSettings();
 
   source.setText(APP_JSON_PATH, '{"tabSize":8}');

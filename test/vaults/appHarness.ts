@@ -1,31 +1,33 @@
 import { WEBDAV_TEST_LOGIN } from '@/dev/testLogins';
-import { createAppServices } from '@/services/appServices';
+import { type AppServices, createAppServices } from '@/services/appServices';
 import { encodeText } from '@/services/files/bytes';
 import { createTestPlatform } from '@/test/support/createTestPlatform';
-import { TestServer } from '@/test/support/TestServer';
+import { type FileContents, TestServer } from '@/test/support/TestServer';
 
-const cleanupFunctions = [];
+type TestApp = Awaited<ReturnType<typeof launchApp>>;
+
+const cleanupFunctions: (() => Promise<void>)[] = [];
 
 afterEach(async () => {
   for (const runCleanup of cleanupFunctions.splice(0)) await runCleanup();
 });
 
-async function closeVaults({ vaults }) {
+async function closeVaults({ vaults }: Pick<AppServices, 'vaults'>) {
   for (const { id } of vaults.store.getState().records) await vaults.closeVault(id);
 }
 
 export async function launchApp(platform = createTestPlatform()) {
   const app = await createAppServices({ platform, getSettings: () => ({ isWifiOnly: false }) });
   cleanupFunctions.push(() => closeVaults(app));
-  return app;
+  return { ...app, platform };
 }
 
-export async function relaunchApp(app) {
+export async function relaunchApp(app: TestApp) {
   await closeVaults(app);
   return launchApp(app.platform);
 }
 
-export async function connectWebDavVault(files = {}) {
+export async function connectWebDavVault(files: FileContents = {}) {
   const app = await launchApp();
   const server = await TestServer.start();
   cleanupFunctions.push(() => server.dispose());
@@ -38,7 +40,7 @@ export async function connectWebDavVault(files = {}) {
   return { app, vault, server };
 }
 
-export async function connectOneDriveVault(textsByPath = {}) {
+export async function connectOneDriveVault(textsByPath: Record<string, string> = {}) {
   const app = await launchApp();
   const { graph } = app.platform;
   const directory = graph.drive.createDirectory('Notes');
@@ -51,7 +53,7 @@ export async function connectOneDriveVault(textsByPath = {}) {
   return { app, vault, graph };
 }
 
-export async function connectLocalVault(textsByPath = {}) {
+export async function connectLocalVault(textsByPath: Record<string, string> = {}) {
   const app = await launchApp();
   for (const [path, text] of Object.entries(textsByPath)) {
     app.platform.directoryAccess.putFile(path, encodeText(text));

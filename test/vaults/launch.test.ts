@@ -1,4 +1,5 @@
 import { encodeText } from '@/services/files/bytes';
+import { getEntryId } from '@/test/support/vaultEntries';
 import { waitUntil } from '@/test/support/waitUntil';
 
 import { connectLocalVault, connectWebDavVault, relaunchApp } from './appHarness';
@@ -21,7 +22,7 @@ test('lists the notes at launch while the source does not answer', async () => {
 
 test('an open note shows a file that was replaced by an older one in the background', async () => {
   const { app, vault } = await connectLocalVault({ 'Plan.md': 'v1' });
-  const session = await vault.notes.openSession((await vault.files.findEntry('Plan.md')).id);
+  const session = await vault.notes.openSession(await getEntryId(vault, 'Plan.md'));
   app.platform.lifecycle.setState('background');
   app.platform.directoryAccess.putFile('Plan.md', encodeText('v2'), 0);
 

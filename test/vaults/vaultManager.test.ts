@@ -1,5 +1,6 @@
 import { encodeText } from '@/services/files/bytes';
 import { getVaultStorage } from '@/services/vaults/vaultStorage';
+import { getEntryId } from '@/test/support/vaultEntries';
 import { waitUntil } from '@/test/support/waitUntil';
 
 import { connectWebDavVault, launchApp, relaunchApp } from './appHarness';
@@ -69,9 +70,7 @@ describe('disconnecting', () => {
 
   test('deletes cached attachments', async () => {
     const { app, vault } = await connectWebDavVault({ 'Report.pdf': '%PDF' });
-    const cachedPath = await vault.downloads.fetchFile(
-      (await vault.files.findEntry('Report.pdf')).id,
-    );
+    const cachedPath = await vault.downloads.fetchFile(await getEntryId(vault, 'Report.pdf'));
 
     await app.vaults.disconnectVault(vault.id);
 

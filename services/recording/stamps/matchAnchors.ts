@@ -4,7 +4,7 @@ import { createLineAnchors, getContentHash, type LineAnchor } from './lineAnchor
 
 const MIN_SIMILARITY = 0.6;
 /** Shared by all edited lines, so that time stays linear when another app rewrites every line. */
-const COMPARISON_BUDGET = 20_000;
+const MAX_COMPARISON_COUNT = 20_000;
 const MIN_SEARCH_RADIUS = 10;
 
 /** From the strictest to the loosest. */
@@ -29,21 +29,23 @@ function getSimilarity(left: Set<string>, right: Set<string>): number {
 
 class AnchorMatcher {
   readonly lineNumbers = new Map<LineAnchor, number>();
-  private readonly freeLines: Map<number, LineAnchor>;
+  private readonly unassignedLines: Map<number, LineAnchor>;
   private readonly bigramCache = new Map<LineAnchor, Set<string>>();
 
   constructor(
     private readonly anchors: readonly LineAnchor[],
     document: Text,
   ) {
-    this.freeLines = createLineAnchors(document);
+    this.unassignedLines = createLineAnchors(document);
   }
 
   matchByKey(getKey: (anchor: LineAnchor) => string): void {
-    const linesByKey = new Map([...this.freeLines.values()].map((line) => [getKey(line), line]));
+    const linesByKey = new Map(
+      [...this.unassignedLines.values()].map((line) => [getKey(line), line]),
+    );
     for (const anchor of this.anchors) {
       const line = linesByKey.get(getKey(anchor));
-      if (line && this.freeLines.has(line.lineNumber) && !this.lineNumbers.has(anchor)) {
+      if (line && this.unassignedLines.has(line.lineNumber) && !this.lineNumbers.has(anchor)) {
         this.assignLine(anchor, line);
       }
     }
@@ -51,7 +53,7 @@ class AnchorMatcher {
 
   matchBySimilarity(): void {
     const unmatchedCount = this.anchors.length - this.lineNumbers.size;
-    const radius = Math.max(MIN_SEARCH_RADIUS, COMPARISON_BUDGET / (2 * unmatchedCount));
+    const radius = Math.max(MIN_SEARCH_RADIUS, MAX_COMPARISON_COUNT / (2 * unmatchedCount));
     let lineShift = 0;
     for (const anchor of this.anchors) {
       if (!this.lineNumbers.has(anchor)) {
@@ -63,13 +65,13 @@ class AnchorMatcher {
     }
   }
 
-  /** Of equally similar lines, returns the nearest to `expectedNumber`. */
-  private findSimilarLine(anchor: LineAnchor, expectedNumber: number, radius: number) {
+  /** Of equally similar lines, returns the nearest to `expectedLineNumber`. */
+  private findSimilarLine(anchor: LineAnchor, expectedLineNumber: number, radius: number) {
     let bestLine: LineAnchor | undefined;
     let bestSimilarity = MIN_SIMILARITY;
     for (let distance = 0; distance <= radius; distance++) {
-      for (const lineNumber of [expectedNumber + distance, expectedNumber - distance]) {
-        const line = this.freeLines.get(lineNumber);
+      for (const lineNumber of [expectedLineNumber + distance, expectedLineNumber - distance]) {
+        const line = this.unassignedLines.get(lineNumber);
         if (!line) continue;
         const similarity = getSimilarity(this.getBigrams(anchor), this.getBigrams(line));
         if (similarity > bestSimilarity) {
@@ -89,7 +91,7 @@ class AnchorMatcher {
 
   private assignLine(anchor: LineAnchor, line: LineAnchor): void {
     this.lineNumbers.set(anchor, line.lineNumber);
-    this.freeLines.delete(line.lineNumber);
+    this.unassignedLines.delete(line.lineNumber);
   }
 }
 

@@ -64,7 +64,7 @@ export class NoteStamps {
     this.capture = capture;
   }
 
-  /** Stops stamping, and saves the stamps of the capture. They return with its sidecar. */
+  /** Stops stamping, and saves the stamps of the capture. Loading its sidecar restores them. */
   endCapture(): Promise<void> {
     const { capture } = this;
     const stamps = this.tracker.exportStamps(null);

@@ -1,5 +1,7 @@
 import type { ChangeDesc, Line, Text } from '@codemirror/state';
 
+import { appendToGroup } from '@/services/common/appendToGroup';
+
 import type { StoredStamp } from '../sidecar';
 import { createLineAnchors, type LineAnchor } from './lineAnchors';
 import { getLineContent, listChangedLines, mapContentLine, mapEmptyLine } from './lineContent';
@@ -149,9 +151,7 @@ export class StampTracker {
     for (const stamp of this.stamps.filter(({ state }) => state !== 'attached')) {
       for (const content of new Set([stamp.content, stamp.anchor?.excerpt ?? ''])) {
         // A single character would also match the first keystroke of an unrelated line.
-        if (content.length < 2) continue;
-        if (!stampsByContent.has(content)) stampsByContent.set(content, []);
-        stampsByContent.get(content)?.push(stamp);
+        if (content.length > 1) appendToGroup(stampsByContent, content, stamp);
       }
     }
     return stampsByContent;

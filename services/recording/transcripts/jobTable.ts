@@ -1,6 +1,6 @@
 import type { SpeechErrorCode, SpokenWord } from '@/platform/speech';
 import type { SqlExecutor } from '@/platform/sqlite';
-import { getDescendantCondition } from '@/services/files/entryTable';
+import { getDescendantCondition } from '@/services/files/pathConditions';
 import { TRASH_DIRECTORY_PATH } from '@/services/files/paths';
 
 import type { RecognizedChunk } from './recognizeChunk';
@@ -23,7 +23,7 @@ export function selectJobs(executor: SqlExecutor): Promise<TranscriptionJob[]> {
   return executor.selectRows(
     `SELECT job.id, audio_id AS audioId, language, next_offset_ms AS nextOffsetMs, progress, failure
      FROM transcription_jobs AS job JOIN entries ON entries.id = audio_id
-     WHERE NOT ${getDescendantCondition('entries.path')} ORDER BY job.id`,
+     WHERE NOT ${getDescendantCondition('entries.path', '?1')} ORDER BY job.id`,
     [TRASH_DIRECTORY_PATH],
   );
 }

@@ -32,7 +32,7 @@ export interface TranscriptionDependencies {
   speech: SpeechRecognizer;
 }
 
-function getFailure(error: unknown): TranscriptionFailure {
+function getTranscriptionFailure(error: unknown): TranscriptionFailure {
   if (error instanceof SpeechError) return error.code;
   return error instanceof SourceError ? 'downloadFailed' : 'recognitionFailed';
 }
@@ -80,7 +80,7 @@ export class TranscriptionQueue {
       try {
         await this.runNextChunk(job);
       } catch (error) {
-        if (!this.isStopped) await setJobFailure(database, job.id, getFailure(error));
+        if (!this.isStopped) await setJobFailure(database, job.id, getTranscriptionFailure(error));
       }
       events.emit('metadataChanged');
     }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { Sandbox, SandboxFile, SandboxPath } from '@/platform/sandbox';
+import { requireSandboxFile } from '@/services/files/sandboxFiles';
 import { BINARY_CONTENT_TYPE } from '@/services/sources/httpProtocol';
 import { isPathError, SourceError } from '@/services/sources/sourceError';
 
@@ -37,8 +38,7 @@ export class FileUploader {
   ) {}
 
   async uploadFile(itemUrl: string, sourcePath: SandboxPath, signal?: AbortSignal) {
-    const file = await this.sandbox.getFile(sourcePath);
-    if (!file) throw new Error(`sourcePath "${sourcePath}" does not exist`);
+    const file = await requireSandboxFile(this.sandbox, sourcePath);
     if (file.sizeBytes <= MAX_SIMPLE_UPLOAD_BYTES) {
       const bytes = await this.sandbox.readFile(sourcePath);
       const response = await putContent(this.graph, { itemUrl, bytes, eTag: null, signal });
@@ -80,7 +80,8 @@ export class FileUploader {
     file: SandboxFile,
     signal?: AbortSignal,
   ): Promise<DriveItem> {
-    for (let { byteOffset } = session; ;) {
+    let { byteOffset } = session;
+    for (;;) {
       const byteLength = Math.min(RANGE_SIZE_BYTES, file.sizeBytes - byteOffset);
       const response = await this.graph.sendPreauthenticated({
         method: 'PUT',

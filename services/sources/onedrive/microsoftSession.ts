@@ -3,11 +3,11 @@ import { z } from 'zod';
 import type { AuthBrowser } from '@/platform/authBrowser';
 import type { HttpClient, HttpResponse } from '@/platform/http';
 import type { KeyValueStore } from '@/platform/keyValueStore';
+import { decodeJson } from '@/services/common/json';
 import { rethrowTransportError } from '@/services/sources/httpProtocol';
 import { readKeychainItem } from '@/services/sources/readKeychainItem';
 import { RequestThrottle } from '@/services/sources/requestThrottle';
 import { SourceError } from '@/services/sources/sourceError';
-import { parseJsonFile } from '@/services/vaultConfig/jsonFile';
 
 /** The `common` tenant accepts personal accounts as well as work and school accounts. */
 const OAUTH_URL = 'https://login.microsoftonline.com/common/oauth2/v2.0';
@@ -103,7 +103,7 @@ export class MicrosoftSession {
     return tokens.access_token;
   }
 
-  /** Leaves the keychain alone when the user signed out or in again during the refresh. */
+  /** Writes nothing when the user signed out or in again during the refresh. */
   private async replaceRefreshToken(previousToken: string, nextToken: string) {
     const { keychain, credentialKey } = this.dependencies;
     if ((await keychain.getItem(credentialKey)) === previousToken) {
@@ -122,7 +122,7 @@ export class MicrosoftSession {
       .runRequest(() => this.dependencies.http.sendRequest(request))
       .catch((error: unknown) => rethrowTransportError('POST /token', error));
 
-    const tokens = parseJsonFile(response.body, tokenResponseSchema);
+    const tokens = decodeJson(response.body, tokenResponseSchema);
     if (!tokens) throw createTokenError(response);
     const refreshAt = Date.now() + tokens.expires_in * 1000 - EARLY_REFRESH_MS;
     this.accessToken = { value: tokens.access_token, refreshAt };
@@ -132,7 +132,7 @@ export class MicrosoftSession {
 
 /** Only a definite OAuth refusal asks the user to sign in again. An outage does not. */
 function createTokenError({ status, body }: HttpResponse): SourceError {
-  const oauthCode = parseJsonFile(body, errorResponseSchema)?.error;
+  const oauthCode = decodeJson(body, errorResponseSchema)?.error;
   const isRefusal = oauthCode !== undefined && !TRANSIENT_ERROR_CODES.includes(oauthCode);
   return new SourceError(
     isRefusal ? 'unauthorized' : 'unreachable',

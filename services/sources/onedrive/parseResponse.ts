@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
 import type { HttpResponse } from '@/platform/http';
+import { decodeJson } from '@/services/common/json';
 import { createStatusError, isSuccessful } from '@/services/sources/httpProtocol';
 import { SourceError } from '@/services/sources/sourceError';
-import { parseJsonFile } from '@/services/vaultConfig/jsonFile';
 
 const graphErrorSchema = z.object({ error: z.object({ code: z.string() }) });
 
@@ -15,7 +15,7 @@ export interface NamedResponse extends HttpResponse {
 export function assertSuccessful(response: NamedResponse): void {
   if (isSuccessful(response)) return;
   const error = createStatusError(response.requestName, response.status);
-  const graphCode = parseJsonFile(response.body, graphErrorSchema)?.error.code;
+  const graphCode = decodeJson(response.body, graphErrorSchema)?.error.code;
   if (!graphCode) throw error;
   // 409 can also mean `resourceModified`, so only the error code proves that a name is taken.
   const code = graphCode === 'nameAlreadyExists' ? 'alreadyExists' : error.code;
@@ -25,7 +25,7 @@ export function assertSuccessful(response: NamedResponse): void {
 /** Returns the JSON body of a successful response. */
 export function parseResponse<Body>(response: NamedResponse, schema: z.ZodType<Body>): Body {
   assertSuccessful(response);
-  const body = parseJsonFile(response.body, schema);
+  const body = decodeJson(response.body, schema);
   if (body === null) {
     throw new SourceError('invalidResponse', `${response.requestName} returned an unexpected body`);
   }

@@ -8,7 +8,7 @@ import { SourceError } from '@/services/sources/sourceError';
 import type { SourceEntry, WriteResult } from '@/services/sources/vaultSource';
 
 import { acquireLock, getLockHeaders, releaseLock, type Lock } from './locking';
-import { getOperationStatus } from './moveResource';
+import { getOperationStatus } from './multistatus';
 import { assertParentExists, getProperties, type EntryProperties } from './propfind';
 import type { WebDavClient } from './webDavClient';
 

@@ -1,6 +1,6 @@
 import type { HttpResponse } from '@/platform/http';
+import { waitForTimeout } from '@/services/common/waitForTimeout';
 import { createStatusError, isSuccessful } from '@/services/sources/httpProtocol';
-import { waitForTimeout } from '@/services/sources/waitForTimeout';
 
 import { XML_CONTENT_TYPE } from './multistatus';
 import { assertParentExists } from './propfind';

@@ -1,9 +1,8 @@
-import type { HttpResponse } from '@/platform/http';
 import { createStatusError } from '@/services/sources/httpProtocol';
 import { SourceError } from '@/services/sources/sourceError';
 
 import { acquireLock, releaseLock, retryWhileLocked } from './locking';
-import { parseMultistatus } from './multistatus';
+import { getOperationStatus } from './multistatus';
 import { assertParentExists, getProperties } from './propfind';
 import { getTemporaryPath } from './temporaryPath';
 import type { WebDavClient } from './webDavClient';
@@ -39,13 +38,6 @@ export async function moveResource(client: WebDavClient, move: Move): Promise<vo
   }
   await assertParentExists(client, destinationPath);
   throw createStatusError(`MOVE "${sourcePath}"`, status);
-}
-
-/** A 207 in reply to MOVE or DELETE lists the members that failed. */
-export async function getOperationStatus({ status, body }: HttpResponse): Promise<number> {
-  if (status !== 207) return status;
-  const resources = await parseMultistatus(body);
-  return resources?.find((resource) => resource.status >= 300)?.status ?? 500;
 }
 
 async function sendMove(client: WebDavClient, move: Move): Promise<number> {

@@ -1,6 +1,7 @@
 import { XMLParser } from 'fast-xml-parser';
 
-import { TimeSlice } from '@/services/indexing/timeSlice';
+import type { HttpResponse } from '@/platform/http';
+import { TimeSlice } from '@/services/common/timeSlice';
 
 /** Parsing is synchronous, so a large listing is parsed in chunks of about this many characters. */
 const CHUNK_LENGTH = 48_000;
@@ -54,6 +55,13 @@ export async function parseMultistatus(body: Uint8Array): Promise<DavResource[] 
     resources.push(...responses.map(toResource));
   }
   return resources;
+}
+
+/** A 207 in reply to MOVE or DELETE lists the members that failed. */
+export async function getOperationStatus({ status, body }: HttpResponse): Promise<number> {
+  if (status !== 207) return status;
+  const resources = await parseMultistatus(body);
+  return resources?.find((resource) => resource.status >= 300)?.status ?? 500;
 }
 
 function splitAtResponses(content: string): string[] {

@@ -8,7 +8,8 @@ import { walkTree } from '@/services/sources/walkTree';
 
 import { deleteFileIfUnchanged, writeFileIfUnchanged } from './conditionalWrite';
 import { retryWhileLocked } from './locking';
-import { getOperationStatus, moveResource } from './moveResource';
+import { moveResource } from './moveResource';
+import { getOperationStatus } from './multistatus';
 import { assertParentExists, getProperties, listChildren } from './propfind';
 import { getTemporaryPath } from './temporaryPath';
 import { WebDavClient, type WebDavClientDependencies } from './webDavClient';
@@ -53,19 +54,19 @@ export class WebDavSource implements VaultSource {
     return this.client.downloadFile(path, destinationPath, signal);
   }
 
-  /** Uploads to a staging file: a long PUT outlasts a lock, and rclone keeps an interrupted one. */
+  /** Uploads to a temporary file: a long PUT outlasts a lock, and rclone keeps an interrupted one. */
   async uploadFile(path: string, sourcePath: SandboxPath, signal?: AbortSignal) {
     await assertParentExists(this.client, path);
     if (await this.getEntry(path)) throw new SourceError('alreadyExists', `"${path}" exists`);
 
     const contentHash = await this.dependencies.sandbox.hashFile(sourcePath);
-    const stagingPath = getTemporaryPath(path, contentHash);
+    const temporaryPath = getTemporaryPath(path, contentHash);
     try {
-      await this.client.uploadFile(stagingPath, sourcePath, signal);
-      await this.moveEntry(stagingPath, path, false);
+      await this.client.uploadFile(temporaryPath, sourcePath, signal);
+      await this.moveEntry(temporaryPath, path, false);
     } catch (error) {
-      // If this fails too, the next attempt replaces the staging file.
-      await this.client.sendRequest('DELETE', stagingPath).catch(() => undefined);
+      // If this fails too, the next attempt replaces the temporary file.
+      await this.client.sendRequest('DELETE', temporaryPath).catch(() => undefined);
       throw error;
     }
 

@@ -1,8 +1,9 @@
 import { getParentPath, getPathKey, isHiddenPath } from '@/services/files/paths';
 import type { SourceListing } from '@/services/sources/vaultSource';
 
+import { runConcurrentTasks } from '../cycleTasks';
 import { isFatalError } from '../failureLog';
-import { runTasks, type SyncContext } from '../syncContext';
+import type { SyncContext } from '../syncContext';
 import { isUnconfirmedCreation, type SyncRecord } from '../syncRecords';
 import type { MassDeletion, MassDeletionChoice } from '../syncStatus';
 import { matchListing } from './matchListing';
@@ -38,7 +39,7 @@ export async function confirmAbsences(
   const entries = [...listing.entries];
   const unreadablePaths = [...listing.unreadablePaths];
   const listedKeys = new Set(['', ...entries.map(({ path }) => getPathKey(path))]);
-  await runTasks(context, [...absentRecords], async (record) => {
+  await runConcurrentTasks(context, [...absentRecords], async (record) => {
     const path = record.sourcePath ?? '';
     const pathKey = getPathKey(path);
     const isTopmostAbsence = !listedKeys.has(pathKey) && listedKeys.has(getParentPath(pathKey));
@@ -73,9 +74,12 @@ export function assertNoMassDeletion(
       !record.isDirectory &&
       !isUnconfirmedCreation(record),
   );
-  const paths = syncedFiles.flatMap((record) => (absentRecords.has(record) && record.path) || []);
+  const paths = syncedFiles
+    .filter((record) => absentRecords.has(record))
+    .flatMap(({ path }) => path ?? []);
   const decidedPaths = new Set(decision?.paths);
-  const count = paths.filter((path) => !decidedPaths.has(path)).length;
-  const isHalfOfVault = count >= MIN_MASS_DELETION_FILE_COUNT && count * 2 >= syncedFiles.length;
-  if (count >= MASS_DELETION_FILE_COUNT || isHalfOfVault) throw new MassDeletionError(paths);
+  const absentCount = paths.filter((path) => !decidedPaths.has(path)).length;
+  const isHalfOfVault =
+    absentCount >= MIN_MASS_DELETION_FILE_COUNT && absentCount * 2 >= syncedFiles.length;
+  if (absentCount >= MASS_DELETION_FILE_COUNT || isHalfOfVault) throw new MassDeletionError(paths);
 }

@@ -107,7 +107,7 @@ async function applySourceStates(
   newEntries: ReadonlyMap<MergedNode, NewEntry>,
 ) {
   const rows = nodes.flatMap((node) => {
-    const { record, sourceEntry, hasLocalLocation: isMoved } = node;
+    const { record, sourceEntry, hasPendingLocation: isMoved } = node;
     if (!sourceEntry) return [];
     const entryId = newEntries.get(node)?.id ?? record?.entryId;
     const isUnchanged =

@@ -3,8 +3,9 @@ import { MAX_NOTE_BYTES } from '@/services/files/fileStore';
 import { isVisibleNotePath } from '@/services/files/paths';
 import { SourceError } from '@/services/sources/sourceError';
 
+import { isolateFailure, runConcurrentTasks } from '../cycleTasks';
 import { createAbsenceError } from '../failureLog';
-import { isolateFailure, runTasks, type SyncContext } from '../syncContext';
+import type { SyncContext } from '../syncContext';
 import { requireSourcePath, selectRecords, type SyncRecord } from '../syncRecords';
 import { type Download, DownloadBuffer } from './downloadBuffer';
 import { reconcileContent } from './reconcileContent';
@@ -22,7 +23,7 @@ export async function downloadChangedFiles(context: SyncContext) {
     if (hasChanged) status.incrementCounter('downloadedCount', 1);
   }
 
-  await runTasks(context, records, async (record) => {
+  await runConcurrentTasks(context, records, async (record) => {
     await isolateFailure(context, record, 'download', () => downloadFile(record));
     status.advanceProgress(1);
   });
@@ -40,7 +41,7 @@ export async function downloadNewFiles(context: SyncContext) {
 
   const buffer = new DownloadBuffer((downloads) => commitNewFiles(context, downloads));
   try {
-    await runTasks(context, startDownloads(context, staleRecords), async (record) => {
+    await runConcurrentTasks(context, startDownloads(context, staleRecords), async (record) => {
       if (context.isNextCycleRequested()) return;
       const bytes = await isolateFailure(context, record, 'download', () =>
         readSourceFile(context, record),

@@ -28,7 +28,7 @@ function getMoveKey({ path, isDirectory }: Identity, value: string): string {
  * The ways to recognise an entry, most reliable first. A validator only suggests a move, so a file
  * that is matched by it is read again.
  */
-const KEY_FUNCTIONS: readonly GetKey[] = [
+const KEY_GETTERS: readonly GetKey[] = [
   (item) => (item.itemId ? getMoveKey(item, item.itemId) : null),
   (item) => `${item.isDirectory}:${item.path}`,
   (item) => `${item.isDirectory}:${getPathKey(item.path)}`,
@@ -62,7 +62,7 @@ export function matchListing(records: readonly SyncRecord[], listing: SourceList
   }
 
   const recordsByEntry = new Map<SourceEntry, SyncRecord>();
-  for (const getKey of KEY_FUNCTIONS) {
+  for (const getKey of KEY_GETTERS) {
     if (unmatchedRecords.size === 0) break;
     const entriesByKey = indexByKey(unmatchedEntries, getKey);
     for (const [key, identity] of indexByKey(unmatchedRecords, getKey)) {

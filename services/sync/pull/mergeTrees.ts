@@ -1,3 +1,4 @@
+import { appendToGroup } from '@/services/common/appendToGroup';
 import { getBaseName, getParentPath, getPathKey, joinPath } from '@/services/files/paths';
 import { getNumberedPath } from '@/services/files/uniquePaths';
 import type { SourceEntry } from '@/services/sources/vaultSource';
@@ -13,7 +14,7 @@ export interface MergedNode {
   /** The local path after the merge. Null when the entry does not exist locally any more. */
   path: string | null;
   /** The entry's parent and name are a local change that is still to be sent. */
-  hasLocalLocation: boolean;
+  hasPendingLocation: boolean;
 }
 
 interface TreeNode extends MergedNode {
@@ -44,7 +45,14 @@ export function mergeTrees(input: MergeInput): MergedNode[] {
 }
 
 function createNode(record: SyncRecord | null): TreeNode {
-  return { record, sourceEntry: null, parent: null, name: '', hasLocalLocation: false, path: null };
+  return {
+    record,
+    sourceEntry: null,
+    parent: null,
+    name: '',
+    hasPendingLocation: false,
+    path: null,
+  };
 }
 
 function createLocalNodes({ records, match }: MergeInput): TreeNode[] {
@@ -55,7 +63,7 @@ function createLocalNodes({ records, match }: MergeInput): TreeNode[] {
     if (!record?.path) continue;
     node.parent = nodesByPath.get(getParentPath(record.path)) ?? null;
     node.name = getBaseName(record.path);
-    node.hasLocalLocation =
+    node.hasPendingLocation =
       record.sourcePath === null || record.isMoved || match.absentRecords.has(record);
   }
   return nodes;
@@ -68,7 +76,7 @@ function getLocationKey(parent: TreeNode | null, name: string, isDirectory: bool
 function takeSourceLocation(node: TreeNode, parent: TreeNode | undefined, entry: SourceEntry) {
   node.parent = parent ?? null;
   node.name = getBaseName(entry.path).normalize('NFC');
-  node.hasLocalLocation = false;
+  node.hasPendingLocation = false;
 }
 
 /**
@@ -98,7 +106,7 @@ function attachSourceEntries(localNodes: TreeNode[], { entries, match }: MergeIn
     const node =
       (record ? nodesByRecord.get(record) : claimUnsentNode(parent, entry)) ?? createNode(null);
     node.sourceEntry = entry;
-    if (!record || !node.hasLocalLocation) takeSourceLocation(node, parent, entry);
+    if (!record || !node.hasPendingLocation) takeSourceLocation(node, parent, entry);
     nodesBySourcePath.set(entry.path, node);
   }
   return [...nodesBySourcePath.values()].filter((node) => node.record === null);
@@ -115,7 +123,7 @@ function isOwnAncestor(node: TreeNode): boolean {
 /** When A moved into B here and B moved into A at the source, the local move is dropped. */
 function breakCycles(nodes: readonly TreeNode[]) {
   const node = nodes.find(
-    (item) => item.hasLocalLocation && item.sourceEntry && isOwnAncestor(item),
+    (item) => item.hasPendingLocation && item.sourceEntry && isOwnAncestor(item),
   );
   if (!node?.sourceEntry) return;
   const parentPath = getParentPath(node.sourceEntry.path);
@@ -147,10 +155,10 @@ function makeNamesUnique(siblings: readonly TreeNode[]) {
   const names = new Set<string>();
   const nameKeys = new Set<string>();
   const collidingNodes: TreeNode[] = [];
-  const sourceNodes = siblings.filter((node) => !node.hasLocalLocation);
-  for (const node of [...sourceNodes, ...siblings.filter((item) => item.hasLocalLocation)]) {
+  const sourceNodes = siblings.filter((node) => !node.hasPendingLocation);
+  for (const node of [...sourceNodes, ...siblings.filter((item) => item.hasPendingLocation)]) {
     const nameKey = getPathKey(node.name);
-    if (node.hasLocalLocation ? nameKeys.has(nameKey) : names.has(node.name)) {
+    if (node.hasPendingLocation ? nameKeys.has(nameKey) : names.has(node.name)) {
       collidingNodes.push(node);
     }
     names.add(node.name);
@@ -169,11 +177,7 @@ function makeNamesUnique(siblings: readonly TreeNode[]) {
 
 function assignPaths(nodes: Iterable<TreeNode>) {
   const childrenByParent = new Map<TreeNode | null, TreeNode[]>();
-  for (const node of nodes) {
-    const siblings = childrenByParent.get(node.parent) ?? [];
-    siblings.push(node);
-    childrenByParent.set(node.parent, siblings);
-  }
+  for (const node of nodes) appendToGroup(childrenByParent, node.parent, node);
 
   function assignChildPaths(parent: TreeNode | null, parentPath: string) {
     const children = childrenByParent.get(parent);

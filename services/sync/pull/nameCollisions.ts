@@ -31,21 +31,26 @@ export async function numberCollidingMoves(
   const newEntries = entries.filter((entry) => !match.recordsByEntry.has(entry));
   const newPathKeys = new Set(newEntries.map(({ path }) => getPathKey(path)));
   const isNewAtSource = (path: string) => newPathKeys.has(getPathKey(path));
-  const collidingEntries = await files.getEntries(
-    movedRecords.flatMap(({ entryId, path }) => (path && isNewAtSource(path) && entryId) || []),
-  );
+  const collidingIds = movedRecords
+    .filter(({ path }) => path !== null && isNewAtSource(path))
+    .flatMap(({ entryId }) => entryId ?? []);
+  const collidingEntries = await files.getEntries(collidingIds);
 
   for (const { id } of omitOwnedAssets(collidingEntries)) {
     // Numbering an ancestor changes the entry's path.
     const entry = await files.getEntry(id);
     if (!entry || !isNewAtSource(entry.path)) continue;
     const path = await findAvailableDestination(files, entry, entry.path, isNewAtSource);
-    await moveWithCompanions(files, entry, path);
+    await moveWithAssetsAndSidecar(files, entry, path);
   }
   return collidingEntries.length > 0;
 }
 
-async function moveWithCompanions(files: FileTree, entry: VaultEntry, destinationPath: string) {
+async function moveWithAssetsAndSidecar(
+  files: FileTree,
+  entry: VaultEntry,
+  destinationPath: string,
+) {
   const movedEntry = await moveWithAssets(files, entry, destinationPath);
   const sidecar = await files.findEntry(getTrashSidecarPath(entry.path));
   // The links of a trashed note are updated when it is restored.

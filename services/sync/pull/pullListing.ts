@@ -1,6 +1,7 @@
 import type { SqlExecutor } from '@/platform/sqlite';
-import { getParentPath, isVisibleNotePath } from '@/services/files/paths';
+import { getParentPath } from '@/services/files/paths';
 import type { SourceEntry, SourceListing } from '@/services/sources/vaultSource';
+import { countNotes } from '@/services/sources/walkTree';
 
 import { setSourcePath } from '../recordUpdates';
 import type { SyncContext } from '../syncContext';
@@ -26,7 +27,7 @@ export async function pullListing(context: SyncContext, decision: MassDeletionDe
   } else if (comparison.hasUnknownEntries) {
     await mergeListing(context, normalizeListing(listing), decision);
   } else if (comparison.changedEntries.size > 0) {
-    await updateVersions(context, comparison.changedEntries);
+    await applyChangedEntries(context, comparison.changedEntries);
   }
 }
 
@@ -53,7 +54,7 @@ function mergeListing(
 }
 
 /** For a source whose tree is unchanged: every entry keeps its location. */
-function updateVersions({ files }: SyncContext, changedEntries: Map<number, SourceEntry>) {
+function applyChangedEntries({ files }: SyncContext, changedEntries: Map<number, SourceEntry>) {
   return files.runSyncTransaction(async (tree, transaction) => {
     const records = await selectRecords(
       transaction,
@@ -64,7 +65,7 @@ function updateVersions({ files }: SyncContext, changedEntries: Map<number, Sour
       record,
       sourceEntry: changedEntries.get(record.id) ?? null,
       path: record.path,
-      hasLocalLocation: record.isMoved,
+      hasPendingLocation: record.isMoved,
     }));
     await applyMerge(tree, transaction, nodes, new Set());
   });
@@ -78,8 +79,7 @@ async function fetchListing({ source, signal, status }: SyncContext): Promise<So
     onProgress: (count) =>
       status.updateCounters({ foundNoteCount: Math.max(count, previousCount) }),
   });
-  const notes = listing.entries.filter((item) => !item.isDirectory && isVisibleNotePath(item.path));
-  status.updateCounters({ foundNoteCount: notes.length });
+  status.updateCounters({ foundNoteCount: countNotes(listing.entries) });
   return listing;
 }
 

@@ -47,10 +47,10 @@ export async function reconcileContent(
     record.isDirty && (sentBytes !== null || !areBytesEqual(local.bytes, baseBytes));
   if (isTrashPending(entry.path, record.sourcePath)) {
     const restored = await moveOutOfTrashWithAssets(files, entry, record.sourcePath);
-    await keepBoth(files, restored, await findRecoveryPath(files, entry.path), sourceBytes);
+    await keepBothContents(files, restored, await findRecoveryPath(files, entry.path), sourceBytes);
   } else if (hasLocalEdit && !isReplaceableSidecar(entry, baseBytes)) {
     const copyPath = await files.findConflictPath(entry.path);
-    const originalId = await keepBoth(files, entry, copyPath, sourceBytes);
+    const originalId = await keepBothContents(files, entry, copyPath, sourceBytes);
     await recordConflict(transaction, entry, originalId, baseBytes);
   } else {
     await recordVersions(transaction, [entry.id], 'synced');
@@ -62,8 +62,8 @@ export async function reconcileContent(
 }
 
 /**
- * Besides notes, the app edits only sidecars, and either version of one is usable. So are the two
- * sidecars that two devices create when they trash the same note.
+ * True for an edited sidecar, and for a trash sidecar that two devices both created. Either version
+ * is usable, so the source version replaces the local one without a conflict copy.
  */
 function isReplaceableSidecar({ kind, path }: VaultEntry, baseBytes: Uint8Array | null): boolean {
   return kind !== 'note' && (baseBytes !== null || getParentPath(path) === TRASH_DIRECTORY_PATH);
@@ -73,7 +73,7 @@ function isReplaceableSidecar({ kind, path }: VaultEntry, baseBytes: Uint8Array 
  * Moves `local` to `copyPath` as a new file, so that an open editor follows its own text. Returns
  * the id of the entry that takes over its location, holding `sourceBytes`.
  */
-async function keepBoth(
+async function keepBothContents(
   files: TransactionFileTree,
   local: VaultEntry,
   copyPath: string,

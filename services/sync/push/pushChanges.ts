@@ -1,10 +1,11 @@
-import { isolateFailure, runTasks, type SyncContext } from '../syncContext';
+import { isolateFailure, runConcurrentTasks } from '../cycleTasks';
+import type { SyncContext } from '../syncContext';
 import { getRecord, isStreamedUpload, selectRecords, type SyncRecord } from '../syncRecords';
 import { pushContent } from './pushContent';
 import { pushDeletion } from './pushDeletion';
 import { moveToIntermediatePath, pushMove, pushNewDirectory } from './pushLocation';
 import { pushStreamedFile } from './pushStreamedFile';
-import { findOccupant, type PushResult } from './targetPaths';
+import { findBlockingRecord, type PushResult } from './targetPaths';
 
 /** Each one can hold a chunk of several megabytes in memory. */
 const MAX_STREAMED_UPLOADS = 2;
@@ -26,8 +27,8 @@ export async function pushChanges(
 
   while (records.length > 0) {
     const blockedRecords = await pushRound(context, records);
-    const isStalled = blockedRecords.length === records.length;
-    if (isStalled && !(await breakDeadlock(context, blockedRecords))) return;
+    const hasNoProgress = blockedRecords.length === records.length;
+    if (hasNoProgress && !(await breakDeadlock(context, blockedRecords))) return;
     records = blockedRecords.filter((record) => !failures.hasFailed(record));
   }
 }
@@ -51,16 +52,16 @@ async function pushRound(context: SyncContext, records: readonly SyncRecord[]) {
     .sort((left, right) => (right.sourcePath?.length ?? 0) - (left.sourcePath?.length ?? 0));
 
   // A directory operation changes the source paths of other records, so it runs alone.
-  await runTasks(context, directories, tryRecord, 1);
-  await runTasks(context, otherFiles, tryRecord);
+  await runConcurrentTasks(context, directories, tryRecord, 1);
+  await runConcurrentTasks(context, otherFiles, tryRecord);
   // These run apart from moves, because a copy reads its original at the source.
-  await runTasks(
+  await runConcurrentTasks(
     context,
     streamedFiles,
     tryRecord,
     Math.min(context.source.maxConcurrency, MAX_STREAMED_UPLOADS),
   );
-  await runTasks(context, deletedDirectories, tryRecord, 1);
+  await runConcurrentTasks(context, deletedDirectories, tryRecord, 1);
   return blockedRecords;
 }
 
@@ -84,10 +85,10 @@ function pushDirtyEntry(context: SyncContext, record: SyncRecord): Promise<PushR
 async function breakDeadlock(context: SyncContext, blockedRecords: readonly SyncRecord[]) {
   const blockedIds = new Set(blockedRecords.map(({ id }) => id));
   for (const record of blockedRecords) {
-    const occupant = await findOccupant(context.database, record);
-    if (!occupant || !blockedIds.has(occupant.id)) continue;
-    await isolateFailure(context, occupant, 'upload', () =>
-      moveToIntermediatePath(context, occupant),
+    const blockingRecord = await findBlockingRecord(context.database, record);
+    if (!blockingRecord || !blockedIds.has(blockingRecord.id)) continue;
+    await isolateFailure(context, blockingRecord, 'upload', () =>
+      moveToIntermediatePath(context, blockingRecord),
     );
     return true;
   }

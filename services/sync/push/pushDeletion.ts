@@ -1,5 +1,5 @@
 import { areBytesEqual, hasBytePrefix } from '@/services/files/bytes';
-import { getDescendantCondition } from '@/services/files/entryTable';
+import { getDescendantCondition } from '@/services/files/pathConditions';
 import { getBaseName, isHiddenPath, TRASH_DIRECTORY_PATH } from '@/services/files/paths';
 import { SourceError } from '@/services/sources/sourceError';
 
@@ -22,7 +22,7 @@ export async function pushDeletion(context: SyncContext, record: SyncRecord): Pr
   const sourcePath = requireSourcePath(record);
   const dependents = await selectRecords(
     database,
-    `${getDescendantCondition('source_path')} OR copied_record_id = ?2 LIMIT 1`,
+    `${getDescendantCondition('source_path', '?1')} OR copied_record_id = ?2 LIMIT 1`,
     [sourcePath, record.id],
   );
   if (dependents.length > 0) return 'blocked';

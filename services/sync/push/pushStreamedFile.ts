@@ -1,14 +1,15 @@
 import type { SandboxPath } from '@/platform/sandbox';
 import { insertContents } from '@/services/files/entryTable';
+import { requireSandboxFile } from '@/services/files/sandboxFiles';
 import { isStoredInDatabase } from '@/services/files/storagePolicy';
-import { findAvailablePath, getNumberedPath } from '@/services/files/uniquePaths';
+import { findNumberedPath } from '@/services/files/uniquePaths';
 import { SourceError } from '@/services/sources/sourceError';
 import type { SourceEntry } from '@/services/sources/vaultSource';
 
 import { detachRecords, markClean, setSourceVersion } from '../recordUpdates';
 import type { SyncContext } from '../syncContext';
 import { getRecord, isStreamedUpload, type SyncRecord } from '../syncRecords';
-import { compareStagedFile, requireSandboxFile } from './stagedFiles';
+import { compareStagedFile } from './stagedFiles';
 import { type PushResult, reserveSourcePath } from './targetPaths';
 
 interface Upload {
@@ -76,7 +77,7 @@ async function renameLocalFile({ files }: SyncContext, recordId: number) {
     const { entryId, path } = (await getRecord(transaction, recordId)) ?? {};
     if (!entryId || !path) return;
     await detachRecords(transaction, [recordId]);
-    const newPath = await findAvailablePath(tree, (ordinal) => getNumberedPath(path, ordinal));
+    const newPath = await findNumberedPath(tree, path);
     await tree.moveEntry(entryId, newPath);
   });
 }

@@ -1,16 +1,11 @@
 import type { Sandbox, SandboxFile, SandboxPath } from '@/platform/sandbox';
 import { areBytesEqual } from '@/services/files/bytes';
+import { requireSandboxFile } from '@/services/files/sandboxFiles';
 import type { SourceEntry } from '@/services/sources/vaultSource';
 
 import type { SyncContext } from '../syncContext';
 
 const COMPARISON_CHUNK_BYTES = 256 * 1024;
-
-export async function requireSandboxFile(sandbox: Sandbox, path: SandboxPath) {
-  const file = await sandbox.getFile(path);
-  if (!file) throw new Error(`Sandbox file "${path}" does not exist`);
-  return file;
-}
 
 async function isFilePrefix(sandbox: Sandbox, prefix: SandboxFile, path: SandboxPath) {
   for (let offset = 0; offset < prefix.sizeBytes; offset += COMPARISON_CHUNK_BYTES) {

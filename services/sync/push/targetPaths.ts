@@ -29,16 +29,16 @@ async function findTargetPath(executor: SqlExecutor, record: SyncRecord): Promis
   return parent?.sourcePath && !parent.isDirty ? joinPath(parent.sourcePath, name) : null;
 }
 
-/** The entry that still has the target path of `record` at the source, but is about to leave. */
-export async function findOccupant(executor: SqlExecutor, record: SyncRecord) {
+/** The record that has the target path of `record` until its own move or deletion is sent. */
+export async function findBlockingRecord(executor: SqlExecutor, record: SyncRecord) {
   const targetPath = await findTargetPath(executor, record);
   if (targetPath === null) return null;
-  const [occupant] = await selectRecords(
+  const [blockingRecord] = await selectRecords(
     executor,
     'is_pending AND source_path_key = ? AND records.id != ? AND (is_moved OR path IS NULL)',
     [getPathKey(targetPath), record.id],
   );
-  return occupant ?? null;
+  return blockingRecord ?? null;
 }
 
 /** The target path of `record`, or null while another pending change blocks it. */
@@ -46,7 +46,7 @@ export async function findReadyTargetPath(executor: SqlExecutor, record: SyncRec
   const targetPath = await findTargetPath(executor, record);
   if (targetPath === null || targetPath === record.sourcePath) return targetPath;
   if (record.sourcePath !== null && isDescendantPath(targetPath, record.sourcePath)) return null;
-  return (await findOccupant(executor, record)) ? null : targetPath;
+  return (await findBlockingRecord(executor, record)) ? null : targetPath;
 }
 
 /** Stores where the source has the entry. A move stays pending if the user has moved it again. */

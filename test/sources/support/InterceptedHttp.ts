@@ -13,7 +13,7 @@ type Interceptor = (
   forward: Transport,
 ) => HttpResponse | Promise<HttpResponse>;
 
-/** Sits between a source and its server, to record requests and to imitate other servers. */
+/** Intercepts the requests of a source, to record them and to simulate other servers. */
 export class InterceptedHttp {
   readonly requests: HttpRequest[] = [];
   private rules: { matchesRequest: RequestMatcher; interceptor: Interceptor }[] = [];

@@ -1,3 +1,5 @@
+import { waitForTimeout } from './waitForTimeout';
+
 const SLICE_DURATION_MS = 12;
 
 /** Lets a long computation share the JS thread with the interface. */
@@ -6,7 +8,7 @@ export class TimeSlice {
 
   async yieldIfExpired(): Promise<void> {
     if (performance.now() - this.startTime < SLICE_DURATION_MS) return;
-    await new Promise((resolve) => setTimeout(resolve, 0));
+    await waitForTimeout(0);
     this.startTime = performance.now();
   }
 }

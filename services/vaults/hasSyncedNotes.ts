@@ -1,5 +1,5 @@
 import type { SqlExecutor } from '@/platform/sqlite';
-import { VISIBLE_NOTE_CONDITION } from '@/services/browsing/schema';
+import { VISIBLE_NOTE_CONDITION } from '@/services/files/pathConditions';
 import { isPathError } from '@/services/sources/sourceError';
 import type { VaultSource } from '@/services/sources/vaultSource';
 import { requireSourcePath, selectRecords } from '@/services/sync/syncRecords';

@@ -1,7 +1,7 @@
 const TOKEN_PATTERN = /<\d+>/g;
 
 /** Every saved text has a unique token. Only a user who has seen a token can discard it. */
-export class TextLedger {
+export class SavedTextTracker {
   private readonly expectedTokens = new Set<string>();
   private tokenCount = 0;
 
