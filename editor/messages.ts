@@ -2,6 +2,8 @@
  * The protocol between the app (the host) and the editor page. Each message is one JSON string.
  * Positions are UTF-16 offsets into the editor text, which has LF line endings and no BOM.
  */
+import type { ChangeSet } from '@codemirror/state';
+
 import type { TextRange } from '@/services/markdown/textRange';
 
 export type { TextRange };
@@ -9,6 +11,14 @@ export type { TextRange };
 /** The changes of one set are sorted, do not overlap, and all refer to the text before the set. */
 export interface TextChange extends TextRange {
   insert: string;
+}
+
+export function listTextChanges(changes: ChangeSet): TextChange[] {
+  const textChanges: TextChange[] = [];
+  changes.iterChanges((from, to, _newFrom, _newTo, inserted) => {
+    textChanges.push({ from, to, insert: inserted.toString() });
+  });
+  return textChanges;
 }
 
 export type EditorColorName =
@@ -214,3 +224,5 @@ export type PageMessage =
   | { type: 'taskToggled' }
   /** Command with a key that the host handles. The page handles B, I and K itself. */
   | { type: 'shortcut'; key: 'f' | 'n' | 'o' };
+
+export type PageMessageOfType<Type> = Extract<PageMessage, { type: Type }>;

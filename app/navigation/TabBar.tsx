@@ -5,7 +5,6 @@ import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useDerivedValue, withTiming } from 'react-native-reanimated';
 
 import { FloatingBar } from '@/components/ui/FloatingBar';
@@ -16,21 +15,17 @@ import { radii } from '@/constants/spacing';
 import { durationsMs } from '@/constants/theme';
 import { BAR_MAX_FONT_SCALE } from '@/constants/typography';
 import type { TabParams } from '@/hooks/navigation/useAppNavigation';
+import { useIsSoftwareKeyboardVisible } from '@/hooks/useIsSoftwareKeyboardVisible';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { useTabBarStore } from '@/store/useTabBarStore';
 
 const TAB_ICONS = { Files: Folder, Search, Recent: Clock, Settings };
 
-/** A hardware keyboard reports only the height of its shortcut bar, which is less than this. */
-const MIN_SOFTWARE_KEYBOARD_HEIGHT = 120;
-
 export function TabBar({ state, navigation }: BottomTabBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const isHidden = useTabBarStore((tabBar) => tabBar.isHidden);
-  const isUnderKeyboard = useKeyboardState(
-    ({ isVisible, height }) => isVisible && height >= MIN_SOFTWARE_KEYBOARD_HEIGHT,
-  );
+  const isUnderKeyboard = useIsSoftwareKeyboardVisible();
 
   const selectedIndex = state.index;
   const tabWidthPercent = 100 / state.routes.length;

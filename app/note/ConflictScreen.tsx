@@ -52,8 +52,8 @@ export function ConflictScreen({ route, navigation }: RootScreenProps<'Conflict'
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const { entryId } = route.params;
-  const resolving = useResolveConflict(navigation.goBack);
-  const isBusy = resolving.isPending || resolving.isSuccess;
+  const conflictResolution = useResolveConflict(navigation.goBack);
+  const isBusy = conflictResolution.isPending || conflictResolution.isSuccess;
   // Disabled once resolved, so that the comparison stays on screen during the exit animation.
   const {
     data: comparison,
@@ -87,7 +87,9 @@ export function ConflictScreen({ route, navigation }: RootScreenProps<'Conflict'
           <Comparison
             comparison={comparison}
             isBusy={isBusy}
-            onChoose={(resolution) => resolving.mutate({ conflict: comparison, resolution })}
+            onChoose={(resolution) =>
+              conflictResolution.mutate({ conflict: comparison, resolution })
+            }
           />
         )}
       </View>

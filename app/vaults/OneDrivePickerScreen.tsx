@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { getRowPosition } from '@/components/ui/CardRow';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { ListRow } from '@/components/ui/ListRow';
@@ -53,8 +54,7 @@ export function OneDrivePickerScreen({ route }: RootScreenProps<'OneDrivePicker'
         ListEmptyComponent={renderEmptyList()}
         renderItem={({ item, index }) => (
           <ListRow
-            isFirst={index === 0}
-            isLast={index === directories.length - 1}
+            {...getRowPosition(index, directories.length)}
             hasChevron
             icon={FolderIcon}
             iconTone="accent"

@@ -8,8 +8,8 @@ import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import { iconSizes, layout, radii, spacing } from '@/constants/spacing';
 import { createThemedStyles } from '@/hooks/useTheme';
+import type { DiffRow, DiffSide } from '@/services/conflicts/diffRows';
 import { truncateEnd } from '@/services/markdown/plainText';
-import type { DiffRow, DiffSide } from '@/services/notes/diffRows';
 
 /** iOS draws nothing for a text view beyond the maximum texture height. */
 const MAX_SHOWN_LINE_LENGTH = 5000;

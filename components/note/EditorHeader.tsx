@@ -30,7 +30,7 @@ function getStatusKey({ entry, saveStatus, isDeleted }: NoteState) {
 
 interface EditorHeaderProps {
   editor: EditorConnection;
-  recording: NoteRecording;
+  noteRecording: NoteRecording;
   leading: ReactNode;
   isActive: boolean;
   isSourceMode: boolean;
@@ -40,7 +40,7 @@ interface EditorHeaderProps {
 /** The header of an open note, with the find bar and the sheets that its buttons open. */
 export function EditorHeader({
   editor,
-  recording,
+  noteRecording,
   leading,
   isActive,
   isSourceMode,
@@ -115,7 +115,7 @@ export function EditorHeader({
       <OutlineSheet editor={editor} isVisible={panel === 'outline'} onClose={closePanel} />
       <NoteMenuSheet
         session={editor.session}
-        recording={recording}
+        noteRecording={noteRecording}
         isSourceMode={isSourceMode}
         isVisible={panel === 'menu'}
         onClose={closePanel}

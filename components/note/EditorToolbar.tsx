@@ -16,10 +16,10 @@ import { ToolbarScrollView } from './ToolbarScrollView';
 
 interface EditorToolbarProps {
   editor: EditorConnection;
-  recording: NoteRecording;
+  noteRecording: NoteRecording;
 }
 
-export function EditorToolbar({ editor, recording }: EditorToolbarProps) {
+export function EditorToolbar({ editor, noteRecording }: EditorToolbarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insertAttachment = useInsertAttachment(editor);
@@ -48,9 +48,9 @@ export function EditorToolbar({ editor, recording }: EditorToolbarProps) {
       <ToolbarButton
         icon={Mic}
         color="accent"
-        label={t(recording.isRecording ? 'note.toolbar.stopRecording' : 'note.toolbar.record')}
-        isSelected={recording.isRecording}
-        onPress={recording.toggleRecording}
+        label={t(noteRecording.isRecording ? 'note.toolbar.stopRecording' : 'note.toolbar.record')}
+        isSelected={noteRecording.isRecording}
+        onPress={noteRecording.toggleRecording}
       />
       <ToolbarButton
         icon={KeyboardOff}

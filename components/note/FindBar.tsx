@@ -21,7 +21,7 @@ import { MAX_QUERY_LENGTH } from '@/services/search/searchQuery';
 import { NoteColumn } from './NoteColumn';
 import { ToolbarButton } from './ToolbarButton';
 
-const LITERAL_INPUT_PROPS = {
+const VERBATIM_INPUT_PROPS = {
   autoCapitalize: 'none',
   autoCorrect: false,
   submitBehavior: 'submit',
@@ -41,7 +41,7 @@ function ReplaceRow({ isDisabled, onReplace }: ReplaceRowProps) {
   return (
     <View style={styles.replaceRow}>
       <InputBox
-        {...LITERAL_INPUT_PROPS}
+        {...VERBATIM_INPUT_PROPS}
         aria-label={t('note.find.replacement')}
         placeholder={t('note.find.replacement')}
         onChangeText={setReplacement}
@@ -84,7 +84,7 @@ export function FindBar({ editor, isActive, onClose }: FindBarProps) {
       <NoteColumn style={styles.column}>
         <View style={styles.findRow}>
           <InputBox
-            {...LITERAL_INPUT_PROPS}
+            {...VERBATIM_INPUT_PROPS}
             ref={inputRef}
             autoFocus
             role="searchbox"

@@ -1,10 +1,10 @@
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Sheet } from '@/components/ui/Sheet';
 import { SheetButtons } from '@/components/ui/SheetButtons';
 import { Text } from '@/components/ui/Text';
 import type { LinkPrompt } from '@/hooks/note/useLinkActions';
+import { useDeferredCall } from '@/hooks/useDeferredCall';
 import { getNoteTitle } from '@/services/files/paths';
 import { truncateEnd } from '@/services/markdown/plainText';
 
@@ -19,7 +19,7 @@ interface LinkPromptSheetProps {
 
 export function LinkPromptSheet({ prompt, onConfirm, onClose }: LinkPromptSheetProps) {
   const { t } = useTranslation();
-  const confirmedPromptRef = useRef<LinkPrompt>(null);
+  const { deferCall, runDeferredCall } = useDeferredCall(onConfirm);
   const { title, message, confirmLabel } =
     prompt?.kind === 'createNote'
       ? {
@@ -34,13 +34,8 @@ export function LinkPromptSheet({ prompt, onConfirm, onClose }: LinkPromptSheetP
         };
 
   function handleConfirm(): void {
-    confirmedPromptRef.current = prompt;
+    if (prompt) deferCall(prompt);
     onClose();
-  }
-
-  function handleDismissed(): void {
-    if (confirmedPromptRef.current) onConfirm(confirmedPromptRef.current);
-    confirmedPromptRef.current = null;
   }
 
   return (
@@ -51,7 +46,7 @@ export function LinkPromptSheet({ prompt, onConfirm, onClose }: LinkPromptSheetP
         <SheetButtons confirmLabel={confirmLabel} onConfirm={handleConfirm} onCancel={onClose} />
       }
       onClose={onClose}
-      onDismissed={handleDismissed}
+      onDismissed={runDeferredCall}
     >
       <Text variant="bodySmall" color="textSecondary">
         {message}

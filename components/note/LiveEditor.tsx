@@ -15,17 +15,17 @@ import { SuggestionPanel } from './SuggestionPanel';
 
 interface LiveEditorProps {
   editor: EditorConnection;
-  recording: NoteRecording;
+  noteRecording: NoteRecording;
   isActive: boolean;
 }
 
 /** The formatted text, with the native views that answer its requests. */
-export function LiveEditor({ editor, recording, isActive }: LiveEditorProps) {
+export function LiveEditor({ editor, noteRecording, isActive }: LiveEditorProps) {
   const { haptics } = useAppServices().platform;
   const suggestionQuery = useStore(editor.store, (state) => state.suggestionQuery);
-  const { prompt, confirmPrompt, closePrompt } = useLinkActions(editor, recording.playAudio);
-  useLinkedContent(editor, { isActive, recordings: recording.recordings });
-  usePageStamps(editor, recording);
+  const { prompt, confirmPrompt, closePrompt } = useLinkActions(editor, noteRecording.playAudio);
+  useLinkedContent(editor, { isActive, recordings: noteRecording.recordings });
+  usePageStamps(editor, noteRecording);
   usePageMessage(editor, 'taskToggled', () => haptics.playSelection());
 
   return (

@@ -1,5 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
@@ -8,30 +7,26 @@ import { spacing } from '@/constants/spacing';
 import { useFloatingBarOffset } from '@/hooks/navigation/useTabBar';
 import type { NoteRecording } from '@/hooks/recording/useNoteRecording';
 import { useIsCompactHeight } from '@/hooks/useIsCompactHeight';
+import { useIsSoftwareKeyboardVisible } from '@/hooks/useIsSoftwareKeyboardVisible';
 import type { EditorConnection } from '@/services/notes/editorConnection';
 
 import { BacklinksPanel } from './BacklinksPanel';
 import { EditorToolbar } from './EditorToolbar';
 import { KeyboardSpacer } from './KeyboardSpacer';
 
-/** With a hardware keyboard, iPadOS reports its lower shortcut bar as the keyboard. */
-const MIN_SOFTWARE_KEYBOARD_HEIGHT = 120;
-
 interface NoteFooterProps {
   editor: EditorConnection;
-  recording: NoteRecording;
+  noteRecording: NoteRecording;
 }
 
 /** Backlinks and the player while reading, and the toolbar on top of the keyboard while typing. */
-export function NoteFooter({ editor, recording }: NoteFooterProps) {
+export function NoteFooter({ editor, noteRecording }: NoteFooterProps) {
   const { bottom: bottomInset } = useSafeAreaInsets();
   const floatingBarOffset = useFloatingBarOffset();
   const entryId = useStore(editor.session.store, ({ entry }) => entry.id);
   const isTyping = useStore(editor.store, ({ status }) => status.isFocused);
-  const isKeyboardOpen = useKeyboardState(
-    ({ isVisible, height }) => isVisible && height >= MIN_SOFTWARE_KEYBOARD_HEIGHT,
-  );
-  const isCompactWithPlayer = useIsCompactHeight() && recording.recordingCount > 0;
+  const isKeyboardOpen = useIsSoftwareKeyboardVisible();
+  const isCompactWithPlayer = useIsCompactHeight() && noteRecording.recordingCount > 0;
 
   return (
     <>
@@ -40,8 +35,8 @@ export function NoteFooter({ editor, recording }: NoteFooterProps) {
         isHidden={isTyping || isKeyboardOpen || isCompactWithPlayer}
       />
       <View style={styles.bars}>
-        {!isKeyboardOpen && <NotePlayer recording={recording} />}
-        {isTyping && <EditorToolbar editor={editor} recording={recording} />}
+        {!isKeyboardOpen && <NotePlayer noteRecording={noteRecording} />}
+        {isTyping && <EditorToolbar editor={editor} noteRecording={noteRecording} />}
       </View>
       <KeyboardSpacer
         minHeight={isTyping ? bottomInset : floatingBarOffset}

@@ -25,14 +25,14 @@ import { updateSettings } from '@/store/useSettingsStore';
 
 interface NoteMenuSheetProps extends SheetControlProps {
   session: NoteSession;
-  recording: NoteRecording;
+  noteRecording: NoteRecording;
   isSourceMode: boolean;
   onTrashed(): void;
 }
 
 export function NoteMenuSheet({
   session,
-  recording,
+  noteRecording,
   isSourceMode,
   onTrashed,
   ...sheetProps
@@ -52,15 +52,15 @@ export function NoteMenuSheet({
   }
 
   const actions: (SheetAction | false)[] = [
-    !recording.isRecording && {
+    !noteRecording.isRecording && {
       icon: Mic,
       label: t('note.menu.record'),
-      onPress: recording.toggleRecording,
+      onPress: noteRecording.toggleRecording,
     },
-    recording.recordingCount > 0 && {
+    noteRecording.recordingCount > 0 && {
       icon: AudioLines,
       label: t('note.menu.recordings'),
-      onPress: recording.openRecordings,
+      onPress: noteRecording.openRecordings,
     },
     {
       icon: isPinned ? PinOff : Pin,

@@ -32,7 +32,7 @@ interface NoteViewProps {
 
 function OpenNote({ session, target, ...viewProps }: NoteViewProps & { session: NoteSession }) {
   const editor = useEditorConnection(session);
-  const recording = useNoteRecording(session, target.playback);
+  const noteRecording = useNoteRecording(session, target.playback);
   const prefersSourceMode = useSettingsStore((settings) => settings.isSourceMode);
   const isSourceMode = prefersSourceMode && session.document.length <= MAX_PLAIN_TEXT_LENGTH;
   useInitialTarget(editor, target);
@@ -41,7 +41,7 @@ function OpenNote({ session, target, ...viewProps }: NoteViewProps & { session: 
     <>
       <EditorHeader
         editor={editor}
-        recording={recording}
+        noteRecording={noteRecording}
         isSourceMode={isSourceMode}
         {...viewProps}
       />
@@ -50,10 +50,10 @@ function OpenNote({ session, target, ...viewProps }: NoteViewProps & { session: 
       {isSourceMode ? (
         <SourceEditor session={session} autoFocus={target.startEditing} />
       ) : (
-        <LiveEditor editor={editor} recording={recording} isActive={viewProps.isActive} />
+        <LiveEditor editor={editor} noteRecording={noteRecording} isActive={viewProps.isActive} />
       )}
-      <NoteFooter editor={editor} recording={recording} />
-      <RecordingSheets recording={recording} />
+      <NoteFooter editor={editor} noteRecording={noteRecording} />
+      <RecordingSheets noteRecording={noteRecording} />
     </>
   );
 }

@@ -26,16 +26,19 @@ export function SourceEditor({
   const fontSize = useSettingsStore((settings) => settings.editorFontSize);
   const isReadOnly = useStore(session.store, ({ entry }) => isTrashedPath(entry.path));
   // The input is uncontrolled, because setting its value interrupts Korean composition.
-  const [initial, setInitial] = useState(() => ({ key: 0, text: session.document.toString() }));
-  const inputTextRef = useRef(initial.text);
+  const [initialInput, setInitialInput] = useState(() => ({
+    key: 0,
+    text: session.document.toString(),
+  }));
+  const inputTextRef = useRef(initialInput.text);
 
   useEffect(() => {
-    inputTextRef.current = initial.text;
+    inputTextRef.current = initialInput.text;
     return session.addChangeListener(({ document }) => {
       const text = document.toString();
-      if (text !== inputTextRef.current) setInitial(({ key }) => ({ key: key + 1, text }));
+      if (text !== inputTextRef.current) setInitialInput(({ key }) => ({ key: key + 1, text }));
     });
-  }, [session, initial]);
+  }, [session, initialInput]);
 
   function handleChangeText(text: string): void {
     const previousText = inputTextRef.current;
@@ -45,12 +48,12 @@ export function SourceEditor({
 
   return (
     <TextInput
-      key={initial.key}
+      key={initialInput.key}
       multiline
       aria-label={t('note.sourceLabel')}
-      autoFocus={autoFocus && initial.key === 0}
+      autoFocus={autoFocus && initialInput.key === 0}
       readOnly={isReadOnly}
-      defaultValue={initial.text}
+      defaultValue={initialInput.text}
       placeholder={t('note.placeholder')}
       placeholderTextColor={colors.textTertiary}
       selectionColor={colors.accent}

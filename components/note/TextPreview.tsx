@@ -6,8 +6,8 @@ import { Card } from '@/components/ui/Card';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { VirtualList } from '@/components/ui/VirtualList';
 import { spacing } from '@/constants/spacing';
+import { type DiffSide, listDiffRows } from '@/services/conflicts/diffRows';
 import type { DiffBlock } from '@/services/conflicts/lineDiff';
-import { type DiffSide, listDiffRows } from '@/services/notes/diffRows';
 
 import { DiffRowView } from './DiffRowView';
 import { MarkdownPreview } from './MarkdownPreview';

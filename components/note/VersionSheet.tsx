@@ -8,7 +8,8 @@ import { IconButton } from '@/components/ui/IconButton';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
-import { useRestoreVersion, useVersionPreview } from '@/hooks/note/useVersionPreview';
+import { useRestoreVersion } from '@/hooks/note/useRestoreVersion';
+import { useVersionPreview } from '@/hooks/note/useVersionPreview';
 import type { VaultEntry } from '@/services/files/fileStore';
 import type { NoteVersion } from '@/services/history/versionHistory';
 

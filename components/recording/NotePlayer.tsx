@@ -9,7 +9,7 @@ import type { NoteRecording } from '@/hooks/recording/useNoteRecording';
 import { PlayerControls } from './PlayerControls';
 
 /** The player under a note. Absent when the note has no recording, and during any recording. */
-export function NotePlayer({ recording: noteRecording }: { recording: NoteRecording }) {
+export function NotePlayer({ noteRecording }: { noteRecording: NoteRecording }) {
   const { t } = useTranslation();
   const { selectedRecording, isSeekable, openTranscript } = noteRecording;
   if (!selectedRecording || !isSeekable) return null;

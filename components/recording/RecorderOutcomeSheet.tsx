@@ -32,15 +32,15 @@ export function RecorderOutcomeSheet() {
   const { platform, recorder } = useAppServices();
   const isLargeText = useIsLargeText();
   const outcome = useStore(recorder.store, (state) => state.outcome);
-  const isRoutine = outcome === 'saved' || outcome === 'empty';
-  const problem = isRoutine ? null : outcome;
+  const isToastOutcome = outcome === 'saved' || outcome === 'empty';
+  const problem = isToastOutcome ? null : outcome;
   const closeSheet = () => recorder.clearOutcome();
 
   useEffect(() => {
-    if (!isRoutine) return;
+    if (!isToastOutcome) return;
     showToast({ message: t(`recording.${outcome}`) });
     recorder.clearOutcome();
-  }, [isRoutine, outcome, recorder, t]);
+  }, [isToastOutcome, outcome, recorder, t]);
 
   function openSettings() {
     closeSheet();

@@ -3,7 +3,7 @@ import type { NoteRecording } from '@/hooks/recording/useNoteRecording';
 import { RecordingListSheet } from './RecordingListSheet';
 import { TranscriptSheet } from './TranscriptSheet';
 
-export function RecordingSheets({ recording: noteRecording }: { recording: NoteRecording }) {
+export function RecordingSheets({ noteRecording }: { noteRecording: NoteRecording }) {
   const { selectedRecording } = noteRecording;
   return (
     <>

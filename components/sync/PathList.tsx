@@ -2,6 +2,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { getRowPosition } from '@/components/ui/CardRow';
 import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
@@ -33,8 +34,7 @@ export function PathList<Item extends { path: string }>({
       {visibleItems.map((item, index) => (
         <ListRow
           key={index}
-          isFirst={index === 0}
-          isLast={index === visibleItems.length - 1}
+          {...getRowPosition(index, visibleItems.length)}
           icon={FileText}
           title={getNoteTitle(item.path)}
           subtitle={formatDirectoryPath(getParentPath(item.path)) || undefined}

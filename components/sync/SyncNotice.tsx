@@ -9,6 +9,7 @@ import { useConflictList } from '@/hooks/sync/useConflictList';
 import { useSyncProblem } from '@/hooks/sync/useSyncProblem';
 import { useSyncValue } from '@/hooks/sync/useSyncStatus';
 import { useVault } from '@/hooks/vaults/useVault';
+import { isSyncRunning } from '@/services/sync/syncStatus';
 
 import { CONDITION_STYLES } from './conditionStyles';
 import { SyncStatusSheet } from './SyncStatusSheet';
@@ -17,7 +18,7 @@ import { SyncStatusSheet } from './SyncStatusSheet';
 function useRetainedProblem(showDetails: () => void) {
   const vault = useVault();
   const problem = useSyncProblem(showDetails);
-  const isRunning = useSyncValue(vault, ({ state }) => state === 'syncing' || state === 'indexing');
+  const isRunning = useSyncValue(vault, isSyncRunning);
   const hasProgress = useSyncValue(vault, ({ progress }) => Boolean(progress?.completedCount));
   const [lastProblem, setLastProblem] = useState(problem);
 

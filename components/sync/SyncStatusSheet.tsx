@@ -2,7 +2,6 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import GitCompare from 'lucide-react-native/icons/git-compare';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
@@ -11,9 +10,11 @@ import { TextButton } from '@/components/ui/TextButton';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useConflictList } from '@/hooks/sync/useConflictList';
 import { useSyncValue } from '@/hooks/sync/useSyncStatus';
+import { useDeferredCall } from '@/hooks/useDeferredCall';
 import { useReconnectVault } from '@/hooks/vaults/useReconnectVault';
 import { useVault, useVaultRecord } from '@/hooks/vaults/useVault';
 import { useVaultQuery } from '@/hooks/vaults/useVaultQuery';
+import { isSyncRunning } from '@/services/sync/syncStatus';
 
 import { MassDeletionSheet } from './MassDeletionSheet';
 import { PathList } from './PathList';
@@ -26,16 +27,11 @@ export function SyncStatusSheet({ isVisible, onClose }: SheetControlProps) {
   const state = useSyncValue(vault, (status) => status.state);
   const massDeletion = useSyncValue(vault, (status) => status.massDeletion);
   const { reconnectVault } = useReconnectVault(record);
-  const isReconnectRequestedRef = useRef(false);
+  const { deferCall, runDeferredCall } = useDeferredCall(reconnectVault);
 
   function requestReconnect() {
-    isReconnectRequestedRef.current = true;
+    deferCall();
     onClose();
-  }
-
-  function handleDismissed() {
-    if (isReconnectRequestedRef.current) reconnectVault();
-    isReconnectRequestedRef.current = false;
   }
 
   const footer =
@@ -46,7 +42,7 @@ export function SyncStatusSheet({ isVisible, onClose }: SheetControlProps) {
         label={t('sync.syncNow')}
         icon={RefreshCw}
         variant="tinted"
-        isBusy={state === 'syncing' || state === 'indexing'}
+        isBusy={isSyncRunning({ state })}
         onPress={() => void vault.sync.syncNow()}
       />
     );
@@ -59,7 +55,7 @@ export function SyncStatusSheet({ isVisible, onClose }: SheetControlProps) {
         subtitle={`${record.name} · ${t(`vaults.source.${record.source}`)}`}
         footer={footer}
         onClose={onClose}
-        onDismissed={handleDismissed}
+        onDismissed={runDeferredCall}
       >
         <SyncDetails onNavigate={onClose} />
       </Sheet>

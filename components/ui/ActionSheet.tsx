@@ -1,5 +1,6 @@
-import { useRef } from 'react';
 import { View } from 'react-native';
+
+import { useDeferredCall } from '@/hooks/useDeferredCall';
 
 import { MenuRow, type MenuItem } from './MenuRow';
 import { Sheet, type SheetControlProps } from './Sheet';
@@ -17,21 +18,15 @@ interface ActionSheetProps extends SheetControlProps {
 
 /** Must stay mounted while it closes, or the chosen action never runs. */
 export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps) {
-  const chosenActionRef = useRef<SheetAction>(null);
+  const { deferCall, runDeferredCall } = useDeferredCall((action: SheetAction) => action.onPress());
 
   function chooseAction(action: SheetAction) {
-    chosenActionRef.current = action;
+    deferCall(action);
     sheetProps.onClose();
   }
 
-  function runChosenAction() {
-    const action = chosenActionRef.current;
-    chosenActionRef.current = null;
-    action?.onPress();
-  }
-
   return (
-    <Sheet {...sheetProps} onDismissed={runChosenAction}>
+    <Sheet {...sheetProps} onDismissed={runDeferredCall}>
       <View>
         {actions.map((action) => (
           <MenuRow key={action.label} {...action} onPress={() => chooseAction(action)} />

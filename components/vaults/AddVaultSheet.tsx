@@ -1,8 +1,8 @@
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChoiceCard } from '@/components/ui/ChoiceCard';
 import { Sheet, type SheetControlProps } from '@/components/ui/Sheet';
+import { useDeferredCall } from '@/hooks/useDeferredCall';
 import { useAddVault } from '@/hooks/vaults/useAddVault';
 import type { SourceType } from '@/services/vaults/vaultRegistry';
 
@@ -13,17 +13,11 @@ const SOURCE_TYPES: SourceType[] = ['onedrive', 'webdav', 'local'];
 export function AddVaultSheet({ isVisible, onClose }: SheetControlProps) {
   const { t } = useTranslation();
   const addVault = useAddVault();
-  const chosenSourceRef = useRef<SourceType>(null);
+  const { deferCall, runDeferredCall } = useDeferredCall(addVault);
 
   function chooseSource(source: SourceType) {
-    chosenSourceRef.current = source;
+    deferCall(source);
     onClose();
-  }
-
-  // iOS can present the sign-in browser or the Files picker only after the sheet has gone.
-  function startChosenFlow() {
-    if (chosenSourceRef.current) addVault(chosenSourceRef.current);
-    chosenSourceRef.current = null;
   }
 
   return (
@@ -32,7 +26,7 @@ export function AddVaultSheet({ isVisible, onClose }: SheetControlProps) {
       title={t('vaults.add.title')}
       subtitle={t('vaults.add.subtitle')}
       onClose={onClose}
-      onDismissed={startChosenFlow}
+      onDismissed={runDeferredCall}
     >
       {SOURCE_TYPES.map((source) => (
         <ChoiceCard

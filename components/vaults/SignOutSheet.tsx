@@ -15,7 +15,7 @@ export function SignOutSheet({ record, ...sheetProps }: VaultSheetProps) {
       title={actionLabel}
       message={t('vaults.signOut.message')}
       confirmLabel={actionLabel}
-      onConfirm={() => connector.forgetCredentials(record.id)}
+      onConfirm={() => connector.deleteCredentials(record.id)}
     />
   );
 }

@@ -8,7 +8,7 @@ import type { TextRange } from '@/editor/messages';
 import { applyUserEdit } from './commands';
 import { clearReveal, revealRange } from './reveal';
 
-const MATCH_LIMIT = 10_000;
+const MAX_MATCH_COUNT = 10_000;
 
 interface FindState {
   query: string;
@@ -45,7 +45,7 @@ const findField = StateField.define<FindState>({
     if (!value.query || !transaction.docChanged) return value;
     return {
       query: value.query,
-      matches: findMatches(transaction.newDoc, value.query, MATCH_LIMIT),
+      matches: findMatches(transaction.newDoc, value.query, MAX_MATCH_COUNT),
       anchor: transaction.changes.mapPos(value.anchor),
     };
   },
@@ -63,7 +63,7 @@ export function findText(view: EditorView, query: string): void {
   const previous = view.state.field(findField);
   if (!query && !previous.query) return;
   const anchor = previous.query ? previous.anchor : view.lineBlockAtHeight(-view.documentTop).from;
-  showMatch(view, { query, matches: findMatches(view.state.doc, query, MATCH_LIMIT), anchor });
+  showMatch(view, { query, matches: findMatches(view.state.doc, query, MAX_MATCH_COUNT), anchor });
 }
 
 export function stepMatch(view: EditorView, direction: 'next' | 'previous'): void {
@@ -103,7 +103,7 @@ const resultReporter = EditorView.updateListener.of(({ state, startState }) => {
     type: 'findResult',
     matchCount: findState.matches.length,
     matchIndex: getMatchIndex(findState),
-    isTruncated: findState.matches.length === MATCH_LIMIT,
+    isTruncated: findState.matches.length === MAX_MATCH_COUNT,
   });
 });
 

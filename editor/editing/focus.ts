@@ -12,7 +12,7 @@ const focusField = StateField.define({
 });
 
 // On iOS, the tap that opens the keyboard can leave CodeMirror's selection behind the native caret.
-const caretAdoption = EditorView.domEventObservers({
+const nativeCaretSync = EditorView.domEventObservers({
   click(_event, view) {
     const selection = window.getSelection();
     if (!view.hasFocus || view.composing || !selection?.isCollapsed) return;
@@ -26,7 +26,7 @@ const caretAdoption = EditorView.domEventObservers({
 /** Keeps focus in the state, because an unfocused note renders as if it had no selection. */
 export const focusTracking = [
   focusField,
-  caretAdoption,
+  nativeCaretSync,
   EditorView.updateListener.of(({ view }) => {
     if (view.hasFocus !== isFocused(view.state)) {
       view.dispatch({ effects: setFocus.of(view.hasFocus) });

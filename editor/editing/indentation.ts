@@ -4,11 +4,11 @@ import type { ChangeSpec, EditorState, Line, TransactionSpec } from '@codemirror
 import { changeLines } from './lineFormats';
 import { getItemNumber, listSelectedLines, parseLinePrefix, type LinePrefix } from './linePrefix';
 
-const SEARCH_LINE_LIMIT = 200;
+const MAX_SEARCHED_LINE_COUNT = 200;
 
 /** The prefixes of the lines with text above `line`, nearest first. */
 function listPrefixesAbove({ doc }: EditorState, line: Line): LinePrefix[] {
-  const texts = [...doc.iterLines(Math.max(1, line.number - SEARCH_LINE_LIMIT), line.number)];
+  const texts = [...doc.iterLines(Math.max(1, line.number - MAX_SEARCHED_LINE_COUNT), line.number)];
   return texts.filter(Boolean).reverse().map(parseLinePrefix);
 }
 

@@ -1,6 +1,6 @@
 import type { EditorState, TransactionSpec } from '@codemirror/state';
 
-import { parseLinkNode } from '@/editor/syntax/linkNodes';
+import { isWebUrl, parseLinkNode } from '@/editor/syntax/linkNodes';
 import { findNodeAtSelection } from '@/editor/syntax/syntaxWindow';
 
 import { wrapSelection } from './inlineFormats';
@@ -22,7 +22,7 @@ export function toggleLink(state: EditorState): TransactionSpec {
   if (from >= 2 && state.sliceDoc(from - 2, to + 2) === '[[]]') {
     return { changes: { from: from - 2, to: to + 2 } };
   }
-  if (/^https?:\/\/\S+$/.test(state.sliceDoc(from, to))) {
+  if (isWebUrl(state.sliceDoc(from, to))) {
     return { ...wrapSelection(state, '[](', ')'), selection: { anchor: from + 1 } };
   }
   return wrapSelection(state, '[[', ']]');

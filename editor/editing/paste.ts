@@ -1,7 +1,7 @@
 import type { EditorState } from '@codemirror/state';
 
 import { getBodyStart } from '@/editor/syntax/frontMatterRange';
-import { LINK_NODE_NAMES } from '@/editor/syntax/linkNodes';
+import { isWebUrl, LINK_NODE_NAMES } from '@/editor/syntax/linkNodes';
 import { findNodeAtSelection } from '@/editor/syntax/syntaxWindow';
 
 import { getItemNumber, parseLinePrefix } from './linePrefix';
@@ -17,7 +17,7 @@ export function adaptPastedText(text: string, state: EditorState): string {
   const prefix = parseLinePrefix(line.text);
   const contentFrom = line.from + prefix.length;
   const label = from >= contentFrom && to <= line.to ? state.sliceDoc(from, to) : '';
-  if (/^https?:\/\/\S+$/.test(text) && /^[^[\]]+$/.test(label)) return `[${label}](${text})`;
+  if (isWebUrl(text) && /^[^[\]]+$/.test(label)) return `[${label}](${text})`;
 
   const pasted = parseLinePrefix(text);
   // A pasted number is kept, because a date such as `2027. 1. 9.` starts like a numbered item.

@@ -64,7 +64,8 @@ export function insertTable(state: EditorState, line: Line): TransactionSpec {
   if (table) return insertRowBelow(state, table);
   // Obsidian renders a table only after a blank line.
   const previousLine = state.doc.lineAt(Math.max(0, line.from - 1));
-  const separator = line.length > 0 ? '\n\n' : previousLine.length > 0 ? '\n' : '';
+  const emptyLineSeparator = previousLine.length > 0 ? '\n' : '';
+  const separator = line.length > 0 ? '\n\n' : emptyLineSeparator;
   return {
     changes: { from: line.to, insert: separator + EMPTY_TABLE },
     selection: { anchor: line.to + separator.length + CELL_TEXT_OFFSET },

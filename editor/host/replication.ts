@@ -4,18 +4,17 @@ import {
   StateField,
   Transaction,
   type ChangeDesc,
-  type ChangeSet,
   type EditorState,
   type Extension,
 } from '@codemirror/state';
 import { EditorView } from '@codemirror/view';
 
-import type { TextChange } from '@/editor/messages';
+import { listTextChanges, type TextChange } from '@/editor/messages';
 
 import { postToHost } from './bridge';
 
 /** Far more change sets than can be in flight between the page and the host. */
-const RECENT_CHANGE_LIMIT = 200;
+const MAX_RECENT_CHANGE_COUNT = 200;
 
 interface DocumentVersion {
   documentId: string;
@@ -39,7 +38,9 @@ const changeLog = StateField.define<{ version: number; recentChanges: ChangeDesc
     if (!isNewVersion(transaction)) return log;
     return {
       version: log.version + 1,
-      recentChanges: [...log.recentChanges, transaction.changes.desc].slice(-RECENT_CHANGE_LIMIT),
+      recentChanges: [...log.recentChanges, transaction.changes.desc].slice(
+        -MAX_RECENT_CHANGE_COUNT,
+      ),
     };
   },
 });
@@ -53,14 +54,6 @@ export function listChangesSince(state: EditorState, version: number): ChangeDes
   const log = state.field(changeLog);
   const startIndex = log.recentChanges.length - (log.version - version);
   return startIndex < 0 || version > log.version ? null : log.recentChanges.slice(startIndex);
-}
-
-function listTextChanges(changeSet: ChangeSet): TextChange[] {
-  const changes: TextChange[] = [];
-  changeSet.iterChanges((from, to, _newFrom, _newTo, inserted) => {
-    changes.push({ from, to, insert: inserted.toString() });
-  });
-  return changes;
 }
 
 const changeReporter = EditorView.updateListener.of((update) => {

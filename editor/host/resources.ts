@@ -7,7 +7,7 @@ import type { EditorLink, EmbedContent } from '@/editor/messages';
 import { postToHost } from './bridge';
 
 /** Beyond this many characters of image data, images that are not in the DOM are dropped. */
-const IMAGE_CACHE_LENGTH = 48_000_000;
+const MAX_IMAGE_CACHE_LENGTH = 48_000_000;
 
 export interface LoadedImage {
   kind: 'image';
@@ -67,7 +67,7 @@ class ResourceLoader {
 
   /** CodeMirror calls this after it has changed the DOM. */
   docViewUpdate(): void {
-    this.view.requestMeasure({ key: this, read: () => this.requestMissing() });
+    this.view.requestMeasure({ key: this, read: () => this.requestMissingResources() });
   }
 
   /** Asks again for everything except images, which are large and rarely change. */
@@ -76,7 +76,7 @@ class ResourceLoader {
     for (const [key, embed] of this.view.state.field(resourceField).embeds) {
       if (embed.kind !== 'image') this.requestIdByEmbedKey.delete(key);
     }
-    this.requestMissing();
+    this.requestMissingResources();
   }
 
   receiveLinks(requestId: number, isResolved: boolean[]): void {
@@ -110,7 +110,7 @@ class ResourceLoader {
     return [...new Set(elements.flatMap((element) => element.getAttribute(attribute) ?? []))];
   }
 
-  private requestMissing(): void {
+  private requestMissingResources(): void {
     for (const key of this.listRenderedKeys('data-embed')) {
       if (this.requestIdByEmbedKey.has(key)) continue;
       this.requestIdByEmbedKey.set(key, ++lastRequestId);
@@ -133,7 +133,7 @@ class ResourceLoader {
     for (const [key, embed] of [...embeds].reverse()) {
       if (embed.kind !== 'image') continue;
       totalLength += embed.dataUri.length;
-      if (totalLength <= IMAGE_CACHE_LENGTH || renderedKeys.includes(key)) continue;
+      if (totalLength <= MAX_IMAGE_CACHE_LENGTH || renderedKeys.includes(key)) continue;
       embeds.delete(key);
       this.requestIdByEmbedKey.delete(key);
     }

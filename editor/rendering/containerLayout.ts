@@ -39,12 +39,12 @@ function indentLine(collector: DecorationCollector, line: Line, containers: Cont
   if (leadWidthRem === 0) return;
 
   // The last space stays outside the mark, so that typing starts in an ordinary text node.
-  const hasFreeSpace = !item && /. $/.test(lead) && containers.at(-1)?.kind !== 'code';
+  const hasTrailingSpace = !item && /. $/.test(lead) && containers.at(-1)?.kind !== 'code';
   collector.addMark(
-    { from: line.from, to: line.from + lead.length - Number(hasFreeSpace) },
+    { from: line.from, to: line.from + lead.length - Number(hasTrailingSpace) },
     {
       class: collector.isActive(line) ? 'lead markup' : 'lead',
-      style: `width: calc(${leadWidthRem}rem - ${hasFreeSpace ? 'var(--spaceWidth)' : '0px'})`,
+      style: `width: calc(${leadWidthRem}rem - ${hasTrailingSpace ? 'var(--spaceWidth)' : '0px'})`,
     },
   );
 }

@@ -11,7 +11,7 @@ import type { RenderContext } from '@/editor/widgets/renderContext';
 export type DecorateNode = (collector: DecorationCollector, node: SyntaxNode) => boolean | void;
 
 /** A binary search: `isLeading` holds for some first lines and for no later ones. */
-function countLeading(lines: Line[], isLeading: (line: Line) => boolean): number {
+function countLeadingLines(lines: Line[], isLeading: (line: Line) => boolean): number {
   let [low, high] = [0, lines.length];
   while (low < high) {
     const middle = Math.floor((low + high) / 2);
@@ -40,8 +40,8 @@ export class DecorationCollector implements RenderContext {
 
   /** The lines being decorated that `range` touches. */
   listLines({ from, to }: TextRange): Line[] {
-    const startIndex = countLeading(this.lines, (line) => line.to < from);
-    const endIndex = countLeading(this.lines, (line) => line.from <= to);
+    const startIndex = countLeadingLines(this.lines, (line) => line.to < from);
+    const endIndex = countLeadingLines(this.lines, (line) => line.from <= to);
     return this.lines.slice(startIndex, endIndex);
   }
 

@@ -40,8 +40,8 @@ function decorateFrontMatter(state: EditorState): DecorationSet {
   const isFolded = (state.field(foldField).get(0) ?? hasBody) && !collector.isActive(range);
   if (isFolded) {
     const dependencies = [title, collector.readText(range), state.field(resourceField)];
-    const render = () => renderPropertyChips(collector, title, frontMatter);
-    collector.replaceLines(range, new MemoizedWidget(dependencies, render));
+    const renderChips = () => renderPropertyChips(collector, title, frontMatter);
+    collector.replaceLines(range, new MemoizedWidget(dependencies, renderChips));
   } else {
     const widget = new MemoizedWidget([title], () => renderPropertyHeader(title));
     collector.decorations.push(Decoration.widget({ widget, block: true, side: -1 }).range(0));

@@ -21,13 +21,13 @@ export const decorateLink: DecorateNode = (collector, node) => {
   const link = parseLinkNode(node, collector.readText);
   if (!link) return true;
   const { target, label, labelRange } = link;
-  const isAwayFromSelection = !collector.isOnActiveLine(node);
+  const isOnInactiveLine = !collector.isOnActiveLine(node);
 
-  if (isAwayFromSelection && link.isEmbed && typeof target !== 'string') {
+  if (isOnInactiveLine && link.isEmbed && typeof target !== 'string') {
     collector.replaceInline(node, createEmbedWidget(collector, { target, label }, renderNote));
     return false;
   }
-  if (isAwayFromSelection && (node.name === 'Link' || node.name === 'Image')) {
+  if (isOnInactiveLine && (node.name === 'Link' || node.name === 'Image')) {
     // A destination is often longer than the sentence around it.
     collector.replaceInline({ from: node.from, to: labelRange.from });
     collector.addMark(labelRange, getLinkAttributes(collector, target));

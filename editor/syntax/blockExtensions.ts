@@ -5,7 +5,7 @@ function defineDelimitedBlock(name: string, delimiter: string): MarkdownConfig {
   const isOpeningLine = (_context: BlockContext, { text, pos }: Line) =>
     text.startsWith(delimiter, pos) && !text.includes(delimiter, pos + delimiter.length);
 
-  const parse = (context: BlockContext, line: Line) => {
+  const parseDelimitedBlock = (context: BlockContext, line: Line) => {
     if (!isOpeningLine(context, line)) return false;
     const from = context.lineStart + line.pos;
     const isQuoted = line.text.slice(0, line.pos).includes('>');
@@ -21,7 +21,9 @@ function defineDelimitedBlock(name: string, delimiter: string): MarkdownConfig {
 
   return {
     defineNodes: [{ name, block: true }],
-    parseBlock: [{ name, parse, endLeaf: isOpeningLine, before: 'FencedCode' }],
+    parseBlock: [
+      { name, parse: parseDelimitedBlock, endLeaf: isOpeningLine, before: 'FencedCode' },
+    ],
   };
 }
 

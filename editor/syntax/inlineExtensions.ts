@@ -8,13 +8,13 @@ type FindMatchEnd = (text: string, offset: number) => number | undefined;
 
 function defineLeaf(name: string, firstCharacters: string, findEnd: FindMatchEnd): MarkdownConfig {
   const firstCodes = [...firstCharacters].map((character) => character.charCodeAt(0));
-  const parse = (context: InlineContext, code: number, position: number) => {
+  const parseLeaf = (context: InlineContext, code: number, position: number) => {
     if (!firstCodes.includes(code)) return -1;
     const end = findEnd(context.text, position - context.offset);
     if (end === undefined) return -1;
     return context.addElement(context.elt(name, position, context.offset + end));
   };
-  return { defineNodes: [name], parseInline: [{ name, parse, before: 'Link' }] };
+  return { defineNodes: [name], parseInline: [{ name, parse: parseLeaf, before: 'Link' }] };
 }
 
 function matchPattern(stickyPattern: RegExp): FindMatchEnd {
@@ -63,12 +63,15 @@ const asteriskEmphasis: MarkdownConfig = {
 function definePairedSpan(name: string, character: string): MarkdownConfig {
   const type = { resolve: name, mark: `${name}Mark` };
   const characterCode = character.charCodeAt(0);
-  const parse = (context: InlineContext, code: number, position: number) => {
+  const parseDelimiter = (context: InlineContext, code: number, position: number) => {
     if (code !== characterCode || context.char(position + 1) !== code) return -1;
     const isLongerRun = context.char(position - 1) === code || context.char(position + 2) === code;
     return isLongerRun ? -1 : addDelimiter(context, type, position, position + 2);
   };
-  return { defineNodes: [name, type.mark], parseInline: [{ name, parse, after: 'Emphasis' }] };
+  return {
+    defineNodes: [name, type.mark],
+    parseInline: [{ name, parse: parseDelimiter, after: 'Emphasis' }],
+  };
 }
 
 export const inlineExtensions = [

@@ -18,6 +18,11 @@ export interface ParsedLink {
 
 export const LINK_NODE_NAMES = ['WikiLink', 'Link', 'Image', 'Autolink', 'URL'];
 
+/** True when all of `text` is one `http` or `https` URL. */
+export function isWebUrl(text: string): boolean {
+  return /^https?:\/\/\S+$/.test(text);
+}
+
 function addMissingScheme(address: string): string {
   if (address.startsWith('www.')) return `https://${address}`;
   if (address.startsWith('//')) return `https:${address}`;

@@ -1,6 +1,6 @@
 import { createElement, type Attributes } from './dom';
 
-/** `source` includes its `$` or `$$` delimiters, and stays on show when KaTeX cannot parse it. */
+/** `source` includes its `$` or `$$` delimiters, and is shown as text when KaTeX cannot parse it. */
 export function renderMath(source: string, attributes: Attributes = {}): HTMLElement {
   const displayMode = source.startsWith('$$');
   const className = displayMode ? 'math math-display' : 'math';

@@ -1,7 +1,7 @@
 import { isMap, isScalar, isSeq, parseDocument } from 'yaml';
 
 import { getLinkAttributes, getTagAttributes } from '@/editor/rendering/inlineAttributes';
-import { parseWikiLink } from '@/editor/syntax/linkNodes';
+import { isWebUrl, parseWikiLink } from '@/editor/syntax/linkNodes';
 import { createTapAttributes } from '@/editor/taps/tapAction';
 import type { FrontMatter } from '@/services/markdown/frontMatter';
 import { parseProperties } from '@/services/markdown/properties';
@@ -33,7 +33,7 @@ function listValues(node: unknown): string[] {
 }
 
 function renderValue(context: RenderContext, value: string): Child {
-  if (/^https?:\/\/\S+$/.test(value)) {
+  if (isWebUrl(value)) {
     const label = value.replace(/^https?:\/\/(www\.)?/, '');
     return createElement('span', getLinkAttributes(context, value), [label]);
   }

@@ -6,9 +6,9 @@ import type { EditorConnection } from '@/services/notes/editorConnection';
 
 import { usePageMessage } from './usePageMessage';
 
-/** Shows the line stamps of `recording` in the page, and seeks when one is tapped. */
-export function usePageStamps(editor: EditorConnection, recording: NoteRecording): void {
-  const { getEditorStamps, isSeekable, isRecording, playingStampId } = recording;
+/** Shows the line stamps of `noteRecording` in the page, and seeks when one is tapped. */
+export function usePageStamps(editor: EditorConnection, noteRecording: NoteRecording): void {
+  const { getEditorStamps, isSeekable, isRecording, playingStampId } = noteRecording;
   const loadCount = useStore(editor.store, (state) => state.loadCount);
 
   useEffect(() => {
@@ -29,5 +29,5 @@ export function usePageStamps(editor: EditorConnection, recording: NoteRecording
     if (isRecording) return () => editor.postMessage({ type: 'blur' });
   }, [editor, isRecording]);
 
-  usePageMessage(editor, 'seekStamp', ({ stampId }) => recording.seekToStamp(stampId));
+  usePageMessage(editor, 'seekStamp', ({ stampId }) => noteRecording.seekToStamp(stampId));
 }

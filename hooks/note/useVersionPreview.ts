@@ -1,8 +1,5 @@
-import { useMutation } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import { showFailureToast } from '@/hooks/toast';
-import { useVault } from '@/hooks/vaults/useVault';
 import { useVaultQuery } from '@/hooks/vaults/useVaultQuery';
 import { compareLines } from '@/services/conflicts/lineDiff';
 import { decodeText } from '@/services/files/bytes';
@@ -30,17 +27,4 @@ export function useVersionPreview(version: NoteVersion) {
     [versionText, currentText],
   );
   return { query, versionText, blocks };
-}
-
-export function useRestoreVersion(onRestored: () => void) {
-  const { history, notes } = useVault();
-  return useMutation({
-    async mutationFn(versionId: number) {
-      // Unsaved text must be stored before the restore moves it into the history.
-      await notes.flushAll();
-      return history.restoreVersion(versionId);
-    },
-    onSuccess: onRestored,
-    onError: showFailureToast,
-  });
 }

@@ -1,6 +1,11 @@
 import { ChangeSet, type Text } from '@codemirror/state';
 
-import type { HostMessage, LoadMessage, PageMessage, TextChange } from '@/editor/messages';
+import {
+  type HostMessage,
+  listTextChanges,
+  type LoadMessage,
+  type PageMessage,
+} from '@/editor/messages';
 
 import { diffDocuments } from './documentDiff';
 import { createDocument } from './noteBuffer';
@@ -10,14 +15,6 @@ type LoadOptions = Pick<LoadMessage, 'documentId' | 'isReadOnly' | 'indentText' 
 
 type ChangeMessage = Extract<PageMessage, { type: 'change' }>;
 type MessageFactory = (version: number) => HostMessage;
-
-function listTextChanges(changes: ChangeSet): TextChange[] {
-  const textChanges: TextChange[] = [];
-  changes.iterChanges((from, to, _newFrom, _newTo, inserted) => {
-    textChanges.push({ from, to, insert: inserted.toString() });
-  });
-  return textChanges;
-}
 
 /**
  * Keeps one load of the editor page and a session on the same text. Both sides edit without

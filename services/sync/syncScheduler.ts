@@ -3,7 +3,7 @@ import type { ConnectionType, NetworkMonitor } from '@/platform/network';
 import type { VaultEvents } from '@/services/vaults/vaultEvents';
 
 import type { SyncEngine } from './syncEngine';
-import type { SyncErrorCode, SyncStatus } from './syncStatus';
+import { isSyncRunning, type SyncErrorCode, type SyncStatus } from './syncStatus';
 
 /** Services throttle requests, and OneDrive stores a version for every write. */
 const NETWORK_UPLOAD_DELAY_MS = 3_000;
@@ -93,7 +93,7 @@ function scheduleRetries({ sync, events }: SchedulerDependencies) {
 
   function handleStatusChanged() {
     const status = sync.getStatus();
-    if (status.state === 'syncing' || status.state === 'indexing') return;
+    if (isSyncRunning(status)) return;
     if (!hasTransientError(status)) {
       retryCount = 0;
       return cancelRetry();

@@ -53,3 +53,7 @@ export interface SyncStatus {
   /** The state is `offline` only because of the Wi-Fi only setting. */
   isWaitingForWifi: boolean;
 }
+
+export function isSyncRunning({ state }: Pick<SyncStatus, 'state'>): boolean {
+  return state === 'syncing' || state === 'indexing';
+}

@@ -109,7 +109,7 @@ export class VaultConnector {
   }
 
   /** The vault keeps its notes and pending changes, and enters `authError`. */
-  async forgetCredentials(vaultId: string) {
+  async deleteCredentials(vaultId: string) {
     await this.platform.keychain.removeItem(this.vaults.getRecord(vaultId).credentialKey);
     await this.restartSync(vaultId);
   }

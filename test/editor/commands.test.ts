@@ -86,6 +86,6 @@ test.each([
   expect(listActiveFormats(createState(markedText))).toEqual(expectedFormats);
 });
 
-test('knows the formats at a caret that is far from the viewport', () => {
+test('reports the formats at a caret that is far from the viewport', () => {
   expect(listActiveFormats(createState(`${'text\n\n'.repeat(5000)}**a‸b**`))).toEqual(['bold']);
 });

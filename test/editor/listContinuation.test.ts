@@ -7,7 +7,7 @@ test.each([
   ['splits an item', '- a‸b', '- a\n- ‸b'],
   ['continues a number', '9) a‸', '9) a\n10) ‸'],
   ['renumbers later items', '1. a‸\n\t- x\n2. b\n3. c', '1. a\n2. ‸\n\t- x\n3. b\n4. c'],
-  ['leaves other numbering alone', '1. a‸\n1. b', '1. a\n2. ‸\n1. b'],
+  ['keeps non-consecutive numbers', '1. a‸\n1. b', '1. a\n2. ‸\n1. b'],
   ['starts an open task after a completed one', '- [x] a‸', '- [x] a\n- [ ] ‸'],
   ['continues a quote', '> > a‸', '> > a\n> > ‸'],
   ['continues a nested list in a quote', '> - a\n> \t- b‸', '> - a\n> \t- b\n> \t- ‸'],
@@ -22,7 +22,7 @@ test.each([
   ['removes the indentation of an empty line', '\ta\n\t‸', '\ta\n‸'],
   ['ends bold text at the end of an item', '- **a‸**', '- **a**\n- ‸'],
   ['ends a wiki link at the end of a line', '[[a‸]]', '[[a]]\n‸'],
-  ['does not take a rule for a list', '* * *‸', '* * *\n‸'],
+  ['does not treat a rule as a list', '* * *‸', '* * *\n‸'],
 ])('Return %s', (_behaviour, markedText, expectedText) => {
   expect(applyEdit(createState(markedText), breakLine)).toBe(expectedText);
 });

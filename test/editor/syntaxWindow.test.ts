@@ -28,7 +28,7 @@ test.each([
 });
 
 test.each(['```', '````\n```', '~~~', '$$', '%%', '<!--'])(
-  'knows that the window starts inside the block that %j opened far above',
+  'detects that the window starts inside the block that %j opened far above',
   (opening) => {
     const state = scrollToEnd(createState(`a\n\nb\nc\nd\n${opening}\n${PARAGRAPHS}**last**`));
 

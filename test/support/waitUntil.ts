@@ -5,7 +5,7 @@ const TIMEOUT_MS = 20_000;
 
 /** Returns the first truthy result of `getValue`. */
 export async function waitUntil<Value>(
-  getValue: () => Promise<Value>,
+  getValue: () => Value | Promise<Value>,
 ): Promise<NonNullable<Value>> {
   const deadline = Date.now() + TIMEOUT_MS;
   while (Date.now() < deadline) {

@@ -31,11 +31,11 @@ test.each([
   ['WebDAV', connectWebDavVault],
   ['OneDrive', connectOneDriveVault],
 ])(
-  'a %s vault enters authError once its credentials are forgotten',
+  'a %s vault enters authError once its credentials are deleted',
   async (_source, connectVault) => {
     const { app, vault } = await connectVault();
 
-    await app.connector.forgetCredentials(vault.id);
+    await app.connector.deleteCredentials(vault.id);
     await vault.sync.syncNow();
 
     expect(vault.sync.getStatus().state).toBe('authError');
@@ -44,7 +44,7 @@ test.each([
 
 test('uploads an edit made while signed out of WebDAV after the password is entered again', async () => {
   const { app, vault, server } = await connectWebDavVault();
-  await app.connector.forgetCredentials(vault.id);
+  await app.connector.deleteCredentials(vault.id);
   await vault.files.createFile('Queued.md', encodeText('queued'));
 
   await app.connector.reconnectWebDavVault(vault.id, WEBDAV_TEST_LOGIN);
@@ -127,7 +127,7 @@ describe('picking the directory of a local vault again', () => {
 
 test('refuses a WebDAV account that has other notes at the same address', async () => {
   const { app, vault, server } = await connectWebDavVault({ 'Plan.md': 'plan' });
-  await app.connector.forgetCredentials(vault.id);
+  await app.connector.deleteCredentials(vault.id);
   server.deleteEntry('Plan.md');
   server.writeFiles({ 'Recipes.md': 'recipes' });
 

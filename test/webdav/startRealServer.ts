@@ -8,7 +8,7 @@ import { join } from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 
 import { WEBDAV_TEST_LOGIN } from '@/dev/testLogins';
-import { findFreePort, LOOPBACK_ADDRESS } from '@/test/webkit/support/findFreePort';
+import { findFreePort, LOOPBACK_ADDRESS } from '@/test/support/findFreePort';
 
 export const SERVER_NAMES = ['apache', 'nginx', 'lighttpd', 'rclone'] as const;
 

@@ -4,7 +4,7 @@ setUpEditorPage();
 
 async function findInNote(text: string, query: string): Promise<void> {
   await page.loadNote(text);
-  await page.send({ type: 'find', query });
+  await page.sendMessage({ type: 'find', query });
 }
 
 test.each([
@@ -21,7 +21,7 @@ test.each([
 test('steps from the first match back to the last', async () => {
   await findInNote('a a a', 'a');
 
-  await page.send({ type: 'stepMatch', direction: 'previous' });
+  await page.sendMessage({ type: 'stepMatch', direction: 'previous' });
 
   expect(await page.waitForMessage('findResult')).toMatchObject({ matchIndex: 2 });
 });
@@ -40,8 +40,8 @@ test.each([
 test('moves past a replacement that contains the query', async () => {
   await findInNote('a a a', 'a');
 
-  await page.send({ type: 'replaceMatches', scope: 'current', replacement: 'aa' });
-  await page.send({ type: 'replaceMatches', scope: 'current', replacement: 'aa' });
+  await page.sendMessage({ type: 'replaceMatches', scope: 'current', replacement: 'aa' });
+  await page.sendMessage({ type: 'replaceMatches', scope: 'current', replacement: 'aa' });
 
   expect(await page.readReplica()).toBe('aa aa a');
 });
@@ -49,16 +49,16 @@ test('moves past a replacement that contains the query', async () => {
 test('replaces more matches than it counts', async () => {
   await findInNote('a\n'.repeat(12_000), 'a');
 
-  await page.send({ type: 'replaceMatches', scope: 'all', replacement: '$&' });
+  await page.sendMessage({ type: 'replaceMatches', scope: 'all', replacement: '$&' });
 
   expect(await page.readReplica()).toBe('$&\n'.repeat(12_000));
 });
 
 test('undoes replace all in one step', async () => {
   await findInNote('a a', 'a');
-  await page.send({ type: 'replaceMatches', scope: 'all', replacement: 'b' });
+  await page.sendMessage({ type: 'replaceMatches', scope: 'all', replacement: 'b' });
 
-  await page.send({ type: 'runCommand', command: 'undo' });
+  await page.sendMessage({ type: 'runCommand', command: 'undo' });
 
   expect(await page.readReplica()).toBe('a a');
 });
@@ -66,7 +66,7 @@ test('undoes replace all in one step', async () => {
 test('removes the highlights when the search ends', async () => {
   await findInNote('a a', 'a');
 
-  await page.send({ type: 'find', query: '' });
+  await page.sendMessage({ type: 'find', query: '' });
 
   expect(await page.listTexts('mark, .find-match')).toEqual([]);
 });

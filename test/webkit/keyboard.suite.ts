@@ -148,7 +148,7 @@ test.each([1, 2, 3])(
     for (let round = 0; round < 8; round++) {
       const position = random.nextInteger(0, note.length);
       const keys = Array.from({ length: 6 }, () =>
-        random.nextFraction() < 0.5 ? Key.backspace : random.pickItem([...'a -[]`=']),
+        random.nextBoolean(0.5) ? Key.backspace : random.pickItem([...'a -[]`=']),
       );
       await page.loadNote(`${note.slice(0, position)}‸${note.slice(position)}`);
 

@@ -104,7 +104,7 @@ test('types a particle after a suggestion that was accepted mid-word', async () 
   await page.loadNote('[[‸');
   await typeKorean(page, '회의');
 
-  await page.send({ type: 'acceptSuggestion', text: '[[1월 기획 회의|회의록]]' });
+  await page.sendMessage({ type: 'acceptSuggestion', text: '[[1월 기획 회의|회의록]]' });
   await typeKorean(page, '을');
 
   expect(await page.readReplica()).toBe('[[1월 기획 회의|회의록]]을');
@@ -115,7 +115,7 @@ test('keeps a syllable whole when its line is stamped in the middle of it', asyn
   await rewriteSyllables(page, 0, 'ㄱ');
   const stamps = [{ id: 'a', position: 0, label: '0:01' }];
 
-  await page.send({ type: 'setStamps', version: 1, stamps, isSeekable: false });
+  await page.sendMessage({ type: 'setStamps', version: 1, stamps, isSeekable: false });
   await rewriteSyllables(page, 1, '가');
 
   expect(await page.readReplica()).toBe('가');

@@ -13,12 +13,12 @@ function createNoteContent(title: string, text: string): EmbedContent {
 
 async function answerLinks(isResolved: boolean[]): Promise<void> {
   const { requestId } = await page.waitForMessage('resolveLinks');
-  await page.send({ type: 'linksResolved', requestId, isResolved });
+  await page.sendMessage({ type: 'linksResolved', requestId, isResolved });
 }
 
 async function answerEmbed(content: EmbedContent): Promise<void> {
   const { requestId } = await page.waitForMessage('loadEmbed');
-  await page.send({ type: 'embedLoaded', requestId, content });
+  await page.sendMessage({ type: 'embedLoaded', requestId, content });
   await page.getBox('.embed:not(.embed-loading)');
 }
 
@@ -43,7 +43,7 @@ test('stops dimming a link once its note exists', async () => {
   await page.loadNote('[[a]]');
   await answerLinks([false]);
 
-  await page.send({ type: 'refreshLinks' });
+  await page.sendMessage({ type: 'refreshLinks' });
   await answerLinks([true]);
 
   expect(await page.listTexts('.link-unresolved')).toEqual([]);
@@ -78,7 +78,7 @@ test('loads an offline image when the host refreshes', async () => {
   await page.loadNote('![[a.svg]]');
   await answerEmbed({ kind: 'unavailable', reason: 'offline' });
 
-  await page.send({ type: 'refreshLinks' });
+  await page.sendMessage({ type: 'refreshLinks' });
   await answerEmbed(IMAGE);
 
   expect(await page.getBox('.embed img')).toMatchObject({ width: 200 });

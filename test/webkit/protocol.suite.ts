@@ -7,7 +7,7 @@ const HOST_CHANGES = [{ from: 0, to: 0, insert: '# ' }];
 test('tells the host that a restarted page has no note', async () => {
   await page.reload();
 
-  await page.send({ type: 'ping' });
+  await page.sendMessage({ type: 'ping' });
 
   expect(await page.waitForMessage('pong')).toMatchObject({ documentId: '' });
 });
@@ -36,7 +36,7 @@ test('sends the whole text on request', async () => {
   await page.loadNote('a‸');
   await page.pressKeys('b');
 
-  await page.send({ type: 'requestText' });
+  await page.sendMessage({ type: 'requestText' });
 
   expect(await page.waitForMessage('text')).toMatchObject({ version: 1, text: 'ab' });
 });
@@ -45,7 +45,7 @@ describe('an edit by the host', () => {
   test.each([[HOST_CHANGES], [[]]])('is confirmed when it is %j', async (changes) => {
     await page.loadNote('a');
 
-    await page.send({ type: 'applyEdit', editId: 5, baseVersion: 0, changes });
+    await page.sendMessage({ type: 'applyEdit', editId: 5, baseVersion: 0, changes });
 
     expect(await page.listMessages('change')).toMatchObject([{ editId: 5, version: 1, changes }]);
   });
@@ -53,7 +53,7 @@ describe('an edit by the host', () => {
   test('leaves the caret in its text', async () => {
     await page.loadNote('a‸c');
 
-    await page.send({ type: 'applyEdit', editId: 5, baseVersion: 0, changes: HOST_CHANGES });
+    await page.sendMessage({ type: 'applyEdit', editId: 5, baseVersion: 0, changes: HOST_CHANGES });
     await page.pressKeys('b');
 
     expect(await page.readReplica()).toBe('# abc');
@@ -63,7 +63,7 @@ describe('an edit by the host', () => {
     await page.loadNote('a‸');
     await page.pressKeys('b');
 
-    await page.send({ type: 'applyEdit', editId: 5, baseVersion: 0, changes: HOST_CHANGES });
+    await page.sendMessage({ type: 'applyEdit', editId: 5, baseVersion: 0, changes: HOST_CHANGES });
 
     expect(await page.listMessages('editRejected')).toMatchObject([{ editId: 5 }]);
     expect(await page.readReplica()).toBe('ab');
@@ -72,9 +72,9 @@ describe('an edit by the host', () => {
   test('is not reverted by undo', async () => {
     await page.loadNote('a‸');
     await page.pressKeys('b');
-    await page.send({ type: 'applyEdit', editId: 5, baseVersion: 1, changes: HOST_CHANGES });
+    await page.sendMessage({ type: 'applyEdit', editId: 5, baseVersion: 1, changes: HOST_CHANGES });
 
-    await page.send({ type: 'runCommand', command: 'undo' });
+    await page.sendMessage({ type: 'runCommand', command: 'undo' });
 
     expect(await page.readReplica()).toBe('# a');
   });
@@ -83,7 +83,7 @@ describe('an edit by the host', () => {
 test('reports the state of the toolbar after a command', async () => {
   await page.loadNote('- «a»');
 
-  await page.send({ type: 'runCommand', command: 'bold' });
+  await page.sendMessage({ type: 'runCommand', command: 'bold' });
 
   expect((await page.waitForMessage('status')).status).toEqual({
     isFocused: true,
@@ -96,7 +96,7 @@ test('reports the state of the toolbar after a command', async () => {
 test('reports that the keyboard was dismissed', async () => {
   await page.loadNote('a‸');
 
-  await page.send({ type: 'blur' });
+  await page.sendMessage({ type: 'blur' });
 
   expect((await page.waitForMessage('status')).status.isFocused).toBe(false);
 });
@@ -104,7 +104,7 @@ test('reports that the keyboard was dismissed', async () => {
 test('ignores commands in a read-only note', async () => {
   await page.loadNote('«a»', { isReadOnly: true });
 
-  await page.send({ type: 'runCommand', command: 'bold' });
+  await page.sendMessage({ type: 'runCommand', command: 'bold' });
 
   expect(await page.readReplica()).toBe('a');
 });
@@ -112,7 +112,7 @@ test('ignores commands in a read-only note', async () => {
 test('starts typing below the front matter', async () => {
   await page.loadNote('---\na: b\n---\n');
 
-  await page.send({ type: 'focus' });
+  await page.sendMessage({ type: 'focus' });
   await page.pressKeys('x');
 
   expect(await page.readReplica()).toBe('---\na: b\n---\nx');

@@ -21,7 +21,7 @@ test.each([
   await page.loadNote(`${textBefore}needle`);
 
   const range = { from: textBefore.length, to: textBefore.length + 'needle'.length };
-  await page.send({ type: 'reveal', range });
+  await page.sendMessage({ type: 'reveal', range });
 
   const { top, bottom } = await page.getBox('mark');
   expect(top).toBeGreaterThanOrEqual(0);
@@ -41,7 +41,10 @@ test('reopens a note at the reported scroll position', async () => {
   const textBefore = SECTION.repeat(300);
   const text = `${textBefore}*marker*\n\n${textBefore}`;
   await page.loadNote(text);
-  await page.send({ type: 'reveal', range: { from: textBefore.length, to: textBefore.length } });
+  await page.sendMessage({
+    type: 'reveal',
+    range: { from: textBefore.length, to: textBefore.length },
+  });
   const { position } = await waitUntil(async () =>
     (await page.listMessages('position')).find((message) => message.position.scroll.position > 0),
   );
@@ -64,7 +67,7 @@ test('opens a note that has become shorter than its saved position', async () =>
 test('keeps the caret above the views that cover the page', async () => {
   await page.loadNote(`${'line\n'.repeat(100)}‸`);
 
-  await page.send({ type: 'setBottomInset', heightPx: 300 });
+  await page.sendMessage({ type: 'setBottomInset', heightPx: 300 });
   await page.pressKeys(`${Key.enter.repeat(3)}*a*`);
 
   expect((await page.getBox('.emphasis')).bottom).toBeLessThan((await getViewportHeight()) - 300);

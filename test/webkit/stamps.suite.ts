@@ -10,7 +10,7 @@ function sendStamps(isSeekable = true): Promise<void> {
     { id: 'first', position: 0, label: '0:03' },
     { id: 'second', position: 'one\n'.length, label: '0:42' },
   ];
-  return page.send({ type: 'setStamps', version: 0, stamps, isSeekable });
+  return page.sendMessage({ type: 'setStamps', version: 0, stamps, isSeekable });
 }
 
 async function listSeekedStampIds(): Promise<string[]> {
@@ -40,7 +40,7 @@ test('a tap on a stamped row of a table seeks', async () => {
   const header = '| a |\n| - |\n';
   await page.loadNote(`${header}| b |`);
   const stamps = [{ id: 'row', position: header.length, label: '0:42' }];
-  await page.send({ type: 'setStamps', version: 0, stamps, isSeekable: true });
+  await page.sendMessage({ type: 'setStamps', version: 0, stamps, isSeekable: true });
 
   await page.click('td');
 
@@ -83,7 +83,7 @@ test('highlights the line being played', async () => {
   await page.loadNote('one\ntwo');
   await sendStamps();
 
-  await page.send({ type: 'setPlayingStamp', stampId: 'second' });
+  await page.sendMessage({ type: 'setPlayingStamp', stampId: 'second' });
 
   expect(await page.listTexts('[aria-current=true]')).toEqual(['two', '0:42']);
 });

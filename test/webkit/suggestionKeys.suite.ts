@@ -7,7 +7,7 @@ setUpEditorPage();
 async function showSuggestions({ hasSelection }: { hasSelection: boolean }): Promise<void> {
   await page.loadNote('- a\n- [[‸');
   await typeKorean(page, '회의');
-  await page.send({ type: 'setSuggestionList', list: { isVisible: true, hasSelection } });
+  await page.sendMessage({ type: 'setSuggestionList', list: { isVisible: true, hasSelection } });
 }
 
 test.each([
@@ -27,7 +27,7 @@ test('typing continues on the same line after Return accepts a suggestion', asyn
   await showSuggestions({ hasSelection: true });
 
   await page.pressKeys(Key.enter);
-  await page.send({ type: 'acceptSuggestion', text: '[[회의록]]' });
+  await page.sendMessage({ type: 'acceptSuggestion', text: '[[회의록]]' });
   await typeKorean(page, '을');
 
   expect(await page.readReplica()).toBe('- a\n- [[회의록]]을');

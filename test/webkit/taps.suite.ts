@@ -10,14 +10,14 @@ function createOpenLink(path: string, subpath = '') {
 function dispatchTouch(selector: string, distancePx: number): Promise<boolean> {
   const script = `
     const [selector, distancePx] = arguments;
-    const dispatch = (type, clientY) => {
+    const dispatchTouchEvent = (type, clientY) => {
       const touches = [{ clientX: 0, clientY }];
       const event = new Event(type, { bubbles: true, cancelable: true });
       Object.assign(event, { touches, changedTouches: touches, targetTouches: touches });
       return document.querySelector(selector).dispatchEvent(event);
     };
-    dispatch('touchstart', 0);
-    return !dispatch('touchend', distancePx);
+    dispatchTouchEvent('touchstart', 0);
+    return !dispatchTouchEvent('touchend', distancePx);
   `;
   return page.session.runScript(script, selector, distancePx);
 }

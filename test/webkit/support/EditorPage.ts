@@ -1,5 +1,5 @@
 import { editorPageHtml } from '@/editor/generated/page';
-import type { HostMessage, LoadMessage, PageMessage } from '@/editor/messages';
+import type { HostMessage, LoadMessage, PageMessage, PageMessageOfType } from '@/editor/messages';
 import { parseMarkedText } from '@/test/editor/markedText';
 import { waitUntil } from '@/test/support/waitUntil';
 
@@ -18,8 +18,6 @@ export const Key = {
   down: '\uE015',
   delete: '\uE017',
 };
-
-type MessageOfType<Type> = Extract<PageMessage, { type: Type }>;
 
 interface Box {
   left: number;
@@ -52,7 +50,7 @@ export class EditorPage {
 
   async reload(): Promise<void> {
     await this.session.sendCommand('url', { url: this.server.url });
-    await this.send({ type: 'setAppearance', appearance: APPEARANCE });
+    await this.sendMessage({ type: 'setAppearance', appearance: APPEARANCE });
   }
 
   /** A selection marker in `markedText` also focuses the editor; see `parseMarkedText`. */
@@ -60,14 +58,14 @@ export class EditorPage {
     const { text, selection } = parseMarkedText(markedText);
     const position = selection && { selection, scroll: { position: 0, offsetPx: -100 } };
     this.loadedText = text;
-    await this.send({ type: 'blur' });
+    await this.sendMessage({ type: 'blur' });
     await this.session.runScript('pageMessages.length = 0');
     const note = { documentId: 'note', version: 0, text, isReadOnly: false, position };
-    await this.send({ type: 'load', ...note, ...overrides });
-    if (selection) await this.send({ type: 'focus' });
+    await this.sendMessage({ type: 'load', ...note, ...overrides });
+    if (selection) await this.sendMessage({ type: 'focus' });
   }
 
-  async send(message: HostMessage): Promise<void> {
+  async sendMessage(message: HostMessage): Promise<void> {
     await this.session.runScript('sendToPage(arguments[0])', message);
     await this.waitForRender();
   }
@@ -76,7 +74,7 @@ export class EditorPage {
     return this.session.runScript('await waitForFrame(); await waitForFrame();');
   }
 
-  listMessages<Type extends PageMessage['type']>(type: Type): Promise<MessageOfType<Type>[]> {
+  listMessages<Type extends PageMessage['type']>(type: Type): Promise<PageMessageOfType<Type>[]> {
     return this.session.runScript(
       'return pageMessages.filter((m) => m.type === arguments[0])',
       type,
@@ -84,7 +82,7 @@ export class EditorPage {
   }
 
   /** The latest message of `type`, once there is one. */
-  waitForMessage<Type extends PageMessage['type']>(type: Type): Promise<MessageOfType<Type>> {
+  waitForMessage<Type extends PageMessage['type']>(type: Type): Promise<PageMessageOfType<Type>> {
     return waitUntil(async () => (await this.listMessages(type)).at(-1));
   }
 

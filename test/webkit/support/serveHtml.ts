@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
-import { LOOPBACK_ADDRESS } from './findFreePort';
+import { LOOPBACK_ADDRESS } from '@/test/support/findFreePort';
 
 export interface HtmlServer {
   url: string;

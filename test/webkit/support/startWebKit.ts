@@ -1,9 +1,8 @@
 import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 
+import { findFreePort, LOOPBACK_ADDRESS } from '@/test/support/findFreePort';
 import { waitUntil } from '@/test/support/waitUntil';
-
-import { findFreePort, LOOPBACK_ADDRESS } from './findFreePort';
 
 const WINDOW_SIZE = { width: 450, height: 844 };
 const SCRIPT_TIMEOUT_MS = 240_000;

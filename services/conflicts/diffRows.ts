@@ -1,7 +1,6 @@
 import type { DiffBlock } from '@/services/conflicts/lineDiff';
 import type { TextRange } from '@/services/markdown/textRange';
-
-import { findChangedRange } from './documentDiff';
+import { findChangedRange } from '@/services/notes/documentDiff';
 
 const CONTEXT_LINE_COUNT = 2;
 /** Fewer lines than this take less room than the row that would replace them. */

@@ -1,5 +1,5 @@
+import { listDiffRows } from '@/services/conflicts/diffRows';
 import { compareLines } from '@/services/conflicts/lineDiff';
-import { listDiffRows } from '@/services/notes/diffRows';
 
 const BLOCKS = compareLines('1\n2\n3\n4\n5\nmine', '1\n2\n3\n4\n5\ntheirs');
 
