@@ -15,6 +15,7 @@ import {
   type SpeechRecognizer,
   type SpokenWord,
 } from '../speech';
+import { sandbox } from './sandbox';
 import { getSandboxUri } from './sandboxUri';
 
 /** ASCII only: the library force-unwraps `URL(string:)`. */
@@ -96,8 +97,13 @@ async function recognizeWords(request: RecognitionRequest): Promise<SpokenWord[]
   if (!granted) throw new SpeechError('permissionDenied', `Speech permission status is ${status}`);
 
   const rangeUri = getSandboxUri(RANGE_PATH);
-  await GalpiAudio.decodeRange(getSandboxUri(path), rangeUri, range.startMs, range.endMs);
-  return recognizeFile(rangeUri, request);
+  try {
+    await GalpiAudio.decodeRange(getSandboxUri(path), rangeUri, range.startMs, range.endMs);
+    return await recognizeFile(rangeUri, request);
+  } finally {
+    // The file is outside every vault's directories, so no other cleanup deletes it.
+    await sandbox.deleteEntry(RANGE_PATH);
+  }
 }
 
 export function createSpeechRecognizer(): SpeechRecognizer {

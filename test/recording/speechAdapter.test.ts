@@ -1,11 +1,13 @@
+import { EventEmitter } from 'node:events';
+
 import { PermissionStatus } from 'expo';
 import {
   ExpoSpeechRecognitionModule,
   type ExpoSpeechRecognitionNativeEventMap as EventMap,
 } from 'expo-speech-recognition';
-import { EventEmitter } from 'node:events';
 
 import { GalpiAudio } from '@/modules/galpi-audio';
+import { sandbox } from '@/platform/expo/sandbox';
 import { createSpeechRecognizer } from '@/platform/expo/speechRecognizer';
 import type { RecognitionRequest } from '@/platform/speech';
 
@@ -14,6 +16,7 @@ const mockEvents = new EventEmitter();
 jest.mock('expo-file-system', () => ({
   Paths: { cache: { uri: 'file:///Caches/' }, document: { uri: 'file:///Documents/' } },
 }));
+jest.mock('@/platform/expo/sandbox', () => ({ sandbox: { deleteEntry: jest.fn() } }));
 jest.mock('@/modules/galpi-audio', () => ({
   GalpiAudio: { supportsOnDeviceRecognition: jest.fn(), decodeRange: jest.fn() },
 }));
@@ -169,4 +172,28 @@ test('aborts a recognition that never ends', async () => {
   await jest.runAllTimersAsync();
 
   expect(await failure).toMatchObject({ code: 'recognitionFailed' });
+});
+
+test('deletes the decoded audio after a recognition', async () => {
+  await recognizeTexts();
+
+  expect(sandbox.deleteEntry).toHaveBeenCalledWith('cache/speech/range.caf');
+});
+
+test('deletes the decoded audio after a failed recognition', async () => {
+  simulateRecognition(() => emitEvent('error', { error: 'audio-capture', message: '' }));
+
+  await expect(recognizeTexts()).rejects.toMatchObject({ code: 'recognitionFailed' });
+
+  expect(sandbox.deleteEntry).toHaveBeenCalledWith('cache/speech/range.caf');
+});
+
+test('keeps the decoded audio while the recognition runs', async () => {
+  library.start.mockReset();
+
+  void recognizeTexts();
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect(library.start).toHaveBeenCalled();
+  expect(sandbox.deleteEntry).not.toHaveBeenCalled();
 });
