@@ -53,7 +53,7 @@ const EntryRowContent = memo(function EntryRowContent({
 
 /** A note, attachment or directory, with its preview, size, counts or sync status. */
 export function EntryRow({ pageEntryIds, ...contentProps }: EntryRowProps) {
-  // A query renders its component whenever the screen's focus changes; the content is spared.
+  // The query re-renders its caller on every focus change, so it is outside `EntryRowContent`.
   const preview = useNotePreview(contentProps.entry, pageEntryIds);
   return <EntryRowContent {...contentProps} preview={preview} />;
 }

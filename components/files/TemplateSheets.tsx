@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PromptSheet } from '@/components/ui/PromptSheet';
@@ -6,6 +6,7 @@ import { Sheet, type SheetControlProps } from '@/components/ui/Sheet';
 import { getFileErrorMessage } from '@/hooks/files/fileErrors';
 import { useCreateNote } from '@/hooks/files/useCreateNote';
 import { useOpenNote } from '@/hooks/navigation/useOpenNote';
+import { useDeferredCall } from '@/hooks/useDeferredCall';
 import type { VaultEntry } from '@/services/files/fileStore';
 import { getNoteTitle } from '@/services/files/paths';
 
@@ -20,7 +21,7 @@ export function TemplateSheets({ directoryPath, isVisible, onClose }: TemplateSh
   const { t } = useTranslation();
   const { createFromTemplate, validateNoteName } = useCreateNote();
   const openNote = useOpenNote();
-  const createdNoteRef = useRef<VaultEntry>(null);
+  const { deferCall: deferOpenNote, runDeferredCall } = useDeferredCall(openNote);
   const [template, setTemplate] = useState<VaultEntry | null>(null);
 
   function selectTemplate(selectedTemplate: VaultEntry) {
@@ -29,14 +30,9 @@ export function TemplateSheets({ directoryPath, isVisible, onClose }: TemplateSh
   }
 
   async function createNote(name: string) {
-    if (template) createdNoteRef.current = await createFromTemplate(template, directoryPath, name);
-  }
-
-  // The editor cannot take the keyboard until the prompt has been dismissed.
-  function openCreatedNote() {
-    const note = createdNoteRef.current;
-    createdNoteRef.current = null;
-    if (note) openNote({ entryId: note.id, startEditing: true });
+    if (!template) return;
+    const note = await createFromTemplate(template, directoryPath, name);
+    deferOpenNote({ entryId: note.id, startEditing: true });
   }
 
   return (
@@ -58,7 +54,7 @@ export function TemplateSheets({ directoryPath, isVisible, onClose }: TemplateSh
         validate={(name) => validateNoteName(directoryPath, name)}
         getErrorMessage={getFileErrorMessage}
         onSubmit={createNote}
-        onDismissed={openCreatedNote}
+        onDismissed={runDeferredCall}
         onClose={() => setTemplate(null)}
       />
     </>

@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 
+import { appendToGroup } from '@/services/common/appendToGroup';
 import type { VaultEntry } from '@/services/files/fileStore';
 import type { RecentNote } from '@/services/recents/recents';
 
@@ -19,9 +20,7 @@ export function createRecentItems(
   for (const { entry, usedAt } of recentNotes) {
     if (pinnedIds.has(entry.id)) continue;
     const dayStart = dayjs(usedAt).startOf('day').valueOf();
-    const dayEntries = entriesByDay.get(dayStart) ?? [];
-    dayEntries.push({ ...entry, usedAt, isPinned: false });
-    entriesByDay.set(dayStart, dayEntries);
+    appendToGroup(entriesByDay, dayStart, { ...entry, usedAt, isPinned: false });
   }
 
   return createEntryItems<RecentEntry>([

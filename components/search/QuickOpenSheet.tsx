@@ -1,6 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -15,6 +15,7 @@ import { TextButton } from '@/components/ui/TextButton';
 import { spacing } from '@/constants/spacing';
 import { useCreateNote } from '@/hooks/files/useCreateNote';
 import { useQuickOpen } from '@/hooks/search/useQuickOpen';
+import { useDeferredCall } from '@/hooks/useDeferredCall';
 import { MAX_QUERY_LENGTH } from '@/services/search/searchQuery';
 import { hideQuickOpen, useQuickOpenStore } from '@/store/useQuickOpenStore';
 
@@ -86,17 +87,11 @@ export function QuickOpenSheet() {
   const { t } = useTranslation();
   const isVisible = useQuickOpenStore((quickOpen) => quickOpen.isVisible);
   const { createNamedNote } = useCreateNote();
-  const requestedTitleRef = useRef<string>(null);
+  const { deferCall: deferCreateNote, runDeferredCall } = useDeferredCall(createNamedNote);
 
-  // The new note can raise the keyboard only after the sheet has been dismissed.
   function requestNewNote(title: string) {
-    requestedTitleRef.current = title;
+    deferCreateNote(title, '');
     hideQuickOpen();
-  }
-
-  function createRequestedNote() {
-    if (requestedTitleRef.current) void createNamedNote(requestedTitleRef.current, '');
-    requestedTitleRef.current = null;
   }
 
   return (
@@ -107,7 +102,7 @@ export function QuickOpenSheet() {
       title={t('search.quickOpen.title')}
       headerAction={<TextButton label={t('common.cancel')} onPress={hideQuickOpen} />}
       onClose={hideQuickOpen}
-      onDismissed={createRequestedNote}
+      onDismissed={runDeferredCall}
     >
       <QuickOpenForm onCreateNote={requestNewNote} />
     </Sheet>

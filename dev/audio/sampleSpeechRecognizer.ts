@@ -4,6 +4,7 @@ import {
   type SpeechRecognizer,
   type SpokenWord,
 } from '@/platform/speech';
+import { waitForTimeout } from '@/services/common/waitForTimeout';
 
 /** Long enough to see the progress state. */
 const RECOGNITION_DELAY_MS = 2000;
@@ -44,7 +45,7 @@ export function createSampleSpeechRecognizer(): SampleSpeechRecognizer {
   return {
     errorCode: null,
     async recognizeWords({ language, range }) {
-      await new Promise((resolve) => setTimeout(resolve, RECOGNITION_DELAY_MS));
+      await waitForTimeout(RECOGNITION_DELAY_MS);
       if (this.errorCode) throw new SpeechError(this.errorCode, `Simulated ${this.errorCode}`);
       const sentences = language.startsWith('ko') ? KOREAN_SENTENCES : ENGLISH_SENTENCES;
       return createSampleWords(sentences, range.endMs).filter(

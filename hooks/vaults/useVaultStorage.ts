@@ -24,10 +24,7 @@ export function useVaultStorage() {
   });
 
   const indexRebuild = useMutation({
-    mutationFn: async () => {
-      await index.rebuild();
-      await index.waitUntilIdle();
-    },
+    mutationFn: () => index.rebuild(),
     onSuccess: () => showToast({ message: t('settings.storage.indexRebuilt') }),
     onError: showFailureToast,
   });
