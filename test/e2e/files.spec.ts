@@ -72,7 +72,7 @@ test('renaming an open note keeps its unsaved text and its embeds', async ({ app
   server.writeFiles({ 'Old.md': '[[Old.assets/a.pdf]]\n', 'Old.assets/a.pdf': '' });
   await app.connectWebDav(server.url);
   const note = new NoteDriver(app);
-  await note.open('Old');
+  await note.openPath('Old');
 
   await note.typeAtEnd('before');
   await note.chooseMenuItem('Rename');

@@ -5,7 +5,7 @@ test('an open note picks up a change made at the source', async ({ app, note, se
   await app.connectWebDav(server.url);
   server.writeFiles({ 'Note.md': 'written on a PC' });
 
-  await note.open('Note');
+  await note.openPath('Note');
 
   await expect(app.getEditor()).toHaveText('written on a PC');
 });
@@ -46,7 +46,7 @@ test('an open note that was deleted at the source can be kept', async ({ app, no
   server.writeFiles({ 'Note.md': '소중한 글', 'Other.md': '' });
   await app.page.setViewportSize({ width: 1180, height: 820 });
   await app.connectWebDav(server.url);
-  await note.open('Note');
+  await note.openPath('Note');
   server.deleteEntry('Note.md');
   await app.startSync();
 
@@ -68,7 +68,7 @@ for (const { choice, expectedTexts } of [
     server.writeFiles({ 'Note.md': 'top\n\nbottom' });
     await app.connectWebDav(server.url);
     await server.stop();
-    await note.open('Note');
+    await note.openPath('Note');
     server.writeFiles({ 'Note.md': THEIRS_TEXT });
     await note.typeAtEnd(' mine');
     await server.restart();

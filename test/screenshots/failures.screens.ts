@@ -31,7 +31,7 @@ test('a database that cannot be read', async ({ app, page, saveScreenshot }) => 
 test('a note that cannot be saved', async ({ app, page, saveScreenshot }) => {
   const note = new NoteDriver(app);
   await app.openSampleVault();
-  await note.open('Weekly review');
+  await note.openPath('Weekly review');
   await rejectStatements(page, /INTO contents/);
 
   await note.typeAtEnd('Call the hall');

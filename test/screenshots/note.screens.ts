@@ -6,7 +6,7 @@ test('reading a note', async ({ app, page, saveScreenshot }) => {
   const { t } = app;
   const note = new NoteDriver(app);
   await app.openSampleVault();
-  await note.open('회의/1월 기획 회의');
+  await note.openPath('회의/1월 기획 회의');
   await saveScreenshot('note-reading');
 
   await app.getButton(t('note.menu.title')).click();
@@ -33,7 +33,7 @@ test('reading a note', async ({ app, page, saveScreenshot }) => {
 test('writing a note', async ({ app, page, saveScreenshot }) => {
   const note = new NoteDriver(app);
   await app.openSampleVault();
-  await note.open('Inbox');
+  await note.openPath('Inbox');
   await note.typeAtEnd('- Budget follows [[예산');
   await expect(note.getSuggestions()).toContainText('예산안');
   await saveScreenshot('note-link-suggestions');
@@ -52,7 +52,7 @@ test('writing a note', async ({ app, page, saveScreenshot }) => {
 test('images and embeds', async ({ app, saveScreenshot }) => {
   const note = new NoteDriver(app);
   await app.openSampleVault();
-  await note.open('Home');
+  await note.openPath('Home');
   await saveScreenshot('note-embed');
 
   await note.getLink('Kitchen plans').click();
@@ -79,7 +79,7 @@ test('empty and unreadable notes', async ({ app, page, server, saveScreenshot })
   await saveScreenshot('note-not-utf8');
 
   await page.reload();
-  await note.open(longTitle);
+  await note.openPath(longTitle);
   await note.expandBacklinks(0);
   await saveScreenshot('note-empty');
 
@@ -94,7 +94,7 @@ test('a conflict and its history', async ({ app, page, server, saveScreenshot })
   server.writeSampleVault();
   await app.connectWebDav(server.url);
   await server.stop();
-  await note.open('Kitchen plans');
+  await note.openPath('Kitchen plans');
   await expect(app.getEditor()).toContainText(t('note.embed.offline'));
   await saveScreenshot('note-image-offline');
 
@@ -139,7 +139,7 @@ test('deleted notes', async ({ app, server, saveScreenshot }) => {
 test('an open note that another device deletes', async ({ app, page, server, saveScreenshot }) => {
   server.writeSampleVault();
   await app.connectWebDav(server.url);
-  await new NoteDriver(app).open('Weekly review');
+  await new NoteDriver(app).openPath('Weekly review');
 
   server.deleteEntry('Weekly review.md');
   // Returning to the foreground starts a sync.
@@ -152,7 +152,7 @@ test('going back to a note that is now in the Trash', async ({ app, saveScreensh
   const { t } = app;
   const note = new NoteDriver(app);
   await app.openSampleVault();
-  await note.open('회의/1월 기획 회의');
+  await note.openPath('회의/1월 기획 회의');
   await note.getLink('2027 예산').click();
   await note.getLink('1월 기획 회의').click();
   await expect(app.getEditor()).toContainText('Next steps');

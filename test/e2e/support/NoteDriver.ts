@@ -7,7 +7,7 @@ export class NoteDriver {
   constructor(private readonly app: AppDriver) {}
 
   /** Opens the note at `path`, given without `.md`, from the root of the Files tab. */
-  async open(path: string) {
+  async openPath(path: string) {
     for (const name of path.split('/')) await this.app.getRow(name).first().click();
     await expect(this.app.getEditor()).toHaveAttribute('contenteditable', 'true');
   }

@@ -11,7 +11,7 @@ export class RecordingDriver {
   static async openNote(app: AppDriver, server: TestServer, title = 'Meeting') {
     server.writeFiles({ [`${title}.md`]: `# ${title}` });
     await app.connectWebDav(server.url);
-    await new NoteDriver(app).open(title);
+    await new NoteDriver(app).openPath(title);
     const driver = new RecordingDriver(app);
     await driver.focusEditor();
     return driver;

@@ -16,7 +16,7 @@ export const test = appTest.extend<{
     await provideFixture(async (files) => {
       server.writeFiles(files);
       await app.connectWebDav(server.url);
-      await note.open('Note');
+      await note.openPath('Note');
     });
   },
 });
