@@ -26,7 +26,7 @@ const settingsSchema = z.object({
   isWifiOnly: z.boolean().catch(false),
   transcriptionLanguage: z.enum(TRANSCRIPTION_LANGUAGES).catch('en-US'),
   fileSort: z.enum(['name', 'modified']).catch('modified'),
-  searchSort: z.enum(['relevance', 'modified', 'title', 'folder']).catch('relevance'),
+  searchSort: z.enum(['relevance', 'modified', 'title', 'directory']).catch('relevance'),
   isSourceMode: z.boolean().catch(false),
 });
 

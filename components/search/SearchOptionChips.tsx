@@ -17,7 +17,7 @@ const SORT_OPTIONS = [
   { value: 'relevance', icon: Sparkles },
   { value: 'modified', icon: Clock },
   { value: 'title', icon: ArrowDownAZ },
-  { value: 'folder', icon: Folder },
+  { value: 'directory', icon: Folder },
 ] as const;
 
 export function SearchOptionChips() {

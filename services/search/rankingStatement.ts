@@ -68,7 +68,7 @@ function getOrderSql(request: RankingRequest): string {
       return 'modified_at DESC';
     case 'title':
       return titleKey;
-    case 'folder':
+    case 'directory':
       return `${directoryKey}, ${titleKey}`;
   }
 }

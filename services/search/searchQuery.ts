@@ -7,7 +7,7 @@ export const MAX_QUERY_LENGTH = 200;
 const FILTER_PATTERN = /(?:^|\s)(tag|path):(?:"([^"]+)"|“([^”]+)”|(\S+))/gi;
 const LONE_SURROGATE_PATTERN = /([\ud800-\udbff][\udc00-\udfff])|[\ud800-\udfff]/g;
 
-type SearchSort = 'relevance' | 'modified' | 'title' | 'folder';
+type SearchSort = 'relevance' | 'modified' | 'title' | 'directory';
 
 export interface SearchOptions {
   /** Match only titles and aliases. */

@@ -43,7 +43,7 @@ async function listMismatches(vault: VaultServices, random: Random) {
     const options = {
       exact: random.pickItem([false, true]),
       titleOnly: random.pickItem([false, false, true]),
-      sort: random.pickItem(['relevance', 'relevance', 'modified', 'title', 'folder'] as const),
+      sort: random.pickItem(['relevance', 'relevance', 'modified', 'title', 'directory'] as const),
     };
     const { terms } = parseSearchQuery(queryText, options.exact);
     const expectedIds = scanDocuments(documents, terms, options, now).map((note) => note.entryId);

@@ -111,7 +111,7 @@ describe('order', () => {
   test.each([
     ['modified', ['z.md', 'a/Note 10.md', 'a/b/apple.md', 'a b/note 2.md']],
     ['title', ['a/b/apple.md', 'a b/note 2.md', 'a/Note 10.md', 'z.md']],
-    ['folder', ['z.md', 'a/Note 10.md', 'a/b/apple.md', 'a b/note 2.md']],
+    ['directory', ['z.md', 'a/Note 10.md', 'a/b/apple.md', 'a b/note 2.md']],
   ] as const)('sorts by %s', async (sort, expectedPaths) => {
     const vault = await createTestVault({
       'a b/note 2.md': '글',

@@ -44,7 +44,7 @@ export class SearchDriver {
       .click();
   }
 
-  async selectSort(sort: 'relevance' | 'modified' | 'title' | 'folder') {
+  async selectSort(sort: 'relevance' | 'modified' | 'title' | 'directory') {
     await this.openSortSheet();
     await this.app.page.getByRole('radio', { name: this.app.t(`search.sorts.${sort}`) }).click();
   }
