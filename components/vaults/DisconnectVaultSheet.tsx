@@ -10,18 +10,24 @@ import { Sheet } from '@/components/ui/Sheet';
 import { SheetButtons } from '@/components/ui/SheetButtons';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/spacing';
+import { useIsRecordingInVault } from '@/hooks/recording/useRecorder';
 import { useDisconnectVault } from '@/hooks/vaults/useDisconnectVault';
 
 import type { VaultSheetProps } from './vaultSheetProps';
 
 export function DisconnectVaultSheet({ record, ...sheetProps }: VaultSheetProps) {
   const { t } = useTranslation();
+  const isRecording = useIsRecordingInVault(record.id);
   return (
     <Sheet {...sheetProps} title={t('vaults.disconnect.title', { name: record.name })}>
       <Text variant="bodySmall" color="textSecondary">
         {t('vaults.disconnect.message')}
       </Text>
-      <DisconnectChoices vaultId={record.id} onCancel={sheetProps.onClose} />
+      {isRecording ? (
+        <Notice tone="warning" message={t('vaults.disconnect.recording')} />
+      ) : (
+        <DisconnectChoices vaultId={record.id} onCancel={sheetProps.onClose} />
+      )}
     </Sheet>
   );
 }

@@ -15,6 +15,10 @@ export function useIsRecordingIn(session: NoteSession): boolean {
   return useStore(useAppServices().recorder.store, ({ active }) => active?.session === session);
 }
 
+export function useIsRecordingInVault(vaultId: string): boolean {
+  return useStore(useAppServices().recorder.store, ({ active }) => active?.vault.id === vaultId);
+}
+
 export function useStopRecording(): () => void {
   const { platform, recorder } = useAppServices();
   return () => {

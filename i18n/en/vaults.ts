@@ -99,6 +99,7 @@ export const vaults = {
       '{{count, number}} change is only on this device. Upload or export it first, or it will be lost.',
     pending_other:
       '{{count, number}} changes are only on this device. Upload or export them first, or they will be lost.',
+    recording: 'A recording is running in this vault. Finish it before you disconnect.',
     upload: 'Upload now',
     uploadFailed: 'Some changes couldn’t be uploaded. You can still export them.',
     export: 'Export changed files',

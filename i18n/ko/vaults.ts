@@ -97,6 +97,7 @@ export const vaults: Translation<typeof english> = {
       '원본 파일은 그대로 남아요. 이 기기의 검색 색인, 내려받은 파일, 버전 기록, 로그인 정보만 지워요.',
     pending_other:
       '변경 사항 {{count, number}}개가 이 기기에만 있어요. 먼저 업로드하거나 내보내지 않으면 사라져요.',
+    recording: '이 보관함에서 녹음 중이에요. 녹음을 마친 뒤 연결을 해제해 주세요.',
     upload: '지금 업로드',
     uploadFailed: '일부를 업로드하지 못했어요. 내보내기는 할 수 있어요.',
     export: '변경된 파일 내보내기',

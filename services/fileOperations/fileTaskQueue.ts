@@ -92,13 +92,21 @@ export class FileTaskQueue {
 
   private updateQueue(changeRows: () => Promise<void>): Promise<void> {
     return this.mutex.runExclusive(async () => {
+      const { database, events } = this.dependencies;
+      const lastEarlierId = await selectNumber(
+        database,
+        'SELECT ifnull(max(id), 0) FROM file_tasks',
+      );
       await changeRows();
-      this.dependencies.events.emit('metadataChanged');
+      events.emit('metadataChanged');
       try {
         await this.drainQueue();
       } catch (error) {
         // The caller reports the failure. A task that stayed queued would block all later ones.
-        await this.dependencies.database.runScript('DELETE FROM file_tasks');
+        // Only the unanswered link updates of earlier operations remain.
+        await database.runStatement('DELETE FROM file_tasks WHERE is_confirmed OR id > ?', [
+          lastEarlierId,
+        ]);
         throw error;
       }
     });

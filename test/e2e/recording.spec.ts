@@ -120,3 +120,15 @@ test('Undo restores a recording that was moved to the trash', async ({ app, serv
 
   await expect(recording.getStampLabels()).toHaveCount(1);
 });
+
+test('a vault cannot be disconnected while it is recording', async ({ app, server }) => {
+  const recording = await RecordingDriver.openNote(app, server);
+  await recording.startRecording();
+  await app.getButton('Back').click();
+  await app.showVaultList();
+
+  await app.swipeLeft(app.getRow('My Notes'));
+  await app.getButton('Disconnect').click();
+
+  await expect(app.getSheet()).toContainText('A recording is running in this vault');
+});

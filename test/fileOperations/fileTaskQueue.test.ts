@@ -75,3 +75,12 @@ test('runs later tasks after one has failed', async () => {
 
   expect(await vault.syncAndReadSource()).toEqual({ 'b.md': 'A', 'file.png': '' });
 });
+
+test('keeps an unanswered link offer when a later task fails', async () => {
+  const vault = await createVaultDriver({ 'Old.md': '', 'a.md': '[[Old]]', 'file.png': '' });
+  await vault.renamePath('Old.md', 'New');
+
+  await expect(vault.movePaths(['a.md'], 'file.png')).rejects.toThrow();
+
+  expect(await vault.fileTasks.getLinkUpdateOffer()).toEqual({ linkCount: 1, noteCount: 1 });
+});
