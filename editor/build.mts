@@ -1,5 +1,5 @@
 /** Bundles the editor into one HTML string and writes it to generated/page.ts. */
-import { mkdir, writeFile } from 'node:fs/promises';
+import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 
 import { build } from 'esbuild';
@@ -16,9 +16,9 @@ const CONTENT_SECURITY_POLICY = [
   "form-action 'none'",
 ].join('; ');
 
-async function bundleEntry(fileName: string): Promise<string> {
+async function bundleEntry(entryUrl: string): Promise<string> {
   const { outputFiles } = await build({
-    entryPoints: [fileURLToPath(new URL(fileName, import.meta.url))],
+    entryPoints: [fileURLToPath(new URL(entryUrl, import.meta.url))],
     bundle: true,
     minify: true,
     write: false,
@@ -29,9 +29,11 @@ async function bundleEntry(fileName: string): Promise<string> {
   return outputFiles.map((file) => file.text).join('');
 }
 
-const [script, styles] = await Promise.all([
+const [script, styles, katexScript, katexStyles] = await Promise.all([
   bundleEntry('main.ts'),
   bundleEntry('styles/page.css'),
+  readFile(new URL(import.meta.resolve('katex/dist/katex.min.js')), 'utf8'),
+  bundleEntry(import.meta.resolve('katex/dist/katex.css')),
 ]);
 
 const html = `<!doctype html>
@@ -41,6 +43,7 @@ const html = `<!doctype html>
 <meta http-equiv="Content-Security-Policy" content="${CONTENT_SECURITY_POLICY}">
 <meta name="viewport" content="width=device-width, initial-scale=1, maximum-scale=1">
 <style>${styles}</style>
+<template id="katex-assets"><style>${katexStyles}</style><script>${katexScript}</script></template>
 </head>
 <body><script>${script}</script></body>
 </html>`;

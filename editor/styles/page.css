@@ -1,5 +1,4 @@
 /* The colour variables are the names of EditorColorName; the host supplies their values. */
-@import 'katex/dist/katex.css';
 @import './icons.css';
 @import './inline.css';
 @import './blocks.css';

@@ -1,4 +1,18 @@
+import type Katex from 'katex';
+
 import { createElement, type Attributes } from './dom';
+
+declare const katex: typeof Katex;
+
+/**
+ * KaTeX and its fonts are half of the page, so `build.mts` puts them in a template, where they are
+ * not compiled. The first call moves them into the document, which defines the global `katex`.
+ */
+function loadKatex(): typeof Katex {
+  const template = document.querySelector<HTMLTemplateElement>('#katex-assets');
+  if (template) document.head.prepend(template.content);
+  return katex;
+}
 
 /** `source` includes its `$` or `$$` delimiters, and is shown as text when KaTeX cannot parse it. */
 export function renderMath(source: string, attributes: Attributes = {}): HTMLElement {
@@ -9,11 +23,10 @@ export function renderMath(source: string, attributes: Attributes = {}): HTMLEle
   const delimiterLength = displayMode ? 2 : 1;
   const formula = source.slice(delimiterLength, -delimiterLength).replace(/\n[ \t>]*/g, '\n');
 
-  // The dynamic import defers the evaluation of KaTeX until a note has a formula.
-  import('katex')
-    .then(({ default: katex }) => {
-      katex.render(formula, element, { displayMode, strict: false, maxSize: 50 });
-    })
-    .catch(() => element.replaceChildren(sourceElement));
+  try {
+    loadKatex().render(formula, element, { displayMode, strict: false, maxSize: 50 });
+  } catch {
+    element.replaceChildren(sourceElement);
+  }
   return element;
 }

@@ -76,6 +76,26 @@ test('scrolls a wide table to the cell that is being edited', async () => {
   expect(right).toBeLessThan((await page.getBox('.cm-content')).right);
 });
 
+test('does not evaluate KaTeX for a note without a formula', async () => {
+  await page.reload();
+
+  await page.loadNote('text');
+
+  expect(await page.session.runScript('return typeof katex')).toBe('undefined');
+});
+
+test('loads the fonts of KaTeX for the first formula', async () => {
+  await page.reload();
+
+  await page.loadNote('a $x$ b');
+
+  const loadedFamilies = await page.session.runScript(`
+    const fonts = [...(await document.fonts.ready)];
+    return fonts.filter((font) => font.status === 'loaded').map((font) => font.family);
+  `);
+  expect(loadedFamilies).toContain('KaTeX_Math');
+});
+
 test('shows HTML as text', async () => {
   const html = '<img src="a.png" onerror="console.error(1)"><script>console.error(2)</script>';
 
