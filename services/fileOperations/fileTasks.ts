@@ -25,14 +25,13 @@ function updateLinks(files: FileTree, { entryId, replacements }: LinkUpdate) {
 
 /** Does nothing when the entry has been deleted since `task` was queued. */
 export async function executeFileTask(files: FileTree, task: FileTask): Promise<void> {
+  if (task.type === 'updateLinks') return updateLinks(files, task);
   const entry = await files.getEntry(task.entryId);
   if (!entry) return;
 
   switch (task.type) {
     case 'move':
       return moveEntry(files, entry, task.destinationPath);
-    case 'updateLinks':
-      return updateLinks(files, task);
     case 'trash':
       return moveToTrash(files, entry);
     case 'restore':

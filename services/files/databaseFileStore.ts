@@ -37,10 +37,6 @@ export class DatabaseFileStore extends FileReader implements FileStore {
     return this.commitChanges('sync', task);
   }
 
-  readFile(entryId: number) {
-    return this.runTransaction((files) => files.readFile(entryId));
-  }
-
   saveFile(base: FileSnapshot, bytes: Uint8Array) {
     return this.runTransaction((files) => files.saveFile(base, bytes));
   }

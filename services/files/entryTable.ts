@@ -1,11 +1,18 @@
 import type { SqlExecutor, SqlValue } from '@/platform/sqlite';
 import { selectNumber } from '@/services/database/queries';
 
-import type { EntryKind, VaultEntry } from './fileStore';
+import type { EntryKind, FileSnapshot, VaultEntry } from './fileStore';
 import { getBaseName, getParentPath, getPathKey, isNotePath, TRASH_DIRECTORY_PATH } from './paths';
 
 /** expo-sqlite binds a blob by its base address, which makes an empty blob NULL. */
 export const BLOB_PARAMETER = `coalesce(?, x'')`;
+
+const ENTRY_COLUMNS = `id, path, kind, size_bytes AS sizeBytes, modified_at AS modifiedAt, revision,
+  (SELECT is_pending FROM sync_records WHERE entry_id = entries.id) AS isUploadPending,
+  EXISTS (
+    SELECT 1 FROM conflicts JOIN entries AS original ON original.id = original_entry_id
+    WHERE copy_entry_id = entries.id AND original.path NOT GLOB '${TRASH_DIRECTORY_PATH}/*'
+  ) AS isConflictCopy`;
 
 type EntryRow = Omit<VaultEntry, 'isUploadPending' | 'isConflictCopy'> & {
   isUploadPending: number;
@@ -28,6 +35,14 @@ export function getEntryKind(path: string, isDirectory: boolean): EntryKind {
   return isNotePath(path) ? 'note' : 'attachment';
 }
 
+function parseEntryRow(row: EntryRow): VaultEntry {
+  return {
+    ...row,
+    isUploadPending: row.isUploadPending === 1,
+    isConflictCopy: row.isConflictCopy === 1,
+  };
+}
+
 /** `condition` is SQL over the `entries` table, and may end with ORDER BY and LIMIT. */
 export async function selectEntries(
   executor: SqlExecutor,
@@ -35,20 +50,23 @@ export async function selectEntries(
   parameters: readonly SqlValue[] = [],
 ): Promise<VaultEntry[]> {
   const rows = await executor.selectRows<EntryRow>(
-    `SELECT id, path, kind, size_bytes AS sizeBytes, modified_at AS modifiedAt, revision,
-       (SELECT is_pending FROM sync_records WHERE entry_id = entries.id) AS isUploadPending,
-       EXISTS (
-         SELECT 1 FROM conflicts JOIN entries AS original ON original.id = original_entry_id
-         WHERE copy_entry_id = entries.id AND original.path NOT GLOB '${TRASH_DIRECTORY_PATH}/*'
-       ) AS isConflictCopy
-     FROM entries WHERE ${condition}`,
+    `SELECT ${ENTRY_COLUMNS} FROM entries WHERE ${condition}`,
     parameters,
   );
-  return rows.map((row) => ({
-    ...row,
-    isUploadPending: row.isUploadPending === 1,
-    isConflictCopy: row.isConflictCopy === 1,
-  }));
+  return rows.map(parseEntryRow);
+}
+
+export async function selectFileSnapshot(
+  executor: SqlExecutor,
+  entryId: number,
+): Promise<FileSnapshot | null> {
+  const [row] = await executor.selectRows<EntryRow & { bytes: Uint8Array }>(
+    `SELECT ${ENTRY_COLUMNS}, bytes FROM entries JOIN contents ON entry_id = id WHERE id = ?`,
+    [entryId],
+  );
+  if (!row) return null;
+  const { bytes, ...entryRow } = row;
+  return { entry: parseEntryRow(entryRow), bytes };
 }
 
 /** The lowest id that no entry has ever had. Valid until `transaction` inserts an entry. */

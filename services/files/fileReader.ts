@@ -1,7 +1,7 @@
 import type { SqlExecutor } from '@/platform/sqlite';
 
-import { selectEntries } from './entryTable';
-import type { VaultEntry } from './fileStore';
+import { selectEntries, selectFileSnapshot } from './entryTable';
+import type { FileSnapshot, VaultEntry } from './fileStore';
 import { getDescendantCondition } from './pathConditions';
 import { getPathKey } from './paths';
 
@@ -35,6 +35,10 @@ export class FileReader {
       [getPathKey(path), path.normalize('NFC')],
     );
     return entry ?? null;
+  }
+
+  readFile(entryId: number): Promise<FileSnapshot | null> {
+    return selectFileSnapshot(this.executor, entryId);
   }
 
   listDirectory(directoryPath: string): Promise<VaultEntry[]> {

@@ -68,11 +68,6 @@ export class TransactionFileTree extends FileReader implements FileTree {
     for (const entryId of entryIds) this.changedEntryIds.add(entryId);
   }
 
-  async readFile(entryId: number): Promise<FileSnapshot | null> {
-    const bytes = await readContent(this.executor, entryId);
-    return bytes && { entry: await this.requireEntry(entryId), bytes };
-  }
-
   async saveFile(base: FileSnapshot, bytes: Uint8Array): Promise<VaultEntry> {
     const entry = await this.getEntry(base.entry.id);
     if (!entry) return this.recreateFile(base.entry.id, base.entry.path, bytes);

@@ -78,6 +78,16 @@ describe('a local move', () => {
     expect(device.remote.getTexts()).toEqual({ 'b.md': 'B', 'b 2.md': 'A' });
   });
 
+  test('that is made during the upload of an edit is sent after it', async () => {
+    const device = await createSyncedDevice({ 'a.md': 'A' });
+    await device.editNote('a.md', 'edited');
+    runBeforeResponse(device, 'writeFile', () => device.moveEntry('a.md', 'b.md'));
+
+    await device.sync.requestUpload();
+
+    expect(device.remote.getTexts()).toEqual({ 'b.md': 'edited' });
+  });
+
   test('that is repeated during its request ends at the last destination', async () => {
     const device = await createSyncedDevice({ 'a.md': 'A' });
     await device.moveEntry('a.md', 'b.md');

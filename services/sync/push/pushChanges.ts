@@ -73,7 +73,8 @@ async function pushRecord(context: SyncContext, recordId: number): Promise<PushR
   if (record.isStale && record.hasContent) return 'done';
 
   if (record.isDirty && (await pushDirtyEntry(context, record)) === 'blocked') return 'blocked';
-  return pushMove(context, recordId);
+  // A move that the user makes during the upload stays pending for the next `pushChanges`.
+  return record.isMoved ? pushMove(context, recordId) : 'done';
 }
 
 function pushDirtyEntry(context: SyncContext, record: SyncRecord): Promise<PushResult> {

@@ -43,7 +43,7 @@ async function journalWrite(transaction: SqlExecutor, recordId: number): Promise
   const record = await getRecord(transaction, recordId);
   const bytes = record?.entryId && (await readContent(transaction, record.entryId));
   if (!bytes) return null;
-  const sourcePath = await reserveSourcePath(transaction, recordId);
+  const sourcePath = record.sourcePath ?? (await reserveSourcePath(transaction, recordId));
   if (sourcePath === null) return null;
 
   const { baseBytes } = await readSnapshots(transaction, recordId);

@@ -32,7 +32,10 @@ async function findTargetPath(executor: SqlExecutor, record: SyncRecord): Promis
 /** The record that has the target path of `record` until its own move or deletion is sent. */
 export async function findBlockingRecord(executor: SqlExecutor, record: SyncRecord) {
   const targetPath = await findTargetPath(executor, record);
-  if (targetPath === null) return null;
+  return targetPath === null ? null : findBlockingRecordAt(executor, record, targetPath);
+}
+
+async function findBlockingRecordAt(executor: SqlExecutor, record: SyncRecord, targetPath: string) {
   const [blockingRecord] = await selectRecords(
     executor,
     'is_pending AND source_path_key = ? AND records.id != ? AND (is_moved OR path IS NULL)',
@@ -46,7 +49,7 @@ export async function findReadyTargetPath(executor: SqlExecutor, record: SyncRec
   const targetPath = await findTargetPath(executor, record);
   if (targetPath === null || targetPath === record.sourcePath) return targetPath;
   if (record.sourcePath !== null && isDescendantPath(targetPath, record.sourcePath)) return null;
-  return (await findBlockingRecord(executor, record)) ? null : targetPath;
+  return (await findBlockingRecordAt(executor, record, targetPath)) ? null : targetPath;
 }
 
 /** Stores where the source has the entry. A move stays pending if the user has moved it again. */
