@@ -64,6 +64,8 @@ module.exports = defineConfig([
     rules: {
       // tsc checks namespace members, and this rule misreads expo-audio's default export.
       'import/namespace': 'off',
+      // A Playwright fixture must destructure its first parameter.
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
       'import/order': [
         'error',
         {
