@@ -22,7 +22,7 @@ export function VaultOverlays() {
   const { createUntitledNote } = useCreateNote();
   const openSearch = useOpenSearch();
 
-  useKeyCommand('n', () => void createUntitledNote(), { isFallback: true });
+  useKeyCommand('n', () => createUntitledNote(), { isFallback: true });
   useKeyCommand('o', showQuickOpen, { isFallback: true });
   useKeyCommand('f', openSearch, { isFallback: true });
   useEffect(() => resetVaultScreens, []);

@@ -1,6 +1,7 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+
+import { useExclusiveMutation } from '@/hooks/useExclusiveMutation';
 
 import { Notice } from './Notice';
 import { Sheet, type SheetControlProps } from './Sheet';
@@ -28,7 +29,7 @@ export function ConfirmSheet({
   ...buttonProps
 }: ConfirmSheetProps) {
   const { t } = useTranslation();
-  const confirmation = useMutation({
+  const confirmation = useExclusiveMutation({
     mutationFn: async () => onConfirm(),
     onSuccess: () => onClose(),
   });

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/spacing';
+import { useExclusiveMutation } from '@/hooks/useExclusiveMutation';
 
 import { Sheet, type SheetControlProps } from './Sheet';
 import { SheetButtons } from './SheetButtons';
@@ -39,7 +40,7 @@ function PromptForm({
   const [value, setValue] = useState(initialValue);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const validation = useMutation({ mutationFn: async (text: string) => validate?.(text) ?? null });
-  const submission = useMutation({
+  const submission = useExclusiveMutation({
     mutationFn: async () => {
       const validationMessage = await validation.mutateAsync(value);
       setErrorMessage(validationMessage);
@@ -54,10 +55,6 @@ function PromptForm({
     setValue(text);
     // A callback passed to mutate runs only for the latest call, so stale results are dropped.
     validation.mutate(text, { onSuccess: (message) => setErrorMessage(message) });
-  }
-
-  function submitValue() {
-    if (!submission.isPending) submission.mutate();
   }
 
   return (
@@ -75,12 +72,12 @@ function PromptForm({
         value={value}
         error={errorMessage}
         onChangeText={changeValue}
-        onSubmitEditing={submitValue}
+        onSubmitEditing={() => submission.mutate()}
       />
       <SheetButtons
         confirmLabel={confirmLabel}
         isBusy={submission.isPending}
-        onConfirm={submitValue}
+        onConfirm={submission.mutate}
         onCancel={onClose}
       />
     </View>

@@ -57,7 +57,7 @@ export function SwipeRow({ actions, itemKey, renderRow }: SwipeRowProps) {
     setRevealedItem({ key: itemKey });
   }
 
-  function renderAction({ label, icon, isDestructive, onPress }: Action, row: SwipeableMethods) {
+  function renderAction({ label, icon, isDestructive, onPress }: Action) {
     const color = isDestructive ? 'onAccent' : 'text';
     return (
       <Pressable
@@ -66,7 +66,9 @@ export function SwipeRow({ actions, itemKey, renderRow }: SwipeRowProps) {
         pressedScale={1}
         style={[styles.action, isDestructive && styles.destructiveAction]}
         onPress={() => {
-          row.close();
+          // The buttons stay on screen while the row closes, where a double tap reaches them.
+          if (!openRow.current) return;
+          closeOpenSwipeRow();
           onPress();
         }}
       >
@@ -94,9 +96,9 @@ export function SwipeRow({ actions, itemKey, renderRow }: SwipeRowProps) {
       onSwipeableOpenStartDrag={revealActions}
       onSwipeableWillOpen={revealActions}
       onSwipeableClose={() => setRevealedItem(null)}
-      renderRightActions={(_progress, _translation, row) => (
+      renderRightActions={() => (
         <View style={[styles.actions, { width: totalWidth }]}>
-          {isRevealed && actions.map((action) => renderAction(action, row))}
+          {isRevealed && actions.map(renderAction)}
         </View>
       )}
     >

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useOpenNote, usePaneEntryId } from '@/hooks/navigation/useOpenNote';
 import { showToast } from '@/hooks/toast';
+import { useExclusiveMutation } from '@/hooks/useExclusiveMutation';
 import { useVault } from '@/hooks/vaults/useVault';
 import type { VaultEntry } from '@/services/files/fileStore';
 import { getParentPath } from '@/services/files/paths';
@@ -15,6 +16,10 @@ export function useCreateNote() {
   const { config, files, operations, templates } = useVault();
   const openNote = useOpenNote();
   const paneEntryId = usePaneEntryId();
+  const { mutate: runCommand } = useExclusiveMutation({
+    mutationFn: (command: () => Promise<void>) => command(),
+    onError: (error) => showFileErrorToast(error),
+  });
 
   function getDateContext() {
     return { now: Date.now(), language: i18n.language };
@@ -63,11 +68,10 @@ export function useCreateNote() {
   }
 
   return {
-    createUntitledNote: (browsedPath = '') =>
-      createUntitledNote(browsedPath).catch(showFileErrorToast),
+    createUntitledNote: (browsedPath = '') => runCommand(() => createUntitledNote(browsedPath)),
     createNamedNote: (linkPath: string, currentDirectoryPath: string) =>
-      createNamedNote(linkPath, currentDirectoryPath).catch(showFileErrorToast),
-    openDailyNote: () => openDailyNote().catch(showFileErrorToast),
+      runCommand(() => createNamedNote(linkPath, currentDirectoryPath)),
+    openDailyNote: () => runCommand(openDailyNote),
     /** Leaves opening the note, and reporting a failure, to the name prompt. */
     createFromTemplate,
     validateNoteName,

@@ -15,11 +15,21 @@ import type { OpenVault } from '@/services/vaults/openVault';
 /** A cached file opens sooner than this, and needs no progress message. */
 const PROGRESS_DELAY_MS = 400;
 
+/** Further taps on a file that is downloading must not each present a preview. */
+const pendingDownloadKeys = new Set<string>();
+
 async function previewAttachment(vault: OpenVault, systemUi: SystemUi, entry: VaultEntry) {
+  const downloadKey = `${vault.id}/${entry.id}`;
+  if (pendingDownloadKeys.has(downloadKey)) return;
+  pendingDownloadKeys.add(downloadKey);
+
   const message = i18n.t('note.attachments.downloading', { name: getBaseName(entry.path) });
   const timer = setTimeout(() => showToast({ message, tone: 'accent' }), PROGRESS_DELAY_MS);
   try {
-    const path = await vault.downloads.fetchFile(entry.id).finally(() => clearTimeout(timer));
+    const path = await vault.downloads.fetchFile(entry.id).finally(() => {
+      clearTimeout(timer);
+      pendingDownloadKeys.delete(downloadKey);
+    });
     await systemUi.previewFile(path);
   } catch (error) {
     const key = `note.openFailure.${getReadFailure(error)}` as const;

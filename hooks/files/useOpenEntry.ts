@@ -11,6 +11,8 @@ export function useOpenEntry(): (entry: VaultEntry) => void {
   const openAttachment = useOpenAttachment();
 
   return (entry) => {
+    // The second tap of a double tap can reach a row before the pushed screen covers it.
+    if (!navigation.isFocused()) return;
     switch (entry.kind) {
       case 'directory':
         return navigation.push('Directory', { directoryPath: entry.path });

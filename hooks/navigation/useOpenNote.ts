@@ -1,5 +1,5 @@
-import { StackActions } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { NavigationContainerRefContext, StackActions, type Route } from '@react-navigation/native';
+import { useCallback, useContext } from 'react';
 
 import {
   pushPaneTarget,
@@ -16,14 +16,22 @@ interface OpenNoteOptions {
   isFromLink?: boolean;
 }
 
+function isNoteRoute(route: Route<string> | undefined, entryId: number): boolean {
+  const params = route?.params ?? {};
+  return route?.name === 'Note' && 'entryId' in params && params.entryId === entryId;
+}
+
 /** Opens a note in the note pane when the window has one, and on a pushed screen otherwise. */
 export function useOpenNote(): (target: NoteTarget, options?: OpenNoteOptions) => void {
   const navigation = useAppNavigation();
+  const container = useContext(NavigationContainerRefContext);
   const isTwoPane = useIsTwoPane();
 
   return useCallback(
     (target, { isFromLink = false } = {}) => {
       if (!isTwoPane) {
+        // The second tap of a double tap can reach a row before the note covers it.
+        if (isNoteRoute(container?.getCurrentRoute(), target.entryId)) return;
         navigation.dispatch(StackActions.push('Note', target));
         return;
       }
@@ -31,7 +39,7 @@ export function useOpenNote(): (target: NoteTarget, options?: OpenNoteOptions) =
       else setPaneTargets([target]);
       navigation.dispatch(StackActions.popTo('Tabs'));
     },
-    [isTwoPane, navigation],
+    [container, isTwoPane, navigation],
   );
 }
 

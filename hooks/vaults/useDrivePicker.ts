@@ -1,8 +1,9 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppServices } from '@/hooks/useAppServices';
+import { useExclusiveMutation } from '@/hooks/useExclusiveMutation';
 import {
   getDriveDirectory,
   listDriveDirectories,
@@ -30,7 +31,7 @@ export function useDrivePicker(credentialKey: string) {
     queryKey: ['driveDirectories', credentialKey, id],
     queryFn: () => listDriveDirectories(graph, id),
   });
-  const selection = useMutation({
+  const selection = useExclusiveMutation({
     async mutationFn() {
       // Resolves the alias `root` to the item id that delta responses use.
       const directory = await getDriveDirectory(graph, id);

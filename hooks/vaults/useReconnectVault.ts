@@ -1,9 +1,9 @@
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { showToast } from '@/hooks/toast';
 import { useAppServices } from '@/hooks/useAppServices';
+import { useExclusiveMutation } from '@/hooks/useExclusiveMutation';
 import type { VaultRecord } from '@/services/vaults/vaultRegistry';
 
 /** Asks for the password, the Microsoft account or the directory again. */
@@ -12,7 +12,7 @@ export function useReconnectVault({ id, source }: VaultRecord) {
   const { connector } = useAppServices();
   const navigation = useAppNavigation();
 
-  const reconnection = useMutation({
+  const reconnection = useExclusiveMutation({
     mutationFn: () =>
       source === 'onedrive'
         ? connector.reconnectOneDriveVault(id)

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { showToast } from '@/hooks/toast';
 import { useAppServices } from '@/hooks/useAppServices';
+import { useExclusiveMutation } from '@/hooks/useExclusiveMutation';
 import { testWebDavConnection } from '@/services/sources/webdav/testConnection';
 import { normalizeWebDavUrl } from '@/services/sources/webdav/webDavUrl';
 
@@ -32,15 +33,16 @@ export function useWebDavForm(vaultId: string | undefined) {
   const connectionTest = useMutation({
     mutationFn: (url: string) => testWebDavConnection(platform.http, url, credentials),
   });
-  const saving = useMutation({
-    async mutationFn(rootUrl: string) {
+  const saving = useExclusiveMutation({
+    async mutationFn() {
+      if (connectionTest.data?.status !== 'connected') return;
       if (vaultId) {
         const result = await connector.reconnectWebDavVault(vaultId, credentials);
         if (result === 'reconnected') navigation.goBack();
         else showToast({ message: t('vaults.connectError.wrongAccount'), tone: 'error' });
       } else {
         const vault = await connector.addWebDavVault(
-          { rootUrl, ...credentials },
+          { rootUrl: connectionTest.data.rootUrl, ...credentials },
           t('vaults.defaultName'),
         );
         await showVault(vault.id, 'Indexing');
@@ -67,10 +69,6 @@ export function useWebDavForm(vaultId: string | undefined) {
     connectionTest.mutate(typedUrl);
   }
 
-  function saveVault() {
-    if (connectionTest.data?.status === 'connected') saving.mutate(connectionTest.data.rootUrl);
-  }
-
   return {
     values,
     isAddressInvalid,
@@ -83,6 +81,6 @@ export function useWebDavForm(vaultId: string | undefined) {
     testConnection,
     confirmHttp,
     closeHttpPrompt: () => setIsHttpPromptVisible(false),
-    saveVault,
+    saveVault: saving.mutate,
   };
 }
