@@ -53,7 +53,7 @@ export function TranscriptionStatus({
   }
 
   const message = t(`recording.transcript.failures.${job.failure}`);
-  const retryAction = { label: t('recording.transcript.retry'), onPress: onTranscribe };
+  const retryAction = { label: t('common.retry'), onPress: onTranscribe };
   if (hasTranscript) return <Notice tone="warning" message={message} action={retryAction} />;
 
   const needsPermission = job.failure === 'permissionDenied';

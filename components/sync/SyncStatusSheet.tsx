@@ -94,7 +94,7 @@ function SyncDetails({ onNavigate }: { onNavigate(): void }) {
           subtitle: t(`sync.error.${code}`),
           subtitleLineCount: 0,
           trailing: (
-            <TextButton label={t('sync.retry')} onPress={() => void vault.sync.syncNow()} />
+            <TextButton label={t('common.retry')} onPress={() => void vault.sync.syncNow()} />
           ),
         })}
       />

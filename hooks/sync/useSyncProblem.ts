@@ -48,7 +48,7 @@ export function useSyncProblem(showDetails: () => void): SyncProblem | null {
         ? {
             condition,
             message: t(`sync.error.${errorCode}`),
-            action: { label: t('sync.retry'), onPress: startSync },
+            action: { label: t('common.retry'), onPress: startSync },
           }
         : {
             condition,

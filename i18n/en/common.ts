@@ -8,7 +8,7 @@ export const common = {
   delete: 'Delete',
   rename: 'Rename',
   undo: 'Undo',
-  retry: 'Try again',
+  retry: 'Retry',
   loading: 'Loading',
   clearText: 'Clear text',
   showPassword: 'Show password',

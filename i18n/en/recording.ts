@@ -89,7 +89,6 @@ export const recording = {
     progress: 'Transcribing… {{percentage}}%',
     progressMessage: 'This happens on your device. You can keep writing in the meantime.',
     unavailable: 'Transcript unavailable',
-    retry: 'Retry',
     failures: {
       permissionDenied:
         'Your recording is kept. Turn on Speech Recognition and Microphone for Galpi in Settings, then retry.',

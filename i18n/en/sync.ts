@@ -2,7 +2,6 @@ export const sync = {
   title: 'Sync',
   button: 'Sync status: {{status}}',
   syncNow: 'Sync now',
-  retry: 'Retry',
   syncedAt: 'Synced {{time}}',
   lastSyncedAt: 'Last synced {{time}}',
   pendingCount_one: '{{count, number}} change to upload',

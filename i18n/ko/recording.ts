@@ -89,7 +89,6 @@ export const recording: Translation<typeof english> = {
     progress: '녹취록 만드는 중… {{percentage}}%',
     progressMessage: '이 기기 안에서 처리해요. 그동안 노트를 계속 써도 돼요.',
     unavailable: '녹취록을 만들 수 없어요',
-    retry: '다시 시도',
     failures: {
       permissionDenied:
         '녹음은 그대로 있어요. 설정에서 갈피의 음성 인식과 마이크를 켠 뒤 다시 시도해 주세요.',

@@ -5,7 +5,6 @@ export const sync: Translation<typeof english> = {
   title: '동기화',
   button: '동기화 상태: {{status}}',
   syncNow: '지금 동기화',
-  retry: '다시 시도',
   syncedAt: '{{time}} 동기화됨',
   lastSyncedAt: '마지막 동기화: {{time}}',
   pendingCount_other: '업로드 대기 {{count, number}}개',

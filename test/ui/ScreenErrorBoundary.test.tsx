@@ -21,12 +21,12 @@ test('explains a render error in the interface language', async () => {
   expect(screen.getByText('문제가 생겼어요')).toBeOnTheScreen();
 });
 
-test('Try again renders the screen again', async () => {
+test('Retry renders the screen again', async () => {
   await i18n.changeLanguage('en');
   await render(<Content shouldThrow />, { wrapper: ScreenErrorBoundary });
   await screen.rerender(<Content shouldThrow={false} />);
 
-  await fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+  await fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
 
   expect(screen.getByText('Recovered')).toBeOnTheScreen();
 });
