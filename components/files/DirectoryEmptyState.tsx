@@ -26,7 +26,7 @@ export function DirectoryEmptyState({ directoryPath, listing }: DirectoryEmptySt
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { sync } = useVault();
-  const { lastSyncAt, progress } = useSyncStatus();
+  const { failures, lastSyncAt, progress } = useSyncStatus();
   const { createUntitledNote } = useCreateNote();
   const isRoot = directoryPath === '';
 
@@ -39,6 +39,20 @@ export function DirectoryEmptyState({ directoryPath, listing }: DirectoryEmptySt
         title={t('files.empty.missingTitle')}
         message={t('files.empty.missingMessage')}
         action={{ label: t('files.empty.missingAction'), onPress: navigation.popToTop }}
+      />
+    );
+  }
+  const listFailure = failures.find(
+    ({ operation, path }) => operation === 'list' && path === directoryPath,
+  );
+  if (listFailure) {
+    return (
+      <EmptyState
+        icon={FolderX}
+        title={t('files.empty.unreadableTitle')}
+        message={t(`sync.error.${listFailure.code}`)}
+        action={{ label: t('common.retry'), onPress: () => sync.syncNow() }}
+        style={styles.card}
       />
     );
   }

@@ -44,7 +44,10 @@ export function formatEntrySummary(
   if (entry.sizeBytes > MAX_INDEXED_NOTE_BYTES) {
     return t('files.status.tooLarge', { size: formatBytes(entry.sizeBytes) });
   }
-  return preview === '' ? t('files.status.noPreview') : (preview ?? '…');
+  if (preview !== '') return preview ?? '…';
+  if (entry.sizeBytes === 0) return t('files.status.emptyNote');
+  // The note has only headings or properties, is not downloaded yet, or is not UTF-8.
+  return t('files.status.noPreview', { size: formatBytes(entry.sizeBytes) });
 }
 
 /** The row props that replace the summary while an entry is not in sync. */

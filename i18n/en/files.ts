@@ -21,7 +21,8 @@ export const files = {
     syncFailed: 'Couldn’t sync',
     uploadPending: 'Waiting to upload',
     tooLarge: '{{size}} · Too large to search',
-    noPreview: 'No additional text',
+    emptyNote: 'Empty note',
+    noPreview: '{{size}} · No preview',
   },
   empty: {
     rootTitle: 'No notes yet',
@@ -32,6 +33,7 @@ export const files = {
     listing: 'Looking for your notes…',
     unsyncedTitle: 'Your notes aren’t here yet',
     unsyncedMessage: 'They appear after this vault’s first sync.',
+    unreadableTitle: 'Couldn’t read this folder',
     missingTitle: 'This folder is no longer here',
     missingMessage: 'It was moved, renamed or deleted.',
     missingAction: 'Back to Files',

@@ -22,7 +22,8 @@ export const files: Translation<typeof english> = {
     syncFailed: '동기화하지 못했어요',
     uploadPending: '업로드 대기 중',
     tooLarge: '{{size}} · 너무 커서 검색되지 않아요',
-    noPreview: '추가 내용 없음',
+    emptyNote: '빈 노트',
+    noPreview: '{{size}} · 미리보기 없음',
   },
   empty: {
     rootTitle: '아직 노트가 없어요',
@@ -33,6 +34,7 @@ export const files: Translation<typeof english> = {
     listing: '노트를 찾고 있어요…',
     unsyncedTitle: '아직 노트를 가져오지 못했어요',
     unsyncedMessage: '처음 동기화를 마치면 여기에 표시돼요.',
+    unreadableTitle: '폴더를 읽지 못했어요',
     missingTitle: '폴더를 찾을 수 없어요',
     missingMessage: '옮겨졌거나, 이름이 바뀌었거나, 삭제됐어요.',
     missingAction: '파일로 돌아가기',

@@ -156,3 +156,21 @@ test('a long directory renders only the rows near the screen after a note covere
   await expect(app.getText('Text edited')).toBeVisible();
   expect(await app.getText(/^Note \d+$/).count()).toBeLessThan(40);
 });
+
+test('an unreadable directory names the cause', async ({ app, page, server }) => {
+  server.writeFiles({ 'Plan.md': '', 'Private/Diary.md': '' });
+  await page.route('**/Private/', (route) => route.fulfill({ status: 403 }));
+  await app.connectWebDav(server.url);
+
+  await app.getRow('Private').click();
+
+  await expect(app.getText('You don’t have permission to access it.')).toBeVisible();
+});
+
+test('a note that is not UTF-8 is listed with its size', async ({ app, server }) => {
+  server.writeFiles({ 'Legacy.md': Uint8Array.of(0xc7, 0xd1, 0xb1, 0xdb) });
+
+  await app.connectWebDav(server.url);
+
+  await expect(app.getRow('Legacy')).toContainText('4 B · No preview');
+});
