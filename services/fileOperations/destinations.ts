@@ -2,18 +2,18 @@ import type { FileTree, VaultEntry } from '@/services/files/fileStore';
 import { getAssetsPath } from '@/services/files/paths';
 import { getNumberedPath } from '@/services/files/uniquePaths';
 
-import { findAssetsDirectory } from './noteAssets';
+import { findAssetsDirectory, type PlannedMove } from './noteAssets';
 
 /**
- * Returns `preferredPath`, or its first numbered variant, at which both `entry` and its assets
+ * Chooses `preferredPath`, or its first numbered variant, at which both `entry` and its assets
  * directory collide with nothing. `isReserved` excludes further paths.
  */
-export async function findAvailableDestination(
+export async function planMove(
   files: FileTree,
   entry: VaultEntry,
   preferredPath: string,
   isReserved: (path: string) => boolean | Promise<boolean> = () => false,
-): Promise<string> {
+): Promise<PlannedMove> {
   const assets = await findAssetsDirectory(files, entry);
   for (let ordinal = 1; ; ordinal++) {
     const path = getNumberedPath(preferredPath, ordinal, entry.kind === 'directory');
@@ -21,7 +21,7 @@ export async function findAvailableDestination(
       (await isReserved(path)) ||
       (await isUsedByOtherEntry(files, path, entry)) ||
       (assets && (await isUsedByOtherEntry(files, getAssetsPath(path), assets)));
-    if (!hasCollision) return path;
+    if (!hasCollision) return { entry, assets, destinationPath: path };
   }
 }
 

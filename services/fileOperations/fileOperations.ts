@@ -5,11 +5,12 @@ import { findNumberedPath } from '@/services/files/uniquePaths';
 import type { Links } from '@/services/links/links';
 import { isExplicitlyRelative, resolveRelativePath } from '@/services/links/relativePaths';
 
-import { findAvailableDestination } from './destinations';
+import { planMove } from './destinations';
 import { InvalidNameError, parseEntryName, splitEntryName } from './entryNames';
 import type { FileTaskQueue } from './fileTaskQueue';
 import {
   copyWithAssets,
+  findAssetsDirectory,
   listNotesWithAssets,
   qualifyAssetsLinks,
   updateAssetsLinks,
@@ -46,8 +47,8 @@ export class FileOperations {
     if (typedName === stem) return entry.path;
 
     const path = joinPath(getParentPath(entry.path), parseEntryName(typedName, extension));
-    const availablePath = await findAvailableDestination(this.dependencies.files, entry, path);
-    if (availablePath !== path) throw new InvalidNameError('collision', typedName);
+    const { destinationPath } = await planMove(this.dependencies.files, entry, path);
+    if (destinationPath !== path) throw new InvalidNameError('collision', typedName);
     return path;
   }
 
@@ -95,7 +96,8 @@ export class FileOperations {
       const entry = await files.requireEntry(entryId);
       const destinationPath = await this.resolveRenamedPath(entry, typedName);
       if (destinationPath === entry.path) return [];
-      return planMoveTasks(files, links, [{ entry, destinationPath }]);
+      const assets = await findAssetsDirectory(files, entry);
+      return planMoveTasks(links, [{ entry, assets, destinationPath }]);
     });
   }
 
@@ -104,7 +106,7 @@ export class FileOperations {
     const { files, fileTasks, links } = this.dependencies;
     await fileTasks.runTasks(async () => {
       const entries = await files.getEntries(entryIds);
-      return planMoveTasks(files, links, await chooseDestinations(files, entries, directoryPath));
+      return planMoveTasks(links, await chooseDestinations(files, entries, directoryPath));
     });
     return files.getEntries(entryIds);
   }
@@ -115,8 +117,8 @@ export class FileOperations {
     return this.dependencies.files.runTransaction(async (files) => {
       const entry = await files.requireEntry(entryId);
       const isOriginalPath = (path: string) => path === entry.path;
-      const copyPath = await findAvailableDestination(files, entry, entry.path, isOriginalPath);
-      const copy = await copyWithAssets(files, entry, copyPath);
+      const { destinationPath } = await planMove(files, entry, entry.path, isOriginalPath);
+      const copy = await copyWithAssets(files, entry, destinationPath);
       await updateAssetsLinks(files, copy, entry.path);
       const notes = copy.kind === 'directory' ? await listNotesWithAssets(files, copy) : [copy];
       for (const note of notes) await qualifyAssetsLinks(files, note);

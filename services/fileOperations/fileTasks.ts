@@ -2,7 +2,7 @@ import type { FileTree, VaultEntry } from '@/services/files/fileStore';
 import type { LinkUpdate } from '@/services/links/linkUpdates';
 import { deleteFromTrash, moveToTrash, restoreFromTrash } from '@/services/trash/trashTasks';
 
-import { findAvailableDestination } from './destinations';
+import { planMove } from './destinations';
 import { moveWithAssets, rewriteNoteLinks, updateAssetsLinks } from './noteAssets';
 
 /** One atomic change to one entry. It is stored as JSON until it has run. */
@@ -13,8 +13,8 @@ export type FileTask =
 
 async function moveEntry(files: FileTree, entry: VaultEntry, plannedPath: string) {
   // A sync may have put another entry at `plannedPath` since the move was planned.
-  const destinationPath = await findAvailableDestination(files, entry, plannedPath);
-  const movedEntry = await moveWithAssets(files, entry, destinationPath);
+  const move = await planMove(files, entry, plannedPath);
+  const movedEntry = await moveWithAssets(files, move);
   await updateAssetsLinks(files, movedEntry, entry.path);
 }
 

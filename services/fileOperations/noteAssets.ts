@@ -8,6 +8,13 @@ import {
 } from '@/services/files/paths';
 import { rewriteLinkPaths } from '@/services/links/rewriteLinkPaths';
 
+export interface PlannedMove {
+  entry: VaultEntry;
+  /** The assets directory that follows `entry`. */
+  assets: VaultEntry | null;
+  destinationPath: string;
+}
+
 /** The `<title>.assets` directory of a note, or null for any other entry. */
 export async function findAssetsDirectory(
   files: FileTree,
@@ -80,8 +87,10 @@ export async function updateAssetsLinks(files: FileTree, note: VaultEntry, oldNo
   );
 }
 
-export async function moveWithAssets(files: FileTree, entry: VaultEntry, destinationPath: string) {
-  const assets = await findAssetsDirectory(files, entry);
+export async function moveWithAssets(
+  files: FileTree,
+  { entry, assets, destinationPath }: PlannedMove,
+) {
   if (assets) await files.moveEntry(assets.id, getAssetsPath(destinationPath));
   return files.moveEntry(entry.id, destinationPath);
 }

@@ -9,14 +9,9 @@ import {
 } from '@/services/files/paths';
 import type { Links } from '@/services/links/links';
 
-import { findAvailableDestination } from './destinations';
+import { planMove } from './destinations';
 import type { FileTask } from './fileTasks';
-import { findAssetsDirectory, omitOwnedAssets, retargetAssetsLink } from './noteAssets';
-
-interface PlannedMove {
-  entry: VaultEntry;
-  destinationPath: string;
-}
+import { omitOwnedAssets, type PlannedMove, retargetAssetsLink } from './noteAssets';
 
 /** False when `directoryPath` would itself move with `entry`. */
 export function canMoveInto(entry: VaultEntry, directoryPath: string): boolean {
@@ -42,18 +37,17 @@ export async function chooseDestinations(
     if (getParentPath(entry.path) === directoryPath) continue;
 
     const preferredPath = joinPath(directoryPath, getBaseName(entry.path));
-    const destinationPath = await findAvailableDestination(files, entry, preferredPath, isReserved);
-    reservedKeys.add(getPathKey(destinationPath));
-    moves.push({ entry, destinationPath });
+    const move = await planMove(files, entry, preferredPath, isReserved);
+    reservedKeys.add(getPathKey(move.destinationPath));
+    moves.push(move);
   }
   return moves;
 }
 
-async function listPathChanges(files: FileTree, moves: readonly PlannedMove[]) {
+function listPathChanges(moves: readonly PlannedMove[]) {
   const changes = [];
-  for (const { entry, destinationPath } of moves) {
+  for (const { entry, assets, destinationPath } of moves) {
     changes.push({ sourcePath: entry.path, destinationPath });
-    const assets = await findAssetsDirectory(files, entry);
     if (assets) {
       changes.push({ sourcePath: assets.path, destinationPath: getAssetsPath(destinationPath) });
     }
@@ -63,7 +57,6 @@ async function listPathChanges(files: FileTree, moves: readonly PlannedMove[]) {
 
 /** One task for each move, then one for each note that has links which the moves break. */
 export async function planMoveTasks(
-  files: FileTree,
   links: Pick<Links, 'planLinkUpdates'>,
   moves: readonly PlannedMove[],
 ): Promise<FileTask[]> {
@@ -74,7 +67,7 @@ export async function planMoveTasks(
     destinationPath,
   }));
 
-  for (const update of await links.planLinkUpdates(await listPathChanges(files, moves))) {
+  for (const update of await links.planLinkUpdates(listPathChanges(moves))) {
     // The move task itself repairs the links from a note into its own assets.
     const move = movesByEntryId.get(update.entryId);
     const replacements = update.replacements.filter(

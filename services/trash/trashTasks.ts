@@ -1,4 +1,4 @@
-import { findAvailableDestination } from '@/services/fileOperations/destinations';
+import { planMove } from '@/services/fileOperations/destinations';
 import { splitEntryName } from '@/services/fileOperations/entryNames';
 import {
   findAssetsDirectory,
@@ -53,13 +53,13 @@ async function removeSidecar(files: FileTree, entry: VaultEntry) {
 export async function moveToTrash(files: FileTree, entry: VaultEntry): Promise<void> {
   if (isTrashedPath(entry.path)) return;
   const preferredPath = joinPath(TRASH_DIRECTORY_PATH, getTrashName(entry));
-  const trashPath = await findAvailableDestination(files, entry, preferredPath, (path) =>
+  const move = await planMove(files, entry, preferredPath, (path) =>
     hasSidecarOrAssetsAt(files, entry, path),
   );
-  if (await hasSharedAssets(files, entry)) await files.moveEntry(entry.id, trashPath);
-  else await moveWithAssets(files, entry, trashPath);
+  if (await hasSharedAssets(files, entry)) await files.moveEntry(entry.id, move.destinationPath);
+  else await moveWithAssets(files, move);
   await files.createFile(
-    getTrashSidecarPath(trashPath),
+    getTrashSidecarPath(move.destinationPath),
     encodeTrashSidecar({ originalPath: entry.path, deletedAt: Date.now() }),
   );
 }
@@ -72,8 +72,8 @@ export async function restoreFromTrash(files: FileTree, entry: VaultEntry): Prom
   const directoryPath = originalParent?.kind === 'directory' ? originalParent.path : '';
 
   const preferredPath = joinPath(directoryPath, getBaseName(originalPath));
-  const destinationPath = await findAvailableDestination(files, entry, preferredPath);
-  const restoredEntry = await moveWithAssets(files, entry, destinationPath);
+  const move = await planMove(files, entry, preferredPath);
+  const restoredEntry = await moveWithAssets(files, move);
   await updateAssetsLinks(files, restoredEntry, originalPath);
 }
 

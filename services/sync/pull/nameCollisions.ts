@@ -1,10 +1,11 @@
-import { findAvailableDestination } from '@/services/fileOperations/destinations';
+import { planMove } from '@/services/fileOperations/destinations';
 import {
   moveWithAssets,
   omitOwnedAssets,
+  type PlannedMove,
   updateAssetsLinks,
 } from '@/services/fileOperations/noteAssets';
-import type { FileTree, VaultEntry } from '@/services/files/fileStore';
+import type { FileTree } from '@/services/files/fileStore';
 import { getPathKey } from '@/services/files/paths';
 import type { SourceEntry } from '@/services/sources/vaultSource';
 import { getTrashSidecarPath } from '@/services/trash/trashSidecar';
@@ -40,18 +41,15 @@ export async function numberCollidingMoves(
     // Numbering an ancestor changes the entry's path.
     const entry = await files.getEntry(id);
     if (!entry || !isNewAtSource(entry.path)) continue;
-    const path = await findAvailableDestination(files, entry, entry.path, isNewAtSource);
-    await moveWithAssetsAndSidecar(files, entry, path);
+    const move = await planMove(files, entry, entry.path, isNewAtSource);
+    await moveWithAssetsAndSidecar(files, move);
   }
   return collidingEntries.length > 0;
 }
 
-async function moveWithAssetsAndSidecar(
-  files: FileTree,
-  entry: VaultEntry,
-  destinationPath: string,
-) {
-  const movedEntry = await moveWithAssets(files, entry, destinationPath);
+async function moveWithAssetsAndSidecar(files: FileTree, move: PlannedMove) {
+  const { entry, destinationPath } = move;
+  const movedEntry = await moveWithAssets(files, move);
   const sidecar = await files.findEntry(getTrashSidecarPath(entry.path));
   // The links of a trashed note are updated when it is restored.
   if (!sidecar) return updateAssetsLinks(files, movedEntry, entry.path);
