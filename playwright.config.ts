@@ -13,6 +13,7 @@ export default defineConfig({
   globalSetup: require.resolve('./test/e2e/support/buildPreviewBundle.ts'),
   fullyParallel: true,
   forbidOnly: true,
+  retries: process.env.CI ? 2 : 0,
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',

@@ -58,17 +58,17 @@ export class PersistentSqlConnection implements SqlConnection {
     } else if (sql === 'COMMIT' || sql === 'ROLLBACK') {
       const statements = this.openTransaction ?? [];
       this.openTransaction = null;
-      if (sql === 'COMMIT' && statements.length > 0) this.saveCommit(statements);
+      if (sql === 'COMMIT' && statements.length > 0) await this.saveCommit(statements);
     } else {
       if (!this.openTransaction && sql.startsWith('PRAGMA')) this.connectionPragmas.add(sql);
-      this.logStatement({ sql, durationMs: performance.now() - startTime });
+      await this.logStatement({ sql, durationMs: performance.now() - startTime });
     }
   }
 
   async runStatement(sql: string, parameters: readonly SqlValue[] = []) {
     const startTime = performance.now();
     const result = await this.connection.runStatement(sql, parameters);
-    this.logStatement({ sql, parameters, durationMs: performance.now() - startTime });
+    await this.logStatement({ sql, parameters, durationMs: performance.now() - startTime });
     return result;
   }
 
@@ -76,7 +76,7 @@ export class PersistentSqlConnection implements SqlConnection {
     const startTime = performance.now();
     const rows = await this.connection.selectRows<Row>(sql, parameters);
     if (sql.includes('RETURNING')) {
-      this.logStatement({ sql, parameters, durationMs: performance.now() - startTime });
+      await this.logStatement({ sql, parameters, durationMs: performance.now() - startTime });
     }
     return rows;
   }
@@ -104,9 +104,9 @@ export class PersistentSqlConnection implements SqlConnection {
     }
   }
 
-  private logStatement(statement: LoggedStatement) {
+  private async logStatement(statement: LoggedStatement) {
     if (this.openTransaction) this.openTransaction.push(statement);
-    else this.saveCommit([statement]);
+    else await this.saveCommit([statement]);
   }
 
   private countCommit(statements: LoggedStatement[]) {
@@ -114,16 +114,16 @@ export class PersistentSqlConnection implements SqlConnection {
     for (const { durationMs } of statements) this.logDurationMs += durationMs;
   }
 
-  private saveCommit(statements: LoggedStatement[]) {
+  private async saveCommit(statements: LoggedStatement[]) {
     const logIndex = this.commitCount;
     this.countCommit(statements);
-    if (this.logDurationMs > MAX_LOG_DURATION_MS) this.replaceLogWithSnapshot();
-    else this.writeRecords((records) => records.put(statements, logIndex));
+    if (this.logDurationMs > MAX_LOG_DURATION_MS) await this.replaceLogWithSnapshot();
+    else await this.writeRecords((records) => records.put(statements, logIndex));
 
     clearTimeout(this.idleTimer);
     this.idleTimer = setTimeout(() => {
       if (!this.openTransaction && this.logDurationMs > MAX_IDLE_LOG_DURATION_MS) {
-        this.replaceLogWithSnapshot();
+        void this.replaceLogWithSnapshot();
       }
     }, IDLE_DELAY_MS);
   }
@@ -132,19 +132,19 @@ export class PersistentSqlConnection implements SqlConnection {
     const snapshot = new Blob([this.database.export() as Uint8Array<ArrayBuffer>]);
     const pragmas = [...this.connectionPragmas].map((sql) => ({ sql, durationMs: 0 }));
     for (const { sql } of pragmas) this.database.exec(sql);
-    this.writeRecords((records) => {
+    this.commitCount = pragmas.length;
+    this.logDurationMs = 0;
+    return this.writeRecords((records) => {
       records.clear();
       records.put(snapshot, SNAPSHOT_KEY);
       // A replay needs them too: `foreign_keys` decides what a DELETE removes.
       pragmas.forEach((pragma, logIndex) => records.put([pragma], logIndex));
     });
-    this.commitCount = pragmas.length;
-    this.logDurationMs = 0;
   }
 
   /** IndexedDB applies transactions in order, and after `commit` even when the page unloads. */
   private writeRecords(requestWrites: (records: IDBObjectStore) => void) {
-    void this.store('readwrite', (records) => {
+    return this.store('readwrite', (records) => {
       requestWrites(records);
       records.transaction.commit();
       return promisifyRequest(records.transaction);

@@ -8,6 +8,7 @@ test.describe('an edit made while the server is down', () => {
     await app.connectWebDav(server.url);
     await server.stop();
     await app.appendToNote('Plan', ' 수정');
+    await expect(app.getRow('Plan')).toContainText('Waiting to upload');
     await expect(app.getText(/You’re offline/)).toBeVisible();
   });
 
