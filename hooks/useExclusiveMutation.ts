@@ -16,11 +16,11 @@ export function useExclusiveMutation<Result, Variables = void>(
     },
   });
 
-  function mutate(variables: Variables): void {
+  function startMutation(variables: Variables): void {
     if (isRunningRef.current) return;
     isRunningRef.current = true;
     mutation.mutate(variables);
   }
 
-  return { ...mutation, mutate };
+  return { ...mutation, mutate: startMutation };
 }
