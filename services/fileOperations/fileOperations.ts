@@ -119,7 +119,7 @@ export class FileOperations {
       const isOriginalPath = (path: string) => path === entry.path;
       const { destinationPath } = await planMove(files, entry, entry.path, isOriginalPath);
       const copy = await copyWithAssets(files, entry, destinationPath);
-      await updateAssetsLinks(files, copy, entry.path);
+      await updateAssetsLinks(files, [{ id: copy.id, path: entry.path }]);
       const notes = copy.kind === 'directory' ? await listNotesWithAssets(files, copy) : [copy];
       for (const note of notes) await qualifyAssetsLinks(files, note);
       return copy;

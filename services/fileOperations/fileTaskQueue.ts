@@ -4,13 +4,15 @@ import type { SqlExecutor } from '@/platform/sqlite';
 import { waitForTimeout } from '@/services/common/waitForTimeout';
 import { selectNumber } from '@/services/database/queries';
 import type { FileStore } from '@/services/files/fileStore';
-import type { LinkUpdate } from '@/services/links/linkUpdates';
 import type { VaultEvents } from '@/services/vaults/vaultEvents';
 
-import { executeFileTask, type FileTask } from './fileTasks';
+import { executeTaskBatch, type FileTask } from './fileTasks';
 
+/** An operation is divided into this many batches, within the limits on their size. */
+const PROGRESS_STEP_COUNT = 5;
+const MIN_BATCH_SIZE = 20;
 /** Bounds the time for which one transaction keeps reads and autosave waiting. */
-const TASKS_PER_TRANSACTION = 20;
+const MAX_BATCH_SIZE = 100;
 
 interface FileTaskQueueDependencies {
   database: SqlExecutor;
@@ -18,6 +20,11 @@ interface FileTaskQueueDependencies {
   events: VaultEvents;
   /** Commits unsaved editor text, so that tasks act on the latest content. */
   flushOpenNotes(): Promise<void>;
+}
+
+interface LinkUpdateOffer {
+  linkCount: number;
+  noteCount: number;
 }
 
 interface FileTaskProgress {
@@ -55,16 +62,13 @@ export class FileTaskQueue {
   }
 
   /** Null when no link update is waiting, or the moves that it belongs to have not finished. */
-  async getLinkUpdateOffer(): Promise<{ linkCount: number; noteCount: number } | null> {
-    if ((await this.countConfirmedTasks()) > 0) return null;
-    const rows = await this.dependencies.database.selectRows<{ json: string }>(
-      'SELECT json FROM file_tasks WHERE NOT is_confirmed',
+  async getLinkUpdateOffer(): Promise<LinkUpdateOffer | null> {
+    const [offer] = await this.dependencies.database.selectRows<LinkUpdateOffer>(
+      `SELECT sum(value ->> 'linkCount') AS linkCount, count(DISTINCT file_tasks.id) AS noteCount
+       FROM file_tasks CROSS JOIN json_each(file_tasks.json, '$.replacements')
+       WHERE NOT EXISTS (SELECT 1 FROM file_tasks WHERE is_confirmed)`,
     );
-    if (rows.length === 0) return null;
-
-    const replacements = rows.flatMap((row) => (JSON.parse(row.json) as LinkUpdate).replacements);
-    const linkCount = replacements.reduce((sum, replacement) => sum + replacement.linkCount, 0);
-    return { linkCount, noteCount: rows.length };
+    return offer?.noteCount ? offer : null;
   }
 
   confirmLinkUpdates(): Promise<void> {
@@ -125,9 +129,11 @@ export class FileTaskQueue {
   }
 
   private async runBatches(totalCount: number): Promise<void> {
+    const stepSize = Math.ceil(totalCount / PROGRESS_STEP_COUNT);
+    const batchSize = Math.min(Math.max(stepSize, MIN_BATCH_SIZE), MAX_BATCH_SIZE);
     let completedCount = 0;
     while (!this.isStopped) {
-      const tasks = await this.runBatch();
+      const tasks = await this.runBatch(batchSize);
       completedCount += tasks.length;
       if (!tasks[0] || completedCount === totalCount) return;
 
@@ -136,19 +142,20 @@ export class FileTaskQueue {
     }
   }
 
-  private async runBatch(): Promise<FileTask[]> {
+  private async runBatch(maxTaskCount: number): Promise<FileTask[]> {
     await this.dependencies.flushOpenNotes();
     return this.dependencies.files.runTransaction(async (files, transaction) => {
-      const batchCondition = `is_confirmed ORDER BY id LIMIT ${TASKS_PER_TRANSACTION}`;
-      const rows = await transaction.selectRows<{ json: string }>(
-        `SELECT json FROM file_tasks WHERE ${batchCondition}`,
-      );
+      const nextTasksSql = 'FROM file_tasks WHERE is_confirmed ORDER BY id LIMIT ?';
+      const rows = await transaction.selectRows<{ json: string }>(`SELECT json ${nextTasksSql}`, [
+        maxTaskCount,
+      ]);
       const tasks = rows.map((row) => JSON.parse(row.json) as FileTask);
-      for (const task of tasks) await executeFileTask(files, task);
-      await transaction.runScript(
-        `DELETE FROM file_tasks WHERE id IN (SELECT id FROM file_tasks WHERE ${batchCondition})`,
+      const executedCount = await executeTaskBatch(files, tasks);
+      await transaction.runStatement(
+        `DELETE FROM file_tasks WHERE id IN (SELECT id ${nextTasksSql})`,
+        [executedCount],
       );
-      return tasks;
+      return tasks.slice(0, executedCount);
     });
   }
 

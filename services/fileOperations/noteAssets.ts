@@ -1,4 +1,12 @@
-import type { FileTree, VaultEntry } from '@/services/files/fileStore';
+import { TimeSlice } from '@/services/common/timeSlice';
+import { areBytesEqual } from '@/services/files/bytes';
+import type {
+  EntryMove,
+  FileEdit,
+  FileTree,
+  LockedFileTree,
+  VaultEntry,
+} from '@/services/files/fileStore';
 import {
   getAssetsPath,
   getBaseName,
@@ -8,25 +16,42 @@ import {
 } from '@/services/files/paths';
 import { rewriteLinkPaths } from '@/services/links/rewriteLinkPaths';
 
-export interface PlannedMove {
-  entry: VaultEntry;
+export interface PlannedMove extends EntryMove {
   /** The assets directory that follows `entry`. */
   assets: VaultEntry | null;
-  destinationPath: string;
 }
 
-/** The `<title>.assets` directory of a note, or null for any other entry. */
+/** The `<title>.assets` directory of each note in `entries` that has one, by the id of the note. */
+export async function findAssetsDirectories(
+  files: FileTree,
+  entries: readonly VaultEntry[],
+): Promise<Map<number, VaultEntry>> {
+  const notes = entries.filter(({ kind }) => kind === 'note');
+  const candidates = await files.findEntries(notes.map(({ path }) => getAssetsPath(path)));
+  // A case-sensitive source can hold `a.md` and `A.md`. Only the first owns `a.assets`.
+  const getOwnerPath = (assets: VaultEntry) => `${splitExtension(assets.path).stem}.md`;
+  const owners = await files.findEntries([...candidates.values()].map(getOwnerPath));
+
+  const assetsByNoteId = new Map<number, VaultEntry>();
+  for (const note of notes) {
+    const assets = candidates.get(getAssetsPath(note.path));
+    if (assets?.kind === 'directory' && owners.get(getOwnerPath(assets))?.id === note.id) {
+      assetsByNoteId.set(note.id, assets);
+    }
+  }
+  return assetsByNoteId;
+}
+
 export async function findAssetsDirectory(
   files: FileTree,
   entry: VaultEntry,
 ): Promise<VaultEntry | null> {
-  if (entry.kind !== 'note') return null;
-  const assets = await files.findEntry(getAssetsPath(entry.path));
-  if (assets?.kind !== 'directory') return null;
+  return (await findAssetsDirectories(files, [entry])).get(entry.id) ?? null;
+}
 
-  // A case-sensitive source can hold `a.md` and `A.md`. Only the first owns `a.assets`.
-  const owner = await files.findEntry(`${splitExtension(assets.path).stem}.md`);
-  return owner?.id === entry.id ? assets : null;
+/** The key of the only directory that can move with an entry of `kind` at `path`. */
+export function getMovedDirectoryKey({ kind, path }: Pick<VaultEntry, 'kind' | 'path'>): string {
+  return getPathKey(kind === 'note' ? getAssetsPath(path) : path);
 }
 
 /** Drops each assets directory whose note is also in `entries`. */
@@ -34,7 +59,7 @@ export function omitOwnedAssets<Entry extends VaultEntry>(entries: readonly Entr
   if (!entries.some((entry) => entry.kind === 'directory')) return [...entries];
 
   const notes = entries.filter((entry) => entry.kind === 'note');
-  const assetsKeys = new Set(notes.map((note) => getPathKey(getAssetsPath(note.path))));
+  const assetsKeys = new Set(notes.map(getMovedDirectoryKey));
   return entries.filter(
     (entry) => entry.kind !== 'directory' || !assetsKeys.has(getPathKey(entry.path)),
   );
@@ -67,32 +92,44 @@ export function retargetAssetsLink(
   );
 }
 
-/** Saves the note only when `getNewPath` changes at least one of its links. */
+/** Saves only the notes in which `getNewPath` changes at least one link. */
 export async function rewriteNoteLinks(
-  files: FileTree,
-  entryId: number,
-  getNewPath: (linkPath: string) => string | null,
+  files: LockedFileTree,
+  entryIds: readonly number[],
+  getNewPath: (linkPath: string, note: VaultEntry) => string | null,
 ): Promise<void> {
-  const snapshot = await files.readFile(entryId);
-  if (!snapshot) return;
-  const bytes = rewriteLinkPaths(snapshot.bytes, getNewPath);
-  if (bytes !== snapshot.bytes) await files.saveFile(snapshot, bytes);
+  const snapshots = await files.readFiles(entryIds);
+  const slice = new TimeSlice();
+  const edits: FileEdit[] = [];
+  for (const current of snapshots) {
+    await slice.yieldIfExpired();
+    const bytes = rewriteLinkPaths(current.bytes, (path) => getNewPath(path, current.entry));
+    if (!areBytesEqual(bytes, current.bytes)) edits.push({ current, bytes });
+  }
+  await files.editFiles(edits);
 }
 
-/** Repairs the links from `note` into its own assets, which were written for `oldNotePath`. */
-export async function updateAssetsLinks(files: FileTree, note: VaultEntry, oldNotePath: string) {
-  if (!(await findAssetsDirectory(files, note))) return;
-  await rewriteNoteLinks(files, note.id, (linkPath) =>
-    retargetAssetsLink(linkPath, oldNotePath, note.path),
+/** Repairs the links from each note into its own assets, which were written for its old path. */
+export async function updateAssetsLinks(
+  files: LockedFileTree,
+  oldLocations: readonly Pick<VaultEntry, 'id' | 'path'>[],
+): Promise<void> {
+  const oldPathsById = new Map(oldLocations.map(({ id, path }) => [id, path]));
+  const entries = await files.getEntries([...oldPathsById.keys()]);
+  const assetsByNoteId = await findAssetsDirectories(files, entries);
+  await rewriteNoteLinks(files, [...assetsByNoteId.keys()], (linkPath, note) =>
+    retargetAssetsLink(linkPath, oldPathsById.get(note.id) ?? note.path, note.path),
   );
 }
 
-export async function moveWithAssets(
-  files: FileTree,
-  { entry, assets, destinationPath }: PlannedMove,
-) {
-  if (assets) await files.moveEntry(assets.id, getAssetsPath(destinationPath));
-  return files.moveEntry(entry.id, destinationPath);
+export function listEntryMoves({ entry, assets, destinationPath }: PlannedMove): EntryMove[] {
+  const moves = [{ entry, destinationPath }];
+  if (assets) moves.push({ entry: assets, destinationPath: getAssetsPath(destinationPath) });
+  return moves;
+}
+
+export function moveWithAssets(files: LockedFileTree, moves: readonly PlannedMove[]) {
+  return files.moveEntries(moves.flatMap(listEntryMoves));
 }
 
 export async function copyWithAssets(files: FileTree, entry: VaultEntry, destinationPath: string) {
@@ -105,12 +142,12 @@ export async function copyWithAssets(files: FileTree, entry: VaultEntry, destina
  * Adds the directory to each link that names a file in the note's own assets by its name alone.
  * In a copy, that name also matches the file of the original, which has the shorter path and wins.
  */
-export async function qualifyAssetsLinks(files: FileTree, note: VaultEntry): Promise<void> {
+export async function qualifyAssetsLinks(files: LockedFileTree, note: VaultEntry): Promise<void> {
   const assets = await findAssetsDirectory(files, note);
   if (!assets) return;
   const children = await files.listDirectory(assets.path);
   const nameKeys = new Set(children.map(({ path }) => getPathKey(getBaseName(path))));
-  await rewriteNoteLinks(files, note.id, (linkPath) =>
+  await rewriteNoteLinks(files, [note.id], (linkPath) =>
     nameKeys.has(getPathKey(linkPath)) ? joinPath(getBaseName(assets.path), linkPath) : null,
   );
 }

@@ -1,6 +1,6 @@
+import { TimeSlice } from '@/services/common/timeSlice';
 import type { FileTree, VaultEntry } from '@/services/files/fileStore';
 import {
-  getAssetsPath,
   getBaseName,
   getParentPath,
   getPathKey,
@@ -9,13 +9,19 @@ import {
 } from '@/services/files/paths';
 import type { Links } from '@/services/links/links';
 
-import { planMove } from './destinations';
+import { planMoves } from './destinations';
 import type { FileTask } from './fileTasks';
-import { omitOwnedAssets, type PlannedMove, retargetAssetsLink } from './noteAssets';
+import {
+  getMovedDirectoryKey,
+  listEntryMoves,
+  omitOwnedAssets,
+  type PlannedMove,
+  retargetAssetsLink,
+} from './noteAssets';
 
 /** False when `directoryPath` would itself move with `entry`. */
 export function canMoveInto(entry: VaultEntry, directoryPath: string): boolean {
-  const movedKey = getPathKey(entry.kind === 'note' ? getAssetsPath(entry.path) : entry.path);
+  const movedKey = getMovedDirectoryKey(entry);
   const directoryKey = getPathKey(directoryPath);
   return directoryKey !== movedKey && !isDescendantPath(directoryKey, movedKey);
 }
@@ -26,33 +32,23 @@ export async function chooseDestinations(
   entries: readonly VaultEntry[],
   directoryPath: string,
 ): Promise<PlannedMove[]> {
-  const moves: PlannedMove[] = [];
-  const reservedKeys = new Set<string>();
-  const isReserved = (path: string) => reservedKeys.has(getPathKey(path));
-
+  const slice = new TimeSlice();
+  const requests = [];
   for (const entry of omitOwnedAssets(entries)) {
+    await slice.yieldIfExpired();
     if (!canMoveInto(entry, directoryPath)) {
       throw new Error(`directoryPath "${directoryPath}" would move with entry "${entry.path}"`);
     }
     if (getParentPath(entry.path) === directoryPath) continue;
-
-    const preferredPath = joinPath(directoryPath, getBaseName(entry.path));
-    const move = await planMove(files, entry, preferredPath, isReserved);
-    reservedKeys.add(getPathKey(move.destinationPath));
-    moves.push(move);
+    requests.push({ entry, preferredPath: joinPath(directoryPath, getBaseName(entry.path)) });
   }
-  return moves;
+  return planMoves(files, requests);
 }
 
 function listPathChanges(moves: readonly PlannedMove[]) {
-  const changes = [];
-  for (const { entry, assets, destinationPath } of moves) {
-    changes.push({ sourcePath: entry.path, destinationPath });
-    if (assets) {
-      changes.push({ sourcePath: assets.path, destinationPath: getAssetsPath(destinationPath) });
-    }
-  }
-  return changes;
+  return moves
+    .flatMap(listEntryMoves)
+    .map(({ entry, destinationPath }) => ({ sourcePath: entry.path, destinationPath }));
 }
 
 /** One task for each move, then one for each note that has links which the moves break. */

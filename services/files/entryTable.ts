@@ -2,6 +2,7 @@ import type { SqlExecutor, SqlValue } from '@/platform/sqlite';
 import { selectNumber } from '@/services/database/queries';
 
 import type { EntryKind, FileSnapshot, VaultEntry } from './fileStore';
+import { getDescendantCondition } from './pathConditions';
 import { getBaseName, getParentPath, getPathKey, isNotePath, TRASH_DIRECTORY_PATH } from './paths';
 
 /** expo-sqlite binds a blob by its base address, which makes an empty blob NULL. */
@@ -30,6 +31,17 @@ export interface NewEntry extends EntryLocation {
   modifiedAt: number;
 }
 
+/** A file or a directory. */
+export interface PathMove {
+  sourcePath: string;
+  destinationPath: string;
+}
+
+/** `rowCount` rows that each bind a number and then a blob, which JSON cannot hold. */
+export function createBlobValuesSql(rowCount: number): string {
+  return `VALUES ${Array.from({ length: rowCount }, () => `(?, ${BLOB_PARAMETER})`).join()}`;
+}
+
 export function getEntryKind(path: string, isDirectory: boolean): EntryKind {
   if (isDirectory) return 'directory';
   return isNotePath(path) ? 'note' : 'attachment';
@@ -56,17 +68,29 @@ export async function selectEntries(
   return rows.map(parseEntryRow);
 }
 
-export async function selectFileSnapshot(
+export async function selectFileSnapshots(
   executor: SqlExecutor,
-  entryId: number,
-): Promise<FileSnapshot | null> {
-  const [row] = await executor.selectRows<EntryRow & { bytes: Uint8Array }>(
-    `SELECT ${ENTRY_COLUMNS}, bytes FROM entries JOIN contents ON entry_id = id WHERE id = ?`,
-    [entryId],
+  entryIds: readonly number[],
+): Promise<FileSnapshot[]> {
+  const rows = await executor.selectRows<EntryRow & { bytes: Uint8Array }>(
+    `SELECT ${ENTRY_COLUMNS}, bytes FROM entries JOIN contents ON entry_id = id
+     WHERE id IN (SELECT value FROM json_each(?))`,
+    [JSON.stringify(entryIds)],
   );
-  if (!row) return null;
-  const { bytes, ...entryRow } = row;
-  return { entry: parseEntryRow(entryRow), bytes };
+  return rows.map(({ bytes, ...entryRow }) => ({ entry: parseEntryRow(entryRow), bytes }));
+}
+
+export async function selectDescendantIds(
+  executor: SqlExecutor,
+  directoryPaths: readonly string[],
+): Promise<number[]> {
+  if (directoryPaths.length === 0) return [];
+  const rows = await executor.selectRows<{ id: number }>(
+    `SELECT entries.id FROM json_each(?) CROSS JOIN entries
+       ON ${getDescendantCondition('entries.path', 'value')}`,
+    [JSON.stringify(directoryPaths)],
+  );
+  return rows.map(({ id }) => id);
 }
 
 /** The lowest id that no entry has ever had. Valid until `transaction` inserts an entry. */
@@ -112,6 +136,31 @@ export async function updateEntryPaths(
   );
 }
 
+/** Rebases the entries below each moved directory, and returns their ids. */
+export async function updateDescendantPaths(
+  transaction: SqlExecutor,
+  directoryMoves: readonly PathMove[],
+): Promise<number[]> {
+  if (directoryMoves.length === 0) return [];
+  const prefixes = directoryMoves.map(({ sourcePath, destinationPath }) => [
+    sourcePath,
+    destinationPath,
+    getPathKey(sourcePath),
+    getPathKey(destinationPath),
+  ]);
+  const rows = await transaction.selectRows<{ id: number }>(
+    `WITH moves (source, destination, source_key, destination_key) AS MATERIALIZED (
+       SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3 FROM json_each(?)
+     )
+     UPDATE entries SET path = destination || substr(path, length(source) + 1),
+       parent_path = destination || substr(parent_path, length(source) + 1),
+       path_key = destination_key || substr(path_key, length(source_key) + 1)
+     FROM moves WHERE ${getDescendantCondition('path', 'source')} RETURNING id`,
+    [JSON.stringify(prefixes)],
+  );
+  return rows.map(({ id }) => id);
+}
+
 export async function readContent(
   executor: SqlExecutor,
   entryId: number,
@@ -123,22 +172,32 @@ export async function readContent(
   return row?.bytes ?? null;
 }
 
-/** Replaces the content and increments the revision. Does not queue an upload. */
-export async function writeContent(
+/** Replaces each content and increments its revision. Does not queue an upload. */
+export async function writeContents(
+  transaction: SqlExecutor,
+  contents: readonly { entryId: number; bytes: Uint8Array }[],
+  modifiedAt: number,
+) {
+  if (contents.length === 0) return;
+  await transaction.runStatement(
+    `UPDATE entries SET size_bytes = value ->> 1, modified_at = ?, revision = revision + 1
+     FROM json_each(?) WHERE entries.id = value ->> 0`,
+    [modifiedAt, JSON.stringify(contents.map(({ entryId, bytes }) => [entryId, bytes.length]))],
+  );
+  await transaction.runStatement(
+    `INSERT INTO contents (entry_id, bytes) ${createBlobValuesSql(contents.length)}
+     ON CONFLICT (entry_id) DO UPDATE SET bytes = excluded.bytes`,
+    contents.flatMap(({ entryId, bytes }) => [entryId, bytes]),
+  );
+}
+
+export function writeContent(
   transaction: SqlExecutor,
   entryId: number,
   bytes: Uint8Array,
   modifiedAt: number,
 ) {
-  await transaction.runStatement(
-    'UPDATE entries SET size_bytes = ?, modified_at = ?, revision = revision + 1 WHERE id = ?',
-    [bytes.length, modifiedAt, entryId],
-  );
-  await transaction.runStatement(
-    `INSERT INTO contents (entry_id, bytes) VALUES (?, ${BLOB_PARAMETER})
-     ON CONFLICT (entry_id) DO UPDATE SET bytes = excluded.bytes`,
-    [entryId, bytes],
-  );
+  return writeContents(transaction, [{ entryId, bytes }], modifiedAt);
 }
 
 /** Skips entries that are deleted or already have content, and returns the ids of the others. */
@@ -147,7 +206,7 @@ export async function insertContents(
   contents: readonly { entryId: number | null; bytes: Uint8Array }[],
 ): Promise<number[]> {
   const rows = await transaction.selectRows<{ entryId: number }>(
-    `WITH downloads (entry_id, bytes) AS (VALUES ${contents.map(() => `(?, ${BLOB_PARAMETER})`).join()})
+    `WITH downloads (entry_id, bytes) AS (${createBlobValuesSql(contents.length)})
      INSERT INTO contents (entry_id, bytes)
      SELECT entry_id, bytes FROM downloads
      WHERE EXISTS (SELECT 1 FROM entries WHERE id = downloads.entry_id)

@@ -1,6 +1,7 @@
 import type { SqlExecutor } from '@/platform/sqlite';
+import { appendToGroup } from '@/services/common/appendToGroup';
 
-import { selectEntries, selectFileSnapshot } from './entryTable';
+import { selectEntries, selectFileSnapshots } from './entryTable';
 import type { FileSnapshot, VaultEntry } from './fileStore';
 import { getDescendantCondition } from './pathConditions';
 import { getPathKey } from './paths';
@@ -29,16 +30,47 @@ export class FileReader {
   }
 
   async findEntry(path: string): Promise<VaultEntry | null> {
-    const [entry] = await selectEntries(
-      this.executor,
-      'path_key = ? ORDER BY path = ? DESC LIMIT 1',
-      [getPathKey(path), path.normalize('NFC')],
-    );
-    return entry ?? null;
+    return (await this.findEntries([path])).get(path) ?? null;
   }
 
-  readFile(entryId: number): Promise<FileSnapshot | null> {
-    return selectFileSnapshot(this.executor, entryId);
+  async findEntries(paths: readonly string[]): Promise<Map<string, VaultEntry>> {
+    const entriesByPath = new Map<string, VaultEntry>();
+    if (paths.length === 0) return entriesByPath;
+
+    const entries = await selectEntries(
+      this.executor,
+      'path_key IN (SELECT value FROM json_each(?))',
+      [JSON.stringify(paths.map(getPathKey))],
+    );
+    const entriesByKey = new Map<string, VaultEntry[]>();
+    for (const entry of entries) appendToGroup(entriesByKey, getPathKey(entry.path), entry);
+    for (const path of paths) {
+      const matches = entriesByKey.get(getPathKey(path)) ?? [];
+      const entry = matches.find((match) => match.path === path.normalize('NFC')) ?? matches[0];
+      if (entry) entriesByPath.set(path, entry);
+    }
+    return entriesByPath;
+  }
+
+  async readFile(entryId: number): Promise<FileSnapshot | null> {
+    const [snapshot] = await this.readFiles([entryId]);
+    return snapshot ?? null;
+  }
+
+  async readFiles(entryIds: readonly number[]): Promise<FileSnapshot[]> {
+    return entryIds.length === 0 ? [] : selectFileSnapshots(this.executor, entryIds);
+  }
+
+  async listEntriesByPrefix(pathPrefixes: readonly string[]): Promise<VaultEntry[]> {
+    if (pathPrefixes.length === 0) return [];
+    return selectEntries(
+      this.executor,
+      `id IN (
+         SELECT entries.id FROM json_each(?) CROSS JOIN entries
+           ON entries.path BETWEEN value AND value || char(0x10FFFF)
+       )`,
+      [JSON.stringify(pathPrefixes)],
+    );
   }
 
   listDirectory(directoryPath: string): Promise<VaultEntry[]> {

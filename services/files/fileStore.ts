@@ -32,6 +32,23 @@ export interface FileSnapshot {
   bytes: Uint8Array;
 }
 
+export interface NewFile {
+  path: string;
+  bytes: Uint8Array;
+}
+
+export interface FileEdit {
+  /** The file as the same transaction read it. */
+  current: FileSnapshot;
+  bytes: Uint8Array;
+}
+
+export interface EntryMove {
+  /** The entry as the same transaction read it. */
+  entry: VaultEntry;
+  destinationPath: string;
+}
+
 export class PathCollisionError extends Error {
   constructor(readonly path: string) {
     super(`An entry already exists at path "${path}"`);
@@ -52,11 +69,17 @@ export interface FileTree {
   getEntries(entryIds: readonly number[]): Promise<VaultEntry[]>;
   /** Prefers the exact path, then one with the same path key. */
   findEntry(path: string): Promise<VaultEntry | null>;
+  /** `findEntry` for each of `paths`. Omits those that have no entry. */
+  findEntries(paths: readonly string[]): Promise<Map<string, VaultEntry>>;
+  /** The entries whose exact path starts with one of `pathPrefixes`. */
+  listEntriesByPrefix(pathPrefixes: readonly string[]): Promise<VaultEntry[]>;
   /** Direct children, hidden ones included, in no particular order. */
   listDirectory(directoryPath: string): Promise<VaultEntry[]>;
   listDescendants(directoryPath: string): Promise<VaultEntry[]>;
   /** Null when the entry does not exist or its content is not in the database. */
   readFile(entryId: number): Promise<FileSnapshot | null>;
+  /** The results of `readFile` that are not null, in no particular order. */
+  readFiles(entryIds: readonly number[]): Promise<FileSnapshot[]>;
 
   /**
    * Stores an edit of `base` and returns the entry that now holds `bytes`. No text is dropped:
@@ -80,8 +103,18 @@ export interface FileTree {
   deleteEntry(entryId: number): Promise<void>;
 }
 
-/** The file tree inside a transaction, where no concurrent change can invalidate a read. */
-interface LockedFileTree extends FileTree {
+/**
+ * The file tree inside a transaction, where no concurrent change can invalidate a read. A method
+ * that takes a list makes a fixed number of statements, and one for each destination directory.
+ */
+export interface LockedFileTree extends FileTree {
+  /** Returns the id of the first file. The others have the ids that follow it. */
+  createFiles(newFiles: readonly NewFile[]): Promise<number>;
+  editFiles(edits: readonly FileEdit[]): Promise<void>;
+  /** Rejects when an entry or a destination is inside one of the moved directories. */
+  moveEntries(moves: readonly EntryMove[]): Promise<void>;
+  /** Deletes `entries`, which this transaction read, with their descendants. */
+  deleteEntries(entries: readonly VaultEntry[]): Promise<void>;
   /** Replaces `current`, which this transaction read, and always keeps it as a version. */
   replaceFile(current: FileSnapshot, bytes: Uint8Array, reason: VersionReason): Promise<VaultEntry>;
 }

@@ -14,6 +14,12 @@ export function getParentPath(path: string): string {
   return path.slice(0, Math.max(0, path.lastIndexOf('/')));
 }
 
+/** Nearest first, without the root. */
+export function listAncestorPaths(path: string): string[] {
+  const parentPath = getParentPath(path);
+  return parentPath === '' ? [] : [parentPath, ...listAncestorPaths(parentPath)];
+}
+
 export function getBaseName(path: string): string {
   return path.slice(path.lastIndexOf('/') + 1);
 }

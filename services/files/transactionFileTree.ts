@@ -1,45 +1,50 @@
 import type { Sandbox, SandboxPath } from '@/platform/sandbox';
 import type { SqlExecutor } from '@/platform/sqlite';
+import { getOnlyItem } from '@/services/common/getOnlyItem';
 import { recordConflict, swapConflictOriginals } from '@/services/conflicts/conflictTable';
 import {
-  recordVersionBeforeEdit,
   recordVersions,
+  recordVersionsBeforeEdits,
   transferVersions,
   type VersionReason,
 } from '@/services/history/versionTable';
-import {
-  queueCopies,
-  queueCreation,
-  queueDeletions,
-  queueEdit,
-  queueMove,
-  swapRecords,
-} from '@/services/sync/uploadQueue';
+import { queueCopies, queueDeletions, swapRecords } from '@/services/sync/uploadQueue';
 
 import { areBytesEqual } from './bytes';
 import {
   getNextEntryId,
   insertEntries,
   readContent,
+  selectDescendantIds,
+  updateDescendantPaths,
   updateEntryPaths,
-  writeContent,
+  writeContents,
 } from './entryTable';
 import { FileReader } from './fileReader';
-import { type FileSnapshot, type FileTree, PathCollisionError, type VaultEntry } from './fileStore';
+import {
+  type EntryMove,
+  type FileEdit,
+  type FileSnapshot,
+  type LockedFileTree,
+  type NewFile,
+  PathCollisionError,
+  type VaultEntry,
+} from './fileStore';
 import {
   getBaseName,
   getParentPath,
   getPathKey,
-  isDescendantPath,
   isNotePath,
   isTrashedPath,
   joinPath,
+  listAncestorPaths,
   OBSIDIAN_DIRECTORY_PATH,
   rebasePath,
 } from './paths';
 import { requireSandboxFile } from './sandboxFiles';
 import { isStoredInDatabase } from './storagePolicy';
 import { findAvailablePath, findRecoveryPath, getConflictPath } from './uniquePaths';
+import { queueCreations, queueEdits, queueMoves } from './uploadRecords';
 
 function assertWritablePath(path: string) {
   const segments = getPathKey(path).split('/');
@@ -51,8 +56,16 @@ function assertWritablePath(path: string) {
   }
 }
 
-/** The file tree as one open transaction sees it. `FileTree` documents the methods. */
-export class TransactionFileTree extends FileReader implements FileTree {
+function assertPathsOutside(paths: readonly string[], rootPaths: readonly string[]) {
+  const rootPathSet = new Set(rootPaths);
+  for (const path of paths) {
+    const rootPath = listAncestorPaths(path).find((ancestorPath) => rootPathSet.has(ancestorPath));
+    if (rootPath) throw new Error(`Path "${path}" is inside "${rootPath}"`);
+  }
+}
+
+/** The file tree as one open transaction sees it. `LockedFileTree` documents the methods. */
+export class TransactionFileTree extends FileReader implements LockedFileTree {
   readonly changedEntryIds = new Set<number>();
 
   constructor(
@@ -78,8 +91,8 @@ export class TransactionFileTree extends FileReader implements FileTree {
         : await readContent(this.executor, entry.id);
     if (areBytesEqual(storedBytes, bytes)) return entry;
     if (storedBytes === base.bytes || areBytesEqual(storedBytes, base.bytes)) {
-      await recordVersionBeforeEdit(this.executor, entry.id, base.bytes.length - bytes.length);
-      return this.storeEdit(base, bytes);
+      await this.editFiles([{ current: { entry, bytes: base.bytes }, bytes }]);
+      return this.requireEntry(entry.id);
     }
 
     const copy = await this.createFile(await this.findConflictPath(entry.path), bytes);
@@ -87,10 +100,23 @@ export class TransactionFileTree extends FileReader implements FileTree {
     return this.requireEntry(copy.id);
   }
 
+  async editFiles(edits: readonly FileEdit[]): Promise<void> {
+    if (edits.length === 0) return;
+    await recordVersionsBeforeEdits(
+      this.executor,
+      edits.map(({ current, bytes }) => ({
+        entryId: current.entry.id,
+        removedByteCount: current.bytes.length - bytes.length,
+      })),
+    );
+    await this.storeEdits(edits);
+  }
+
   async replaceFile(current: FileSnapshot, bytes: Uint8Array, reason: VersionReason) {
     if (areBytesEqual(current.bytes, bytes)) return current.entry;
     await recordVersions(this.executor, [current.entry.id], reason);
-    return this.storeEdit(current, bytes);
+    await this.storeEdits([{ current, bytes }]);
+    return this.requireEntry(current.entry.id);
   }
 
   /** Creates a deleted file again with its history. A note from the trash goes to the root. */
@@ -102,53 +128,82 @@ export class TransactionFileTree extends FileReader implements FileTree {
   }
 
   async createFile(path: string, bytes: Uint8Array): Promise<VaultEntry> {
-    const entryId = await this.insertEntry(path, false, bytes.length);
-    await writeContent(this.executor, entryId, bytes, Date.now());
-    await queueCreation(this.executor, entryId);
-    return this.requireEntry(entryId);
+    return this.requireEntry(await this.createFiles([{ path, bytes }]));
+  }
+
+  async createFiles(newFiles: readonly NewFile[]): Promise<number> {
+    const firstId = await this.createEntries(
+      newFiles.map(({ path, bytes }) => ({ path, isDirectory: false, sizeBytes: bytes.length })),
+    );
+    const contents = newFiles.map(({ bytes }, index) => ({ entryId: firstId + index, bytes }));
+    await writeContents(this.executor, contents, Date.now());
+    await queueCreations(this.executor, contents);
+    return firstId;
   }
 
   async importFile(path: string, sourcePath: SandboxPath): Promise<VaultEntry> {
-    const file = await requireSandboxFile(this.sandbox, sourcePath);
-    if (isStoredInDatabase(path, file.sizeBytes)) {
+    const { sizeBytes } = await requireSandboxFile(this.sandbox, sourcePath);
+    if (isStoredInDatabase(path, sizeBytes)) {
       return this.createFile(path, await this.sandbox.readFile(sourcePath));
     }
 
-    const entryId = await this.insertEntry(path, false, file.sizeBytes);
+    const entryId = await this.createEntries([{ path, isDirectory: false, sizeBytes }]);
     const stagedPath: SandboxPath = `${this.stagingPath}/${entryId}`;
     await this.sandbox.copyFile(sourcePath, stagedPath);
-    await queueCreation(this.executor, entryId, stagedPath);
+    await queueCreations(this.executor, [{ entryId, stagedPath }]);
     return this.requireEntry(entryId);
   }
 
   async createDirectory(path: string): Promise<VaultEntry> {
-    const entryId = await this.insertEntry(path, true, 0);
-    await queueCreation(this.executor, entryId);
+    const entryId = await this.createEntries([{ path, isDirectory: true, sizeBytes: 0 }]);
+    await queueCreations(this.executor, [{ entryId }]);
     return this.requireEntry(entryId);
   }
 
   async moveEntry(entryId: number, destinationPath: string): Promise<VaultEntry> {
-    const root = await this.requireEntry(entryId);
-    if (root.path === destinationPath.normalize('NFC')) return root;
-    assertWritablePath(root.path);
-
-    const path = await this.prepareDestination(destinationPath, entryId);
-    const locations = await this.rebaseTree(root, path);
-    await updateEntryPaths(this.executor, locations);
-    await queueMove(this.executor, entryId);
-    this.reportChanges(locations.map(({ id }) => id));
+    await this.moveEntries([{ entry: await this.requireEntry(entryId), destinationPath }]);
     return this.requireEntry(entryId);
+  }
+
+  async moveEntries(moves: readonly EntryMove[]): Promise<void> {
+    const requests = moves
+      .filter(({ entry, destinationPath }) => entry.path !== destinationPath.normalize('NFC'))
+      .map(({ entry, destinationPath }) => ({
+        id: entry.id,
+        sourcePath: entry.path,
+        path: destinationPath,
+        isDirectory: entry.kind === 'directory',
+      }));
+    if (requests.length === 0) return;
+    const sourcePaths = requests.map(({ sourcePath }) => sourcePath);
+    sourcePaths.forEach(assertWritablePath);
+    const roots = await this.prepareDestinations(requests);
+    assertPathsOutside([...sourcePaths, ...roots.map(({ path }) => path)], sourcePaths);
+
+    const rootIds = roots.map(({ id }) => id);
+    const directoryMoves = roots
+      .filter(({ isDirectory }) => isDirectory)
+      .map(({ sourcePath, path }) => ({ sourcePath, destinationPath: path }));
+    await updateEntryPaths(this.executor, roots);
+    const descendantIds = await updateDescendantPaths(this.executor, directoryMoves);
+    await queueMoves(this.executor, rootIds);
+    this.reportChanges([...rootIds, ...descendantIds]);
   }
 
   async copyEntry(entryId: number, destinationPath: string): Promise<VaultEntry> {
     const root = await this.requireEntry(entryId);
-    const locations = await this.rebaseTree(root, await this.prepareDestination(destinationPath));
+    const rootPath = getOnlyItem(await this.prepareDestinations([{ path: destinationPath }])).path;
+    assertPathsOutside([rootPath], [root.path]);
+
+    const descendants = root.kind === 'directory' ? await this.listDescendants(root.path) : [];
     const firstId = await getNextEntryId(this.executor);
     const modifiedAt = Date.now();
-    const copies = locations.map((location, index) => ({
-      ...location,
+    const copies = [root, ...descendants].map(({ id, path, kind, sizeBytes }, index) => ({
       id: firstId + index,
-      originalId: location.id,
+      originalId: id,
+      path: rebasePath(path, root.path, rootPath),
+      isDirectory: kind === 'directory',
+      sizeBytes,
       modifiedAt,
     }));
 
@@ -164,11 +219,18 @@ export class TransactionFileTree extends FileReader implements FileTree {
   }
 
   async deleteEntry(entryId: number): Promise<void> {
-    const root = await this.getEntry(entryId);
-    if (!root) return;
-    assertWritablePath(root.path);
+    await this.deleteEntries(await this.getEntries([entryId]));
+  }
 
-    const entryIds = (await this.listTree(root)).map(({ id }) => id);
+  async deleteEntries(entries: readonly VaultEntry[]): Promise<void> {
+    if (entries.length === 0) return;
+    for (const { path } of entries) assertWritablePath(path);
+
+    const directoryPaths = entries
+      .filter(({ kind }) => kind === 'directory')
+      .map(({ path }) => path);
+    const descendantIds = await selectDescendantIds(this.executor, directoryPaths);
+    const entryIds = [...entries.map(({ id }) => id), ...descendantIds];
     await queueDeletions(this.executor, entryIds);
     await this.removeEntries(entryIds);
   }
@@ -201,32 +263,63 @@ export class TransactionFileTree extends FileReader implements FileTree {
     return findAvailablePath(this, (ordinal) => getConflictPath(path, ordinal));
   }
 
-  private async storeEdit(previous: FileSnapshot, bytes: Uint8Array): Promise<VaultEntry> {
-    const entryId = previous.entry.id;
-    await queueEdit(this.executor, entryId, previous.bytes);
-    await writeContent(this.executor, entryId, bytes, Date.now());
-    this.reportChanges([entryId]);
-    return this.requireEntry(entryId);
+  private async storeEdits(edits: readonly FileEdit[]): Promise<void> {
+    const changes = edits.map(({ current, bytes }) => ({
+      entryId: current.entry.id,
+      previousBytes: current.bytes,
+      bytes,
+    }));
+    await queueEdits(this.executor, changes);
+    await writeContents(this.executor, changes, Date.now());
+    this.reportChanges(changes.map(({ entryId }) => entryId));
   }
 
-  private async insertEntry(requestedPath: string, isDirectory: boolean, sizeBytes: number) {
-    const path = await this.prepareDestination(requestedPath);
-    const id = await getNextEntryId(this.executor);
-    await insertEntries(this.executor, [
-      { id, path, isDirectory, sizeBytes, modifiedAt: Date.now() },
-    ]);
-    this.reportChanges([id]);
-    return id;
+  /** Gives the entries consecutive ids, and returns the first. */
+  private async createEntries(
+    requests: readonly { path: string; isDirectory: boolean; sizeBytes: number }[],
+  ): Promise<number> {
+    const destinations = await this.prepareDestinations(requests);
+    const firstId = await getNextEntryId(this.executor);
+    const modifiedAt = Date.now();
+    const entries = destinations.map((entry, index) => ({
+      ...entry,
+      id: firstId + index,
+      modifiedAt,
+    }));
+    await insertEntries(this.executor, entries);
+    this.reportChanges(entries.map(({ id }) => id));
+    return firstId;
   }
 
-  /** Returns `requestedPath` in NFC, with the letter case of the directories that exist. */
-  private async prepareDestination(requestedPath: string, movedEntryId?: number): Promise<string> {
-    assertWritablePath(requestedPath);
-    const parentPath = await this.ensureDirectory(getParentPath(requestedPath));
-    const path = joinPath(parentPath, getBaseName(requestedPath).normalize('NFC'));
-    const existing = await this.findEntry(path);
-    if (existing && existing.id !== movedEntryId) throw new PathCollisionError(path);
-    return path;
+  /**
+   * Returns `requests` with each path in NFC, and in the letter case of the directories that exist.
+   * A request with an `id` moves that entry, and so does not collide with it.
+   */
+  private async prepareDestinations<Request extends { id?: number; path: string }>(
+    requests: readonly Request[],
+  ): Promise<Request[]> {
+    const directoryPaths = new Map<string, string>();
+    const destinations: Request[] = [];
+    for (const request of requests) {
+      assertWritablePath(request.path);
+      const parentPath = getParentPath(request.path);
+      const directoryPath =
+        directoryPaths.get(parentPath) ?? (await this.ensureDirectory(parentPath));
+      directoryPaths.set(parentPath, directoryPath);
+      const name = getBaseName(request.path).normalize('NFC');
+      destinations.push({ ...request, path: joinPath(directoryPath, name) });
+    }
+
+    const existingEntries = await this.findEntries(destinations.map(({ path }) => path));
+    const usedKeys = new Set<string>();
+    for (const { id, path } of destinations) {
+      const existingEntry = existingEntries.get(path);
+      if (usedKeys.has(getPathKey(path)) || (existingEntry && existingEntry.id !== id)) {
+        throw new PathCollisionError(path);
+      }
+      usedKeys.add(getPathKey(path));
+    }
+    return destinations;
   }
 
   private async ensureDirectory(path: string): Promise<string> {
@@ -234,22 +327,5 @@ export class TransactionFileTree extends FileReader implements FileTree {
     const directory = (await this.findEntry(path)) ?? (await this.createDirectory(path));
     if (directory.kind !== 'directory') throw new PathCollisionError(directory.path);
     return directory.path;
-  }
-
-  private async listTree(root: VaultEntry): Promise<VaultEntry[]> {
-    return root.kind === 'directory' ? [root, ...(await this.listDescendants(root.path))] : [root];
-  }
-
-  /** `root` and then its descendants, each with its path below `destinationPath`. */
-  private async rebaseTree(root: VaultEntry, destinationPath: string) {
-    if (isDescendantPath(destinationPath, root.path)) {
-      throw new Error(`destinationPath "${destinationPath}" is inside "${root.path}"`);
-    }
-    return (await this.listTree(root)).map(({ id, path, kind, sizeBytes }) => ({
-      id,
-      path: rebasePath(path, root.path, destinationPath),
-      isDirectory: kind === 'directory',
-      sizeBytes,
-    }));
   }
 }

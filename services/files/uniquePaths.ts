@@ -2,7 +2,7 @@ import dayjs from 'dayjs';
 
 import type { FileTree } from './fileStore';
 import { shortenStem } from './nameLength';
-import { getBaseName, getParentPath, joinPath, splitExtension } from './paths';
+import { getBaseName, getParentPath, joinPath, listAncestorPaths, splitExtension } from './paths';
 
 /** Shortens the stem when the name would otherwise be too long to upload. */
 export function appendToStem(path: string, suffix: string, isDirectory = false): string {
@@ -24,9 +24,9 @@ export function getConflictPath(path: string, ordinal: number): string {
   return appendToStem(path, ordinal === 1 ? suffix : `${suffix} ${ordinal}`);
 }
 
-/** Whether `copyPath` is an unshortened result of `getConflictPath(path)`, on any day. */
-export function isConflictPath(copyPath: string, path: string): boolean {
-  return copyPath.startsWith(`${splitExtension(path).stem} (conflict `);
+/** The start of every unshortened result of `getConflictPath(path)`, on any day. */
+export function getConflictPathPrefix(path: string): string {
+  return `${splitExtension(path).stem} (conflict `;
 }
 
 /** The name that an entry has between the two steps of a move. */
@@ -61,8 +61,8 @@ export async function findRecoveryPath(
   files: Pick<FileTree, 'findEntry'>,
   path: string,
 ): Promise<string> {
-  for (let ancestor = getParentPath(path); ancestor !== ''; ancestor = getParentPath(ancestor)) {
-    const entry = await files.findEntry(ancestor);
+  for (const ancestorPath of listAncestorPaths(path)) {
+    const entry = await files.findEntry(ancestorPath);
     if (entry && entry.kind !== 'directory') return findRecoveryPath(files, getBaseName(path));
   }
   return findNumberedPath(files, path);

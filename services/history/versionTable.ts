@@ -29,20 +29,24 @@ export async function recordVersions(
  * Autosave runs every second, so a run of edits shares one version. An edit that removes much text,
  * or that follows any other kind of change, starts a new run.
  */
-export async function recordVersionBeforeEdit(
+export async function recordVersionsBeforeEdits(
   transaction: SqlExecutor,
-  entryId: number,
-  removedByteCount: number,
+  edits: readonly { entryId: number; removedByteCount: number }[],
 ) {
-  const [latest] = await transaction.selectRows<{ reason: VersionReason; createdAt: number }>(
-    'SELECT reason, created_at AS createdAt FROM versions WHERE entry_id = ? ORDER BY id DESC LIMIT 1',
-    [entryId],
+  const rows = await transaction.selectRows<{ entryId: number }>(
+    `SELECT entry_id AS entryId FROM versions
+     WHERE id IN (SELECT (SELECT max(id) FROM versions WHERE entry_id = value) FROM json_each(?))
+       AND reason = 'edited' AND abs(? - created_at) < ?`,
+    [JSON.stringify(edits.map(({ entryId }) => entryId)), Date.now(), EDIT_VERSION_INTERVAL_MS],
   );
-  const isSameRun =
-    latest?.reason === 'edited' &&
-    Math.abs(Date.now() - latest.createdAt) < EDIT_VERSION_INTERVAL_MS &&
-    removedByteCount < LARGE_REMOVAL_BYTES;
-  if (!isSameRun) await recordVersions(transaction, [entryId], 'edited');
+  const recentlyEditedIds = new Set(rows.map(({ entryId }) => entryId));
+  const entryIds = edits
+    .filter(
+      ({ entryId, removedByteCount }) =>
+        !recentlyEditedIds.has(entryId) || removedByteCount >= LARGE_REMOVAL_BYTES,
+    )
+    .map(({ entryId }) => entryId);
+  if (entryIds.length > 0) await recordVersions(transaction, entryIds, 'edited');
 }
 
 export async function recordInterruptedUpload(

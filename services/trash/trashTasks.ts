@@ -1,11 +1,12 @@
-import { planMove } from '@/services/fileOperations/destinations';
+import { planMoves } from '@/services/fileOperations/destinations';
 import { splitEntryName } from '@/services/fileOperations/entryNames';
 import {
-  findAssetsDirectory,
+  findAssetsDirectories,
   moveWithAssets,
+  type PlannedMove,
   updateAssetsLinks,
 } from '@/services/fileOperations/noteAssets';
-import type { FileTree, VaultEntry } from '@/services/files/fileStore';
+import type { FileTree, LockedFileTree, VaultEntry } from '@/services/files/fileStore';
 import { shortenStem } from '@/services/files/nameLength';
 import {
   getAssetsPath,
@@ -15,11 +16,16 @@ import {
   joinPath,
   TRASH_DIRECTORY_PATH,
 } from '@/services/files/paths';
-import { isConflictPath } from '@/services/files/uniquePaths';
+import { getConflictPathPrefix } from '@/services/files/uniquePaths';
 
 import { getTrashSidecarPath, decodeTrashSidecar, encodeTrashSidecar } from './trashSidecar';
 
 const LONGEST_NUMERIC_SUFFIX = ' 9999';
+
+interface ItemOrigin {
+  entry: VaultEntry;
+  originalPath: string;
+}
 
 /** Shortens the entry's name until that of its sidecar, which keeps the original, is valid. */
 function getTrashName(entry: VaultEntry): string {
@@ -28,60 +34,110 @@ function getTrashName(entry: VaultEntry): string {
   return shortenStem(stem, sidecarSuffix) + extension;
 }
 
-/** True when `entry` at `trashPath` would take over the sidecar or the assets of another item. */
-async function hasSidecarOrAssetsAt(files: FileTree, entry: VaultEntry, trashPath: string) {
-  if (await files.findEntry(getTrashSidecarPath(trashPath))) return true;
-  return entry.kind === 'note' && (await files.findEntry(getAssetsPath(trashPath))) !== null;
+/** An entry at one of these paths belongs to another item, which the moved one would take over. */
+function listSidecarAndAssetsPaths({ entry, destinationPath }: PlannedMove): string[] {
+  const sidecarPath = getTrashSidecarPath(destinationPath);
+  return entry.kind === 'note' ? [sidecarPath, getAssetsPath(destinationPath)] : [sidecarPath];
 }
 
-/** A conflict copy embeds the assets of its original. Other devices know it only by its name. */
-async function hasSharedAssets(files: FileTree, entry: VaultEntry): Promise<boolean> {
-  if (!(await findAssetsDirectory(files, entry))) return false;
-  const siblings = await files.listDirectory(getParentPath(entry.path));
-  return siblings.some(({ path }) => isConflictPath(path, entry.path));
-}
-
-/** Deletes the sidecar of `entry` and returns its content. */
-async function removeSidecar(files: FileTree, entry: VaultEntry) {
-  const sidecarEntry = await files.findEntry(getTrashSidecarPath(entry.path));
-  if (!sidecarEntry) return null;
-  const snapshot = await files.readFile(sidecarEntry.id);
-  await files.deleteEntry(sidecarEntry.id);
-  return snapshot && decodeTrashSidecar(snapshot.bytes);
-}
-
-export async function moveToTrash(files: FileTree, entry: VaultEntry): Promise<void> {
-  if (isTrashedPath(entry.path)) return;
-  const preferredPath = joinPath(TRASH_DIRECTORY_PATH, getTrashName(entry));
-  const move = await planMove(files, entry, preferredPath, (path) =>
-    hasSidecarOrAssetsAt(files, entry, path),
+/**
+ * A conflict copy embeds the assets of its original, so those stay unless an earlier move takes the
+ * copy. Other devices know a conflict copy only by its name.
+ */
+async function omitSharedAssets(files: FileTree, moves: readonly PlannedMove[]) {
+  let remainingCopies = await files.listEntriesByPrefix(
+    moves.filter(({ assets }) => assets).map(({ entry }) => getConflictPathPrefix(entry.path)),
   );
-  if (await hasSharedAssets(files, entry)) await files.moveEntry(entry.id, move.destinationPath);
-  else await moveWithAssets(files, move);
-  await files.createFile(
-    getTrashSidecarPath(move.destinationPath),
-    encodeTrashSidecar({ originalPath: entry.path, deletedAt: Date.now() }),
+  return moves.map((move): PlannedMove => {
+    remainingCopies = remainingCopies.filter(({ id }) => id !== move.entry.id);
+    const copyPrefix = getConflictPathPrefix(move.entry.path);
+    const isShared = remainingCopies.some(({ path }) => path.startsWith(copyPrefix));
+    return isShared ? { ...move, assets: null } : move;
+  });
+}
+
+function findSidecars(files: FileTree, items: readonly VaultEntry[]) {
+  return files.findEntries(items.map(({ path }) => getTrashSidecarPath(path)));
+}
+
+/** Deletes the sidecars of `items`, and returns the original path of each item. */
+async function removeSidecars(files: LockedFileTree, items: readonly VaultEntry[]) {
+  const sidecarsByPath = await findSidecars(files, items);
+  const sidecars = [...sidecarsByPath.values()];
+  const snapshots = await files.readFiles(sidecars.map(({ id }) => id));
+  await files.deleteEntries(sidecars);
+
+  const originalPathsBySidecarId = new Map(
+    snapshots.map(({ entry, bytes }) => [entry.id, decodeTrashSidecar(bytes)?.originalPath]),
+  );
+  return items.map((entry): ItemOrigin => {
+    const sidecar = sidecarsByPath.get(getTrashSidecarPath(entry.path));
+    const originalPath = sidecar && originalPathsBySidecarId.get(sidecar.id);
+    return { entry, originalPath: originalPath ?? getBaseName(entry.path) };
+  });
+}
+
+export async function moveToTrash(files: LockedFileTree, entries: readonly VaultEntry[]) {
+  const requests = entries
+    .filter(({ path }) => !isTrashedPath(path))
+    .map((entry) => ({
+      entry,
+      preferredPath: joinPath(TRASH_DIRECTORY_PATH, getTrashName(entry)),
+    }));
+  const moves = await planMoves(files, requests, { listRequiredPaths: listSidecarAndAssetsPaths });
+  await moveWithAssets(files, await omitSharedAssets(files, moves));
+  const deletedAt = Date.now();
+  await files.createFiles(
+    moves.map(({ entry, destinationPath }) => ({
+      path: getTrashSidecarPath(destinationPath),
+      bytes: encodeTrashSidecar({ originalPath: entry.path, deletedAt }),
+    })),
   );
 }
 
-export async function restoreFromTrash(files: FileTree, entry: VaultEntry): Promise<void> {
-  if (!isTrashedPath(entry.path)) return;
-  const sidecar = await removeSidecar(files, entry);
-  const originalPath = sidecar?.originalPath ?? getBaseName(entry.path);
-  const originalParent = await files.findEntry(getParentPath(originalPath));
-  const directoryPath = originalParent?.kind === 'directory' ? originalParent.path : '';
+export async function restoreFromTrash(files: LockedFileTree, entries: readonly VaultEntry[]) {
+  const items = entries.filter(({ path }) => isTrashedPath(path));
+  const origins = await removeSidecars(files, items);
 
-  const preferredPath = joinPath(directoryPath, getBaseName(originalPath));
-  const move = await planMove(files, entry, preferredPath);
-  const restoredEntry = await moveWithAssets(files, move);
-  await updateAssetsLinks(files, restoredEntry, originalPath);
+  // An item whose directory is missing waits, because another item may restore that directory.
+  let remainingOrigins = origins;
+  while (remainingOrigins.length > 0) {
+    const requests = await createRestoreRequests(files, remainingOrigins);
+    const readyRequests = requests.some(({ hasDirectory }) => hasDirectory)
+      ? requests.filter(({ hasDirectory }) => hasDirectory)
+      : requests;
+    await moveWithAssets(files, await planMoves(files, readyRequests));
+    remainingOrigins = requests.filter((request) => !readyRequests.includes(request));
+  }
+  const oldLocations = origins.map(({ entry, originalPath }) => ({
+    id: entry.id,
+    path: originalPath,
+  }));
+  await updateAssetsLinks(files, oldLocations);
 }
 
-export async function deleteFromTrash(files: FileTree, entry: VaultEntry): Promise<void> {
-  // Another device may have restored the entry since the user confirmed its deletion.
-  if (!isTrashedPath(entry.path)) return;
-  const assets = await findAssetsDirectory(files, entry);
-  if (assets) await files.deleteEntry(assets.id);
-  await removeSidecar(files, entry);
-  await files.deleteEntry(entry.id);
+/** `preferredPath` is in the root when the original directory is missing. */
+async function createRestoreRequests(files: FileTree, origins: readonly ItemOrigin[]) {
+  const parents = await files.findEntries(
+    origins.map(({ originalPath }) => getParentPath(originalPath)),
+  );
+  return origins.map(({ entry, originalPath }) => {
+    const parentPath = getParentPath(originalPath);
+    const parent = parents.get(parentPath);
+    const directoryPath = parent?.kind === 'directory' ? parent.path : '';
+    return {
+      entry,
+      originalPath,
+      preferredPath: joinPath(directoryPath, getBaseName(originalPath)),
+      hasDirectory: parentPath === '' || directoryPath !== '',
+    };
+  });
+}
+
+export async function deleteFromTrash(files: LockedFileTree, entries: readonly VaultEntry[]) {
+  // Another device may have restored an entry since the user confirmed its deletion.
+  const items = entries.filter(({ path }) => isTrashedPath(path));
+  const assetsByNoteId = await findAssetsDirectories(files, items);
+  const sidecarsByPath = await findSidecars(files, items);
+  await files.deleteEntries([...items, ...assetsByNoteId.values(), ...sidecarsByPath.values()]);
 }

@@ -5,7 +5,7 @@ import {
   type PlannedMove,
   updateAssetsLinks,
 } from '@/services/fileOperations/noteAssets';
-import type { FileTree } from '@/services/files/fileStore';
+import type { LockedFileTree } from '@/services/files/fileStore';
 import { getPathKey } from '@/services/files/paths';
 import type { SourceEntry } from '@/services/sources/vaultSource';
 import { getTrashSidecarPath } from '@/services/trash/trashSidecar';
@@ -19,7 +19,7 @@ import type { ListingMatch } from './matchListing';
  * Returns whether it changed the local tree.
  */
 export async function numberCollidingMoves(
-  files: FileTree,
+  files: LockedFileTree,
   records: readonly SyncRecord[],
   entries: readonly SourceEntry[],
   match: ListingMatch,
@@ -47,12 +47,12 @@ export async function numberCollidingMoves(
   return collidingEntries.length > 0;
 }
 
-async function moveWithAssetsAndSidecar(files: FileTree, move: PlannedMove) {
+async function moveWithAssetsAndSidecar(files: LockedFileTree, move: PlannedMove) {
   const { entry, destinationPath } = move;
-  const movedEntry = await moveWithAssets(files, move);
+  await moveWithAssets(files, [move]);
   const sidecar = await files.findEntry(getTrashSidecarPath(entry.path));
   // The links of a trashed note are updated when it is restored.
-  if (!sidecar) return updateAssetsLinks(files, movedEntry, entry.path);
+  if (!sidecar) return updateAssetsLinks(files, [entry]);
 
   const sidecarPath = getTrashSidecarPath(destinationPath);
   if (!(await files.findEntry(sidecarPath))) await files.moveEntry(sidecar.id, sidecarPath);
