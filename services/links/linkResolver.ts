@@ -15,14 +15,19 @@ export interface LinkCandidate extends ResolvedLink {
   aliasKey: string | null;
 }
 
-/** Resolves link paths among a fixed set of files, in the order that docs/search.md lists. */
+/** Resolves link paths among a set of files, in the order that docs/search.md lists. */
 export class LinkResolver {
   // Each list is ordered by path length, then by path.
   private readonly filesByPath = new Map<string, ResolvedLink[]>();
   private readonly filesBySuffix = new Map<string, ResolvedLink[]>();
   private readonly filesByAlias = new Map<string, ResolvedLink[]>();
 
-  constructor(candidates: readonly LinkCandidate[]) {
+  constructor(candidates: readonly LinkCandidate[] = []) {
+    this.addCandidates(candidates);
+  }
+
+  /** All the files with one name, or with one alias, must be in the same call. */
+  addCandidates(candidates: readonly LinkCandidate[]): void {
     const sortedCandidates = [...candidates].sort(
       (left, right) => left.path.length - right.path.length || (left.path < right.path ? -1 : 1),
     );

@@ -1,20 +1,21 @@
 import type { SqlExecutor } from '@/platform/sqlite';
 import { TimeSlice } from '@/services/common/timeSlice';
+import type { PathMove } from '@/services/files/entryTable';
 import { getDescendantCondition } from '@/services/files/pathConditions';
-import { getParentPath, isHiddenPath, isNotePath, joinPath } from '@/services/files/paths';
+import {
+  getBaseName,
+  getParentPath,
+  isHiddenPath,
+  isNotePath,
+  joinPath,
+} from '@/services/files/paths';
 import type { NoteIndex } from '@/services/indexing/noteIndex';
 
 import { createLinkPath, type LinkPathStyle } from './linkFormat';
-import { getLinkKey, listLinkFragments } from './linkKeys';
-import { type LinkCandidate, LinkResolver, type ResolvedLink } from './linkResolver';
-import { type IndexedLink, selectCandidates, selectLinks } from './linkTables';
+import { getLinkKey, getLinkName, listLinkFragments } from './linkKeys';
+import { LinkResolver, type ResolvedLink } from './linkResolver';
+import { type AffectedLink, selectCandidates, visitAffectedLinks } from './linkTables';
 import { isExplicitlyRelative } from './relativePaths';
-
-/** A file or a directory. */
-export interface PathMove {
-  sourcePath: string;
-  destinationPath: string;
-}
 
 export interface LinkUpdate {
   /** The note that contains the links. */
@@ -33,26 +34,37 @@ export async function findLinkUpdates(
   moves: readonly PathMove[],
 ): Promise<LinkUpdate[]> {
   const movedFiles = await selectMovedFiles(database, moves);
-  const movedPaths = movedFiles.flatMap((file) => [file.path, file.newPath]);
-  const newPathById = new Map(movedFiles.map((file) => [file.entryId, file.newPath]));
-  const movedIds = [...newPathById.keys()];
-  // Waiting for the whole queue would block a rename until the first indexing has finished.
-  await index.waitForNotes(movedIds, listLinkFragments(movedPaths));
-  const links = await selectLinks(database, movedPaths, movedIds);
-  const linkPaths = links.map((link) => link.linkPath);
-  const candidates = await selectCandidates(database, [...movedPaths, ...linkPaths]);
-  const getNewLinkPath = createLinkPathMapper(candidates, newPathById);
-
   const slice = new TimeSlice();
-  const updateById = new Map<number, LinkUpdate>();
-  for (const link of links) {
+  const newPathById = new Map<number, string>();
+  const linkNames = new Set<string>();
+  const renamedPaths: string[] = [];
+  for (const { entryId, path, newPath } of movedFiles) {
     await slice.yieldIfExpired();
-    const newPath = getNewLinkPath(link);
-    if (newPath === null) continue;
-    const update = updateById.get(link.sourceId) ?? { entryId: link.sourceId, replacements: [] };
-    update.replacements.push({ oldPath: link.linkPath, newPath, linkCount: link.linkCount });
-    updateById.set(link.sourceId, update);
+    newPathById.set(entryId, newPath);
+    linkNames.add(getLinkName(path)).add(getLinkName(newPath));
+    if (getBaseName(path) !== getBaseName(newPath)) renamedPaths.push(path, newPath);
   }
+
+  const movedIds = [...newPathById.keys()];
+  const movedNames = [...linkNames];
+  const changedNames = renamedPaths.map(getLinkName);
+  // Waiting for the whole queue would block a rename until the first indexing has finished.
+  await index.waitForNotes(movedIds, listLinkFragments(movedNames));
+
+  const mapper = new LinkPathMapper(database, newPathById);
+  const updateById = new Map<number, LinkUpdate>();
+  await mapper.loadCandidates(renamedPaths);
+  await visitAffectedLinks(database, { movedIds, movedNames, changedNames }, async (links) => {
+    await mapper.loadCandidates(links.map((link) => link.linkPath));
+    for (const link of links) {
+      await slice.yieldIfExpired();
+      const newPath = mapper.getNewLinkPath(link);
+      if (newPath === null) continue;
+      const update = updateById.get(link.sourceId) ?? { entryId: link.sourceId, replacements: [] };
+      update.replacements.push({ oldPath: link.linkPath, newPath, linkCount: link.linkCount });
+      updateById.set(link.sourceId, update);
+    }
+  });
   return [...updateById.values()];
 }
 
@@ -69,19 +81,38 @@ function selectMovedFiles(database: SqlExecutor, moves: readonly PathMove[]) {
   );
 }
 
-/** The returned function gives null for a link that needs no change. */
-function createLinkPathMapper(
-  candidates: readonly LinkCandidate[],
-  newPathById: ReadonlyMap<number, string>,
-) {
-  const resolverBefore = new LinkResolver(candidates);
-  const resolverAfter = new LinkResolver(
-    candidates
-      .map((file) => ({ ...file, path: newPathById.get(file.entryId) ?? file.path }))
-      .filter((file) => !isHiddenPath(file.path)),
-  );
+/** Resolves links against the paths before and after a move. */
+class LinkPathMapper {
+  private readonly resolverBefore = new LinkResolver();
+  private readonly resolverAfter = new LinkResolver();
+  private readonly loadedNames = new Set<string>();
 
-  return (link: IndexedLink): string | null => {
+  constructor(
+    private readonly database: SqlExecutor,
+    private readonly newPathById: ReadonlyMap<number, string>,
+  ) {}
+
+  async loadCandidates(linkPaths: readonly string[]): Promise<void> {
+    if (linkPaths.length === 0) return;
+    const candidates = await selectCandidates(this.database, linkPaths, this.loadedNames);
+    for (const linkPath of linkPaths) this.loadedNames.add(getLinkName(linkPath));
+    this.resolverBefore.addCandidates(candidates);
+    this.resolverAfter.addCandidates(
+      candidates
+        .map((file) => ({ ...file, path: this.newPathById.get(file.entryId) ?? file.path }))
+        .filter((file) => !isHiddenPath(file.path)),
+    );
+
+    // A link that loses its alias to another note is replaced by the name of its target.
+    const aliasTargets = candidates.filter(
+      ({ aliasKey, path }) => aliasKey !== null && !this.loadedNames.has(getLinkName(path)),
+    );
+    await this.loadCandidates(aliasTargets.map(({ path }) => path));
+  }
+
+  /** Null when `link` needs no change. Its candidates and the renamed files must be loaded. */
+  getNewLinkPath(link: AffectedLink): string | null {
+    const { resolverBefore, resolverAfter, newPathById } = this;
     const target = resolverBefore.resolveLink(link.linkPath, link.sourcePath);
     if (!target) return null;
     const sourcePath = newPathById.get(link.sourceId) ?? link.sourcePath;
@@ -92,10 +123,10 @@ function createLinkPathMapper(
       : resolverAfter.resolveLink(link.linkPath, sourcePath);
     if (newTarget?.entryId === target.entryId || isHiddenPath(targetPath)) return null;
     return createLinkPath({ sourcePath, targetPath }, detectStyle(link, target), resolverAfter);
-  };
+  }
 }
 
-function detectStyle({ linkPath, sourcePath }: IndexedLink, target: ResolvedLink): LinkPathStyle {
+function detectStyle({ linkPath, sourcePath }: AffectedLink, target: ResolvedLink): LinkPathStyle {
   const hasNoteExtension = isNotePath(linkPath);
   if (!linkPath.includes('/')) return { format: 'shortest', hasNoteExtension };
   if (linkPath.startsWith('/')) return { format: 'rooted', hasNoteExtension };

@@ -1,4 +1,5 @@
 import type { SqlExecutor } from '@/platform/sqlite';
+import type { PathMove } from '@/services/files/entryTable';
 import type { NoteIndex } from '@/services/indexing/noteIndex';
 import type { VaultConfig } from '@/services/vaultConfig/vaultConfig';
 import { getExcludedKeyPrefixes } from '@/services/vaultConfig/vaultSettings';
@@ -7,7 +8,7 @@ import { type Backlink, createBacklinks, findIncomingLinks } from './backlinks';
 import { createLinkText, type NewLink } from './linkFormat';
 import { LinkResolver, type ResolvedLink } from './linkResolver';
 import { selectCandidates } from './linkTables';
-import { findLinkUpdates, type LinkUpdate, type PathMove } from './linkUpdates';
+import { findLinkUpdates, type LinkUpdate } from './linkUpdates';
 import { findSuggestions, type NoteSuggestion } from './suggestions';
 
 interface LinksDependencies {

@@ -110,3 +110,39 @@ test('updates a link to the old title although that is also an alias', async () 
 
   expect(await planReplacements(texts, 'Old.md', 'New.md')).toMatchObject([{ newPath: 'New' }]);
 });
+
+test('updates a title that would resolve to another note after a move', async () => {
+  const texts = { 'a/Old.md': '', 'other/Old.md': '', '1.md': '[[Old]]' };
+
+  expect(await planReplacements(texts, 'a', 'archive')).toMatchObject([{ newPath: 'archive/Old' }]);
+});
+
+test('updates an alias link in a moved note that would resolve to another note', async () => {
+  const text = '---\naliases: [Plan]\n---';
+  const texts = { 'a/A.md': text, 'other/B.md': text, 'a/1.md': '[[Plan]]' };
+
+  expect(await planReplacements(texts, 'a', 'archive')).toMatchObject([{ newPath: 'A' }]);
+});
+
+test('replaces a captured alias by a path when the title of its note is not unique', async () => {
+  const texts = {
+    'a/A.md': '---\naliases: [Plan]\n---',
+    'A.md': '',
+    'Old.md': '',
+    '1.md': '[[Plan]]',
+  };
+
+  expect(await planReplacements(texts, 'Old.md', 'Plan.md')).toMatchObject([{ newPath: 'a/A' }]);
+});
+
+test('plans one update for a note whose links fill several pages', async () => {
+  const notes = createNoteTexts(600, 'a');
+  const linkTexts = Object.keys(notes).map((path) => `[[${path}]]`);
+  const { links } = await createTestVault({ ...notes, 'Index.md': linkTexts.join('\n') });
+
+  const updates = await links.planLinkUpdates([{ sourcePath: 'a', destinationPath: 'b' }]);
+
+  expect(updates.map(({ replacements }) => replacements.map(({ newPath }) => newPath))).toEqual([
+    Object.keys(createNoteTexts(600, 'b')),
+  ]);
+});
