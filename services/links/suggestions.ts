@@ -26,6 +26,29 @@ const RECENT_NOTES_SQL = `
   SELECT id AS entryId, path, NULL AS alias FROM entries WHERE ${VISIBLE_NOTE_CONDITION}
   ORDER BY modified_at DESC LIMIT ${MAX_SUGGESTION_COUNT}`;
 
+const NAME_MATCHES_SQL = 'SELECT docid FROM name_search WHERE names MATCH ?';
+// SQLite skips a search that has LIMIT 0, but not one that has a false subquery as a condition.
+const NEXT_LIMIT_SQL = `iif(count(*) = ${MAX_CANDIDATES_PER_SOURCE}, count(*), 0)`;
+
+/**
+ * One letter matches most of a vault, so only a bounded number of candidates is ranked: the recent
+ * notes, and the first matches of the terms, of the start of a name and of a whole name. Each of
+ * those searches finds a subset of the previous one, so it runs only if that reached the limit.
+ */
+const CANDIDATE_IDS_SQL = `
+  WITH recent_notes AS (
+    SELECT id FROM entries WHERE ${VISIBLE_NOTE_CONDITION}
+    ORDER BY modified_at DESC LIMIT ${MAX_CANDIDATES_PER_SOURCE}
+  ), term_matches AS MATERIALIZED (
+    ${NAME_MATCHES_SQL} LIMIT ${MAX_CANDIDATES_PER_SOURCE}
+  ), prefix_matches AS MATERIALIZED (
+    ${NAME_MATCHES_SQL} LIMIT (SELECT ${NEXT_LIMIT_SQL} FROM term_matches)
+  ), whole_matches AS (
+    ${NAME_MATCHES_SQL} LIMIT (SELECT ${NEXT_LIMIT_SQL} FROM prefix_matches)
+  )
+  SELECT * FROM recent_notes UNION ALL SELECT * FROM term_matches
+  UNION ALL SELECT * FROM prefix_matches UNION ALL SELECT * FROM whole_matches`;
+
 export async function findSuggestions(
   database: SqlExecutor,
   queryText: string,
@@ -44,11 +67,7 @@ export async function findSuggestions(
   });
 }
 
-/**
- * Orders by: not excluded, whole name, start of the name, start of a word, recently modified. One
- * letter matches most of a vault, so only a bounded number of candidates is ranked: the recent
- * notes, and the first matches of the whole name, of its start and of the terms.
- */
+/** Orders by: not excluded, whole name, start of the name, start of a word, recently modified. */
 function selectMatchingNames(
   database: SqlExecutor,
   terms: readonly string[],
@@ -57,16 +76,12 @@ function selectMatchingNames(
   const phrase = terms.join(' ');
   const prefix = NAME_BOUNDARY + phrase;
   const wholeName = prefix + NAME_BOUNDARY;
-  const matchExpressions = [[wholeName], [prefix], terms].map(createMatchExpression);
+  const matchExpressions = [terms, [prefix], [wholeName]].map(createMatchExpression);
   const rankedTexts = [wholeName, prefix, ` ${phrase}`];
-  const candidateSources = [
-    `SELECT id FROM entries WHERE ${VISIBLE_NOTE_CONDITION} ORDER BY modified_at DESC`,
-    ...matchExpressions.map(() => 'SELECT docid FROM name_search WHERE names MATCH ?'),
-  ].map((source) => `SELECT * FROM (${source} LIMIT ${MAX_CANDIDATES_PER_SOURCE})`);
 
   return database.selectRows<SuggestionRow>(
     `SELECT id AS entryId, path, alias FROM note_names CROSS JOIN entries ON id = entry_id
-     WHERE entry_id IN (${candidateSources.join(' UNION ALL ')})
+     WHERE entry_id IN (${CANDIDATE_IDS_SQL})
        ${'AND instr(match_key, ?) > 0 '.repeat(terms.length)}
      ORDER BY
        CASE

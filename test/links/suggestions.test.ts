@@ -85,3 +85,12 @@ test('does not suggest a trashed note', async () => {
 
   expect(await suggestNames(vault, '회의')).toEqual([]);
 });
+
+test('ranks the only prefix match first among hundreds of inner matches', async () => {
+  const paths = Array.from({ length: 300 }, (_, index) =>
+    index === 150 ? '회의록.md' : `${index}회의.md`,
+  );
+  const vault = await createTestVault(createEmptyTexts(paths));
+
+  expect((await suggestNames(vault, '회의'))[0]).toBe('«회의»록');
+});
