@@ -2,7 +2,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import FilePlus from 'lucide-react-native/icons/file-plus';
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import LayoutTemplate from 'lucide-react-native/icons/layout-template';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Action } from '@/components/ui/action';
@@ -13,7 +13,7 @@ import { NewDirectorySheet } from './NewDirectorySheet';
 import { TemplateSheets } from './TemplateSheets';
 
 /** Everything that can be created in `directoryPath`. */
-export function CreateMenu({ directoryPath }: { directoryPath: string }) {
+export const CreateMenu = memo(function CreateMenu({ directoryPath }: { directoryPath: string }) {
   const { t } = useTranslation();
   const { createUntitledNote, openDailyNote } = useCreateNote();
   const [visibleSheet, setVisibleSheet] = useState<'directory' | 'template' | null>(null);
@@ -52,4 +52,4 @@ export function CreateMenu({ directoryPath }: { directoryPath: string }) {
       />
     </>
   );
-}
+});

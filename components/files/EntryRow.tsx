@@ -1,9 +1,8 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
 import { useNotePreview } from '@/hooks/files/useNotePreview';
-import { usePaneEntryId } from '@/hooks/navigation/useOpenNote';
+import { useIsInNotePane } from '@/hooks/navigation/useOpenNote';
 import { useSyncValue } from '@/hooks/sync/useSyncStatus';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useVault } from '@/hooks/vaults/useVault';
@@ -13,7 +12,7 @@ import { getBaseName, getParentPath } from '@/services/files/paths';
 
 import { formatEntrySummary, getEntryStatus, getEntryTile } from './entryAppearance';
 
-interface EntryRowProps extends Partial<ListRowProps> {
+interface EntrySummaryProps {
   entry: ListedEntry;
   /** The entries whose previews load in the same query as this one's. */
   pageEntryIds: readonly number[];
@@ -21,39 +20,41 @@ interface EntryRowProps extends Partial<ListRowProps> {
   showsParentName?: boolean;
 }
 
-const EntryRowContent = memo(function EntryRowContent({
+/** Inline text. It owns the preview query, so that a result or a focus change renders no row. */
+function EntrySummary({ entry, pageEntryIds, showsParentName }: EntrySummaryProps) {
+  const { t } = useTranslation();
+  const formatters = useFormatters();
+  const preview = useNotePreview(entry, pageEntryIds);
+  const summary = formatEntrySummary(t, formatters, entry, preview);
+  const parentName = showsParentName ? getBaseName(getParentPath(entry.path)) : '';
+  return parentName ? `${parentName} · ${summary}` : summary;
+}
+
+/** A note, attachment or directory, with its preview, size, counts or sync status. */
+export function EntryRow({
   entry,
-  preview,
+  pageEntryIds,
   showsParentName,
   isSelected,
   ...rowProps
-}: Omit<EntryRowProps, 'pageEntryIds'> & { preview: string | undefined }) {
+}: EntrySummaryProps & Partial<ListRowProps>) {
   const { t } = useTranslation();
-  const formatters = useFormatters();
-  const paneEntryId = usePaneEntryId();
+  const isInPane = useIsInNotePane(entry.id);
   const hasSyncFailure = useSyncValue(useVault(), ({ failures }) =>
     failures.some(({ path }) => path === entry.path),
   );
-
-  const summary = formatEntrySummary(t, formatters, entry, preview);
-  const parentName = showsParentName ? getBaseName(getParentPath(entry.path)) : '';
 
   return (
     <ListRow
       itemKey={entry.id}
       title={getDisplayName(entry)}
-      subtitle={parentName ? `${parentName} · ${summary}` : summary}
-      isSelected={isSelected ?? entry.id === paneEntryId}
+      subtitle={
+        <EntrySummary entry={entry} pageEntryIds={pageEntryIds} showsParentName={showsParentName} />
+      }
+      isSelected={isSelected ?? isInPane}
       {...getEntryTile(entry)}
       {...getEntryStatus(t, entry, hasSyncFailure)}
       {...rowProps}
     />
   );
-});
-
-/** A note, attachment or directory, with its preview, size, counts or sync status. */
-export function EntryRow({ pageEntryIds, ...contentProps }: EntryRowProps) {
-  // The query re-renders its caller on every focus change, so it is outside `EntryRowContent`.
-  const preview = useNotePreview(contentProps.entry, pageEntryIds);
-  return <EntryRowContent {...contentProps} preview={preview} />;
 }

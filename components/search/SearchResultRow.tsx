@@ -10,7 +10,7 @@ import { Icon } from '@/components/ui/Icon';
 import { RowPressable } from '@/components/ui/RowPressable';
 import { Text } from '@/components/ui/Text';
 import { radii, spacing } from '@/constants/spacing';
-import { usePaneEntryId } from '@/hooks/navigation/useOpenNote';
+import { useIsInNotePane } from '@/hooks/navigation/useOpenNote';
 import { useSearchActions } from '@/hooks/search/useSearchActions';
 import { useSearchResult, type SearchMatches } from '@/hooks/search/useSearchResults';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -72,11 +72,11 @@ interface ResultButtonProps {
 
 const ResultButton = memo(function ResultButton({ result, terms }: ResultButtonProps) {
   const styles = useStyles();
-  const paneEntryId = usePaneEntryId();
+  const isInPane = useIsInNotePane(result.entryId);
   const { openResult } = useSearchActions();
   return (
     <RowPressable
-      isSelected={result.entryId === paneEntryId}
+      isSelected={isInPane}
       style={styles.row}
       onPress={() => {
         Keyboard.dismiss();

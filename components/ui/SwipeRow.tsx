@@ -1,4 +1,13 @@
-import { useLayoutEffect, useRef, useState, type ReactNode } from 'react';
+import {
+  createContext,
+  memo,
+  use,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactNode,
+  type RefObject,
+} from 'react';
 import { View } from 'react-native';
 import ReanimatedSwipeable, {
   type SwipeableMethods,
@@ -29,6 +38,53 @@ export function closeOpenSwipeRow(): void {
   registerOpenRow(null);
 }
 
+type SwipeSlots = Record<'row' | 'buttons', ReactNode>;
+
+const SwipeSlotsContext = createContext<SwipeSlots>({ row: null, buttons: null });
+
+function SwipeSlot({ name }: { name: keyof SwipeSlots }) {
+  return use(SwipeSlotsContext)[name];
+}
+
+interface SwipeGestureProps {
+  swipeableRef: RefObject<SwipeableMethods | null>;
+  isEnabled: boolean;
+  onRevealChange(isRevealed: boolean): void;
+}
+
+/**
+ * The gesture detectors and animated views are about half of a row's components. Their content
+ * comes from a context, so that they do not render again when a list recycles the row.
+ */
+const SwipeGesture = memo(function SwipeGesture({
+  swipeableRef,
+  isEnabled,
+  onRevealChange,
+}: SwipeGestureProps) {
+  const styles = useStyles();
+
+  function revealActions() {
+    registerOpenRow(swipeableRef.current);
+    onRevealChange(true);
+  }
+
+  return (
+    <ReanimatedSwipeable
+      ref={swipeableRef}
+      enabled={isEnabled}
+      overshootRight={false}
+      rightThreshold={OPEN_THRESHOLD}
+      childrenContainerStyle={styles.content}
+      onSwipeableOpenStartDrag={revealActions}
+      onSwipeableWillOpen={revealActions}
+      onSwipeableClose={() => onRevealChange(false)}
+      renderRightActions={() => <SwipeSlot name="buttons" />}
+    >
+      <SwipeSlot name="row" />
+    </ReanimatedSwipeable>
+  );
+});
+
 interface SwipeRowProps {
   actions: readonly Action[];
   /** The identity of the row's item. The row closes when a list recycles it for another. */
@@ -41,21 +97,18 @@ export function SwipeRow({ actions, itemKey, renderRow }: SwipeRowProps) {
   const styles = useStyles();
   const swipeableRef = useRef<SwipeableMethods>(null);
   // The buttons mount on the first drag, so that scrolling renders none of them.
-  const [revealedItem, setRevealedItem] = useState<{ key: typeof itemKey } | null>(null);
-  if (revealedItem && (revealedItem.key !== itemKey || actions.length === 0)) setRevealedItem(null);
-  const isRevealed = revealedItem !== null;
+  const [isRevealed, setIsRevealed] = useState(false);
+  const isEnabled = actions.length > 0;
   const totalWidth = Math.min(actions.length * MAX_ACTION_WIDTH, MAX_TOTAL_WIDTH);
 
   useLayoutEffect(() => {
     if (!isRevealed) return;
     const swipeable = swipeableRef.current;
-    return () => swipeable?.reset();
-  }, [isRevealed]);
-
-  function revealActions() {
-    registerOpenRow(swipeableRef.current);
-    setRevealedItem({ key: itemKey });
-  }
+    return () => {
+      swipeable?.reset();
+      setIsRevealed(false);
+    };
+  }, [isRevealed, isEnabled, itemKey]);
 
   function renderAction({ label, icon, isDestructive, onPress }: Action) {
     const color = isDestructive ? 'onAccent' : 'text';
@@ -86,24 +139,20 @@ export function SwipeRow({ actions, itemKey, renderRow }: SwipeRowProps) {
     );
   }
 
+  const buttons = (
+    <View style={[styles.actions, { width: totalWidth }]}>
+      {isRevealed && actions.map(renderAction)}
+    </View>
+  );
+
   return (
-    <ReanimatedSwipeable
-      ref={swipeableRef}
-      enabled={actions.length > 0}
-      overshootRight={false}
-      rightThreshold={OPEN_THRESHOLD}
-      childrenContainerStyle={styles.content}
-      onSwipeableOpenStartDrag={revealActions}
-      onSwipeableWillOpen={revealActions}
-      onSwipeableClose={() => setRevealedItem(null)}
-      renderRightActions={() => (
-        <View style={[styles.actions, { width: totalWidth }]}>
-          {isRevealed && actions.map(renderAction)}
-        </View>
-      )}
-    >
-      {renderRow(isRevealed)}
-    </ReanimatedSwipeable>
+    <SwipeSlotsContext value={{ row: renderRow(isRevealed), buttons }}>
+      <SwipeGesture
+        swipeableRef={swipeableRef}
+        isEnabled={isEnabled}
+        onRevealChange={setIsRevealed}
+      />
+    </SwipeSlotsContext>
   );
 }
 

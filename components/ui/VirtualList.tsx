@@ -2,6 +2,9 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import { createContext, use, useLayoutEffect, useRef, type Ref } from 'react';
 import { View, type LayoutChangeEvent, type ViewProps } from 'react-native';
 
+/** FlashList's default on iOS. In a browser it would render twice as far beyond the screen. */
+const DRAW_DISTANCE = 250;
+
 const ItemCountContext = createContext({ current: 0 });
 
 function Cell({ index, onLayout, ...viewProps }: ViewProps & { index: number }) {
@@ -29,7 +32,7 @@ export function VirtualList<Item>(
 
   return (
     <ItemCountContext value={itemCountRef}>
-      <FlashList CellRendererComponent={Cell} {...listProps} />
+      <FlashList CellRendererComponent={Cell} drawDistance={DRAW_DISTANCE} {...listProps} />
     </ItemCountContext>
   );
 }

@@ -3,7 +3,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Library from 'lucide-react-native/icons/library';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Zap from 'lucide-react-native/icons/zap';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -23,8 +23,8 @@ import { VaultSwitcherSheet } from './VaultSwitcherSheet';
 
 type SheetName = 'switcher' | 'addVault' | 'sync' | 'menu';
 
-/** The header of every tab. */
-export function VaultHeader() {
+/** The header of every tab. Memoised, because a screen renders whenever it gains or loses focus. */
+export const VaultHeader = memo(function VaultHeader() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { sync } = useVault();
@@ -74,7 +74,7 @@ export function VaultHeader() {
       <ActionSheet {...getSheetProps('menu')} title={name} actions={menuActions} />
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: {

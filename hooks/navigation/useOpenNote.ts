@@ -43,7 +43,16 @@ export function useOpenNote(): (target: NoteTarget, options?: OpenNoteOptions) =
   );
 }
 
-/** The note that the note pane shows, which lists mark as selected. Null on a phone. */
+function getPaneEntryId({ targets }: { targets: readonly NoteTarget[] }): number | null {
+  return targets.at(-1)?.entryId ?? null;
+}
+
+/** The note that the note pane shows. Null on a phone. */
 export function usePaneEntryId(): number | null {
-  return useNotePaneStore(({ targets }) => targets.at(-1)?.entryId ?? null);
+  return useNotePaneStore(getPaneEntryId);
+}
+
+/** For a row to mark itself as selected, without rendering when the pane shows a third note. */
+export function useIsInNotePane(entryId: number): boolean {
+  return useNotePaneStore((pane) => getPaneEntryId(pane) === entryId);
 }

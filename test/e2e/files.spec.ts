@@ -157,6 +157,22 @@ test('a long directory renders only the rows near the screen after a note covere
   expect(await app.getText(/^Note \d+$/).count()).toBeLessThan(40);
 });
 
+test('a swiped row closes when the list reuses it for another note', async ({
+  app,
+  page,
+  server,
+}) => {
+  const paths = Array.from({ length: 200 }, (_, index) => `Note ${index}.md`);
+  server.writeFiles(Object.fromEntries(paths.map((path) => [path, ''])));
+  await app.connectWebDav(server.url);
+  await app.swipeLeft(app.getButton(/^Note \d+/).nth(2));
+  await expect(app.getButton('Rename')).toBeVisible();
+
+  await page.mouse.wheel(0, 6000);
+
+  await expect(app.getButton('Rename')).toBeHidden();
+});
+
 test('an unreadable directory names the cause', async ({ app, page, server }) => {
   server.writeFiles({ 'Plan.md': '', 'Private/Diary.md': '' });
   await page.route('**/Private/', (route) => route.fulfill({ status: 403 }));
