@@ -1,8 +1,12 @@
+import { TimeSlice } from '@/services/common/timeSlice';
 import type { VaultEntry } from '@/services/files/fileStore';
 import { getNoteTitle } from '@/services/files/paths';
 
 export type EntrySort = 'name' | 'modified';
 
+type SortableEntry = Pick<VaultEntry, 'path' | 'modifiedAt'>;
+
+const KEY_BATCH_SIZE = 500;
 const COMBINING_MARK_PATTERN = /[\u0300-\u036f]/g;
 const NUMBER_PATTERN = /0*(\d+)/g;
 
@@ -23,13 +27,15 @@ function compareText(left: string, right: string): number {
   return left < right ? -1 : 1;
 }
 
-/** `name` is natural order. `modified` is newest first, with ties in natural order. */
-export function sortEntries<Entry extends Pick<VaultEntry, 'path' | 'modifiedAt'>>(
-  entries: readonly Entry[],
+function addSortKey<Entry extends SortableEntry>(entry: Entry) {
+  return { entry, sortKey: getNaturalSortKey(entry.path) };
+}
+
+function sortKeyedEntries<Entry extends SortableEntry>(
+  keyedEntries: { entry: Entry; sortKey: string }[],
   sort: EntrySort,
 ): Entry[] {
-  return entries
-    .map((entry) => ({ entry, sortKey: getNaturalSortKey(entry.path) }))
+  return keyedEntries
     .sort(
       (left, right) =>
         (sort === 'modified' ? right.entry.modifiedAt - left.entry.modifiedAt : 0) ||
@@ -37,4 +43,26 @@ export function sortEntries<Entry extends Pick<VaultEntry, 'path' | 'modifiedAt'
         compareText(left.entry.path, right.entry.path),
     )
     .map(({ entry }) => entry);
+}
+
+/** `name` is natural order. `modified` is newest first, with ties in natural order. */
+export function sortEntries<Entry extends SortableEntry>(
+  entries: readonly Entry[],
+  sort: EntrySort,
+): Entry[] {
+  return sortKeyedEntries(entries.map(addSortKey), sort);
+}
+
+/** `sortEntries` for thousands of entries. Their keys take most of the time, so it yields there. */
+export async function sortEntriesInSlices<Entry extends SortableEntry>(
+  entries: readonly Entry[],
+  sort: EntrySort,
+): Promise<Entry[]> {
+  const timeSlice = new TimeSlice();
+  const keyedEntries = [];
+  for (let offset = 0; offset < entries.length; offset += KEY_BATCH_SIZE) {
+    keyedEntries.push(...entries.slice(offset, offset + KEY_BATCH_SIZE).map(addSortKey));
+    await timeSlice.yieldIfExpired();
+  }
+  return sortKeyedEntries(keyedEntries, sort);
 }

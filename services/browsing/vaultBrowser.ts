@@ -8,7 +8,7 @@ import {
 } from '@/services/files/pathConditions';
 import { isHiddenPath } from '@/services/files/paths';
 
-import { type EntrySort, sortEntries } from './sortEntries';
+import { type EntrySort, sortEntries, sortEntriesInSlices } from './sortEntries';
 
 interface VaultBrowserDependencies {
   database: SqlExecutor;
@@ -57,7 +57,7 @@ export class VaultBrowser {
 
     return {
       directories: sortEntries([...directories], 'name'),
-      notes: sortEntries(notes, sort),
+      notes: await sortEntriesInSlices(notes, sort),
       attachments: sortEntries(attachments, sort),
       noteCount: entries.reduce((sum, entry) => sum + (entry.counts?.noteCount ?? 0), notes.length),
     };

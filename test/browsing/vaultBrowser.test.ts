@@ -30,6 +30,15 @@ test('sorts names by number value, ignoring case and accents', async () => {
   expect(getPaths(listing?.notes)).toEqual(expectedPaths);
 });
 
+test('sorts a directory of more notes than one batch of sort keys', async () => {
+  const expectedPaths = Array.from({ length: 1001 }, (_, index) => `Note ${index}.md`);
+  const { browser } = await createVault([...expectedPaths].reverse());
+
+  const listing = await browser.listDirectory('', 'name');
+
+  expect(getPaths(listing?.notes)).toEqual(expectedPaths);
+});
+
 test('sorts notes newest first while directories stay in name order', async () => {
   const { browser } = await createVault(['a/x.md', 'b/x.md', 'first.md', 'second.md']);
 
