@@ -9,8 +9,12 @@ import { VaultHeader } from '@/components/vaults/VaultHeader';
 import { spacing } from '@/constants/spacing';
 import { useSearchStore } from '@/store/useSearchStore';
 
-export function SearchScreen() {
+function SearchContent() {
   const hasQuery = useSearchStore(({ query }) => query.trim() !== '');
+  return hasQuery ? <SearchResultList /> : <SearchSuggestions />;
+}
+
+export function SearchScreen() {
   return (
     <Screen hasGradient>
       <VaultHeader />
@@ -18,7 +22,7 @@ export function SearchScreen() {
         <SearchQueryField />
         <SearchOptionChips />
       </View>
-      {hasQuery ? <SearchResultList /> : <SearchSuggestions />}
+      <SearchContent />
     </Screen>
   );
 }

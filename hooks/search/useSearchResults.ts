@@ -1,4 +1,6 @@
-import { keepPreviousData } from '@tanstack/react-query';
+import { CancelledError, keepPreviousData } from '@tanstack/react-query';
+import { Mutex } from 'async-mutex';
+import { useState } from 'react';
 
 import { useSyncValue } from '@/hooks/sync/useSyncStatus';
 import { useVault } from '@/hooks/vaults/useVault';
@@ -18,16 +20,23 @@ export interface SearchMatches {
   firstPage: readonly SearchResult[];
 }
 
-/** Keeps the previous matches on screen while the next query runs. */
+/**
+ * Keeps the previous matches on screen while the next query runs. Searches take turns, so that one
+ * that a later keystroke has superseded can end before its statements reach the database queue.
+ */
 export function useSearchMatches(query: string, options: SearchOptions) {
+  const [mutex] = useState(() => new Mutex());
   const searchKey = JSON.stringify([query, options]);
   return useVaultQuery(
     ['searchMatches', searchKey],
-    async ({ search }): Promise<SearchMatches> => {
-      const { entryIds, terms } = await search.findNotes(query, options);
-      const firstPage = await search.getResults(entryIds.slice(0, PAGE_SIZE), terms);
-      return { searchKey, entryIds, terms, firstPage };
-    },
+    ({ search }, { signal }) =>
+      mutex.runExclusive(async (): Promise<SearchMatches> => {
+        if (signal.aborted) throw new CancelledError();
+        const { entryIds, terms } = await search.findNotes(query, options);
+        if (signal.aborted) throw new CancelledError();
+        const firstPage = await search.getResults(entryIds.slice(0, PAGE_SIZE), terms);
+        return { searchKey, entryIds, terms, firstPage };
+      }),
     { placeholderData: keepPreviousData },
   );
 }

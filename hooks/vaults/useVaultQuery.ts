@@ -1,5 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useQuery, type QueryKey, type UseQueryOptions } from '@tanstack/react-query';
+import {
+  useQuery,
+  type QueryFunctionContext,
+  type QueryKey,
+  type UseQueryOptions,
+} from '@tanstack/react-query';
 
 import type { OpenVault } from '@/services/vaults/openVault';
 
@@ -26,14 +31,14 @@ interface VaultQueryOptions<Data, Selection> extends Pick<
  */
 export function useVaultQuery<Data, Selection = Data>(
   queryKey: QueryKey,
-  readData: (vault: OpenVault) => Promise<Data>,
+  readData: (vault: OpenVault, context: QueryFunctionContext) => Promise<Data>,
   { enabled = true, refreshOn, ...options }: VaultQueryOptions<Data, Selection> = {},
 ) {
   const vault = useVault();
   const isFocused = useIsFocused();
   return useQuery<Data, Error, Selection>({
     queryKey: [vault.id, ...queryKey],
-    queryFn: () => readData(vault),
+    queryFn: (context) => readData(vault, context),
     enabled: enabled && isFocused,
     meta: { refreshOn },
     staleTime: refreshOn ? Infinity : 0,
