@@ -1,7 +1,9 @@
-import { useEffect } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, {
+  cancelAnimation,
   Easing,
   useAnimatedStyle,
   useSharedValue,
@@ -11,7 +13,7 @@ import Animated, {
 
 import { IconButton } from '@/components/ui/IconButton';
 import { radii } from '@/constants/spacing';
-import { useSyncValue } from '@/hooks/sync/useSyncStatus';
+import { useVisibleSyncValue } from '@/hooks/sync/useSyncStatus';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { useVault } from '@/hooks/vaults/useVault';
 import { getVaultCondition } from '@/services/vaults/vaultCondition';
@@ -22,7 +24,7 @@ const ROTATION_TIMING = { duration: 1200, easing: Easing.linear };
 
 export function SyncButton({ onPress }: { onPress(): void }) {
   const { t } = useTranslation();
-  const condition = useSyncValue(useVault(), getVaultCondition);
+  const condition = useVisibleSyncValue(useVault(), getVaultCondition);
   const { icon, tone } = CONDITION_STYLES[condition];
   return (
     <View>
@@ -42,7 +44,12 @@ function ActivityRing() {
   const styles = useStyles();
   const degrees = useSharedValue(0);
   const rotation = useAnimatedStyle(() => ({ transform: [{ rotate: `${degrees.get()}deg` }] }));
-  useEffect(() => degrees.set(withRepeat(withTiming(360, ROTATION_TIMING), -1)), [degrees]);
+  useFocusEffect(
+    useCallback(() => {
+      degrees.set(withRepeat(withTiming(degrees.get() + 360, ROTATION_TIMING), -1));
+      return () => cancelAnimation(degrees);
+    }, [degrees]),
+  );
   return <Animated.View style={[styles.ring, rotation]} />;
 }
 

@@ -6,7 +6,7 @@ import { Badge } from '@/components/ui/Badge';
 import { ChoiceCard } from '@/components/ui/ChoiceCard';
 import type { ListRowProps } from '@/components/ui/ListRow';
 import { useLastSyncTime } from '@/hooks/sync/useSyncLabel';
-import { useSyncValue } from '@/hooks/sync/useSyncStatus';
+import { useVisibleSyncValue } from '@/hooks/sync/useSyncStatus';
 import { useVaultManagerState } from '@/hooks/vaults/useVault';
 import type { OpenVault } from '@/services/vaults/openVault';
 import { getVaultCondition } from '@/services/vaults/vaultCondition';
@@ -42,7 +42,7 @@ interface OpenVaultCardProps extends ListRowProps {
 
 function OpenVaultCard({ vault, sourceName, ...cardProps }: OpenVaultCardProps) {
   const { t } = useTranslation();
-  const condition = useSyncValue(vault, getVaultCondition);
+  const condition = useVisibleSyncValue(vault, getVaultCondition);
   const lastSyncTime = useLastSyncTime(vault) ?? t('vaults.notSyncedYet');
   return (
     <ChoiceCard

@@ -6,14 +6,14 @@ import { useVault } from '@/hooks/vaults/useVault';
 import type { OpenVault } from '@/services/vaults/openVault';
 import { getVaultCondition } from '@/services/vaults/vaultCondition';
 
-import { useSyncValue } from './useSyncStatus';
+import { useVisibleSyncValue } from './useSyncStatus';
 
 const RELATIVE_TIME_REFRESH_MS = 30_000;
 
 /** When `vault` last synced, such as "5 minutes ago". Null before its first sync completes. */
 export function useLastSyncTime(vault: OpenVault): string | null {
   const { formatRelativeTime } = useFormatters();
-  const lastSyncAt = useSyncValue(vault, (status) => status.lastSyncAt);
+  const lastSyncAt = useVisibleSyncValue(vault, (status) => status.lastSyncAt);
   const [, forceRender] = useReducer((renderCount: number) => renderCount + 1, 0);
   useEffect(() => {
     const timer = setInterval(forceRender, RELATIVE_TIME_REFRESH_MS);
@@ -28,7 +28,7 @@ export function useSyncLabel(): string {
   const vault = useVault();
   const time = useLastSyncTime(vault) ?? '';
 
-  return useSyncValue(vault, (status) => {
+  return useVisibleSyncValue(vault, (status) => {
     const condition = getVaultCondition(status);
     if (status.progress && status.progress.phase !== 'listing' && status.progress.totalCount > 0) {
       const { phase, completedCount, totalCount } = status.progress;

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useSyncExternalStore } from 'react';
 
 import { useVault } from '@/hooks/vaults/useVault';
@@ -8,18 +9,27 @@ import type { OpenVault } from '@/services/vaults/openVault';
 export function useSyncValue<Value>(
   { events, sync }: OpenVault,
   selectValue: (status: SyncStatus) => Value,
+  { isSubscribed = true } = {},
 ): Value {
   const subscribeToStatus = useCallback(
     (listener: () => void) => {
-      events.on('syncStatusChanged', listener);
+      if (isSubscribed) events.on('syncStatusChanged', listener);
       return () => events.off('syncStatusChanged', listener);
     },
-    [events],
+    [events, isSubscribed],
   );
   return useSyncExternalStore(subscribeToStatus, () => selectValue(sync.getStatus()));
 }
 
+/** For a value that is only displayed. A covered screen keeps the last one until it is focused. */
+export function useVisibleSyncValue<Value>(
+  vault: OpenVault,
+  selectValue: (status: SyncStatus) => Value,
+): Value {
+  return useSyncValue(vault, selectValue, { isSubscribed: useIsFocused() });
+}
+
 /** The active vault's whole status, which changes many times a second during a sync. */
 export function useSyncStatus(): SyncStatus {
-  return useSyncValue(useVault(), (status) => status);
+  return useVisibleSyncValue(useVault(), (status) => status);
 }

@@ -1,3 +1,4 @@
+import { NavigationContainer } from '@react-navigation/native';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 
 import { SyncGroup } from '@/components/settings/SyncGroup';
@@ -28,6 +29,7 @@ async function renderOnCellular(settings: { isWifiOnly: boolean }) {
     <AppServicesContext value={services}>
       <SyncGroup />
     </AppServicesContext>,
+    { wrapper: NavigationContainer },
   );
 }
 
