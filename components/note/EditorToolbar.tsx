@@ -1,3 +1,4 @@
+import type { LucideIcon } from 'lucide-react-native';
 import KeyboardOff from 'lucide-react-native/icons/keyboard-off';
 import Mic from 'lucide-react-native/icons/mic';
 import { useTranslation } from 'react-i18next';
@@ -14,6 +15,33 @@ import { ToolbarButton } from './ToolbarButton';
 import { TOOLBAR_ITEMS, type ToolbarItemName } from './toolbarItems';
 import { ToolbarScrollView } from './ToolbarScrollView';
 
+interface ItemButtonProps {
+  editor: EditorConnection;
+  name: ToolbarItemName;
+  icon: LucideIcon;
+  onPress(): void;
+}
+
+/** Selects its own state, so that a caret move renders only the buttons that it changes. */
+function ItemButton({ editor, name, ...buttonProps }: ItemButtonProps) {
+  const { t } = useTranslation();
+  const isSelected = useStore(editor.store, ({ status }) =>
+    status.activeFormats.some((format) => format === name),
+  );
+  const isDisabled = useStore(
+    editor.store,
+    ({ status }) => (name === 'undo' && !status.canUndo) || (name === 'redo' && !status.canRedo),
+  );
+  return (
+    <ToolbarButton
+      {...buttonProps}
+      label={t(`note.toolbar.${name}`)}
+      isSelected={isSelected}
+      isDisabled={isDisabled}
+    />
+  );
+}
+
 interface EditorToolbarProps {
   editor: EditorConnection;
   noteRecording: NoteRecording;
@@ -23,7 +51,6 @@ export function EditorToolbar({ editor, noteRecording }: EditorToolbarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insertAttachment = useInsertAttachment(editor);
-  const { activeFormats, canUndo, canRedo } = useStore(editor.store, (state) => state.status);
 
   function runItem(name: ToolbarItemName): void {
     if (name === 'photo' || name === 'file') void insertAttachment(name);
@@ -34,12 +61,11 @@ export function EditorToolbar({ editor, noteRecording }: EditorToolbarProps) {
     <View role="toolbar" aria-label={t('note.toolbar.label')} style={styles.toolbar}>
       <ToolbarScrollView>
         {TOOLBAR_ITEMS.map(({ name, icon }) => (
-          <ToolbarButton
+          <ItemButton
             key={name}
+            editor={editor}
+            name={name}
             icon={icon}
-            label={t(`note.toolbar.${name}`)}
-            isSelected={activeFormats.some((format) => format === name)}
-            isDisabled={(name === 'undo' && !canUndo) || (name === 'redo' && !canRedo)}
             onPress={() => runItem(name)}
           />
         ))}

@@ -9,8 +9,8 @@ import { Notice } from '@/components/ui/Notice';
 import { spacing } from '@/constants/spacing';
 import { useEntryActions } from '@/hooks/files/useEntryActions';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
+import { useConflictList } from '@/hooks/sync/useConflictList';
 import { showFailureToast } from '@/hooks/toast';
-import { useVaultQuery } from '@/hooks/vaults/useVaultQuery';
 import { isTrashedPath } from '@/services/files/paths';
 import type { NoteSession } from '@/services/notes/noteSession';
 
@@ -21,10 +21,7 @@ function useNoticeProps(session: NoteSession): ComponentProps<typeof Notice> | n
   const navigation = useAppNavigation();
   const { restoreEntries } = useEntryActions();
   const { entry, saveStatus, isDeleted } = useStore(session.store);
-  const { data: conflicts } = useVaultQuery(['conflicts'], (vault) =>
-    vault.conflicts.listConflicts(),
-  );
-  const conflict = conflicts?.find(({ copy, original }) =>
+  const conflict = useConflictList().find(({ copy, original }) =>
     [copy.id, original.id].includes(entry.id),
   );
 

@@ -73,7 +73,7 @@ function SyncDetails({ onNavigate }: { onNavigate(): void }) {
   const navigation = useAppNavigation();
   const vault = useVault();
   const failures = useSyncValue(vault, (status) => status.failures);
-  const conflictCopies = useConflictList();
+  const conflictCopies = useConflictList().map(({ copy }) => copy);
   const pendingChanges = useVaultQuery(['pendingChanges'], ({ sync }) => sync.listPendingChanges());
   const failedPaths = new Set(failures.map(({ path }) => path));
 

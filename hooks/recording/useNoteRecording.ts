@@ -31,8 +31,10 @@ export function useNoteRecording(session: NoteSession, initialTarget?: PlaybackT
   const [visibleSheet, setVisibleSheet] = useState<'recordings' | 'transcript' | null>(null);
   const [chosenAudioId, setChosenAudioId] = useState<number | null>(null);
 
-  const { data: recordings } = useVaultQuery(['recordings', noteId], (openVault) =>
-    openVault.recordings.listRecordings(session),
+  const { data: recordings } = useVaultQuery(
+    ['recordings', noteId],
+    (openVault) => openVault.recordings.listRecordings(session),
+    { refreshOn: ['entriesChanged'] },
   );
   const { loadedAudioId, playFrom } = useNotePlayback(session, initialTarget);
   const { stamps, ...editorStamps } = useEditorStamps(session, recordings, loadedAudioId);

@@ -1,12 +1,12 @@
 import { useVaultQuery } from '@/hooks/vaults/useVaultQuery';
-import type { VaultEntry } from '@/services/files/fileStore';
+import type { Conflict } from '@/services/conflicts/conflicts';
 
-/** The local copy of each unresolved conflict in the active vault. */
-export function useConflictList(): VaultEntry[] {
+/** The unresolved conflicts of the active vault. */
+export function useConflictList(): Conflict[] {
   const { data = [] } = useVaultQuery(
     ['conflictList'],
     ({ conflicts }) => conflicts.listConflicts(),
     { refreshOn: ['entriesChanged'] },
   );
-  return data.map(({ copy }) => copy);
+  return data;
 }

@@ -1,6 +1,7 @@
 import { ChangeSet, type ChangeSpec, type Text } from '@codemirror/state';
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import { encodeText } from '@/services/files/bytes';
 import type { VaultEntry } from '@/services/files/fileStore';
@@ -93,6 +94,8 @@ export class NoteSession {
       const { files, downloads } = this.dependencies;
       const entry = await files.getEntry(this.base.entry.id);
       if (!entry) return this.store.setState({ isDeleted: true });
+      // Every save of any note causes this call, and a new state would render the note's header.
+      if (shallow(entry, this.base.entry)) return;
       if (entry.revision === this.base.entry.revision) return this.setBase({ ...this.base, entry });
 
       const snapshot = await files.readFile(entry.id);
