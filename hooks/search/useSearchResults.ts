@@ -1,6 +1,4 @@
 import { CancelledError, keepPreviousData } from '@tanstack/react-query';
-import { Mutex } from 'async-mutex';
-import { useState } from 'react';
 
 import { useSyncValue } from '@/hooks/sync/useSyncStatus';
 import { useVault } from '@/hooks/vaults/useVault';
@@ -20,23 +18,18 @@ export interface SearchMatches {
   firstPage: readonly SearchResult[];
 }
 
-/**
- * Keeps the previous matches on screen while the next query runs. Searches take turns, so that one
- * that a later keystroke has superseded can end before its statements reach the database queue.
- */
+/** Keeps the previous matches on screen while the next query runs. */
 export function useSearchMatches(query: string, options: SearchOptions) {
-  const [mutex] = useState(() => new Mutex());
   const searchKey = JSON.stringify([query, options]);
   return useVaultQuery(
     ['searchMatches', searchKey],
-    ({ search }, { signal }) =>
-      mutex.runExclusive(async (): Promise<SearchMatches> => {
-        if (signal.aborted) throw new CancelledError();
-        const { entryIds, terms } = await search.findNotes(query, options);
-        if (signal.aborted) throw new CancelledError();
-        const firstPage = await search.getResults(entryIds.slice(0, PAGE_SIZE), terms);
-        return { searchKey, entryIds, terms, firstPage };
-      }),
+    async ({ search }, { signal }): Promise<SearchMatches> => {
+      const { entryIds, terms } = await search.findNotes(query, options);
+      // A later keystroke has superseded this search, so its snippets would never be shown.
+      if (signal.aborted) throw new CancelledError();
+      const firstPage = await search.getResults(entryIds.slice(0, PAGE_SIZE), terms);
+      return { searchKey, entryIds, terms, firstPage };
+    },
     { placeholderData: keepPreviousData },
   );
 }

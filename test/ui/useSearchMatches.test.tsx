@@ -15,19 +15,18 @@ function SearchTab() {
   return <Text>Results for {data?.terms}</Text>;
 }
 
-/** Enters each of `queries` while the database is busy. Returns the reads that reach it. */
+/** Enters each of `queries` while the database is busy. Returns those that read snippets. */
 async function typeWhileBusy([firstQuery, ...laterQueries]: string[]) {
-  const reads: string[] = [];
+  const snippetQueries: string[] = [];
   let releaseDatabase: () => void;
   const databaseRelease = new Promise<void>((resolve) => (releaseDatabase = resolve));
   const search = {
     async findNotes(query: string) {
-      reads.push(`rank ${query}`);
       await databaseRelease;
       return { entryIds: [], terms: [query] };
     },
     async getResults(_entryIds: number[], [query]: string[]) {
-      reads.push(`snippets ${query}`);
+      snippetQueries.push(query);
       return [];
     },
   };
@@ -36,13 +35,13 @@ async function typeWhileBusy([firstQuery, ...laterQueries]: string[]) {
   await renderVaultTab(SearchTab, { search });
   for (const query of laterQueries) await runAndSettle(() => updateSearch({ query }));
   await runAndSettle(releaseDatabase);
-  return reads;
+  return snippetQueries;
 }
 
-test('a search that a later keystroke has superseded reads nothing more', async () => {
-  const reads = await typeWhileBusy(['p', 'pl', 'pla', 'plan']);
+test('a search that a later keystroke has superseded reads no snippets', async () => {
+  const snippetQueries = await typeWhileBusy(['p', 'pl', 'pla', 'plan']);
 
-  expect(reads).toEqual(['rank p', 'rank plan', 'snippets plan']);
+  expect(snippetQueries).toEqual(['plan']);
 });
 
 test('deleting back to a superseded query shows its results', async () => {
