@@ -55,7 +55,12 @@ export class VaultConfig {
   }
 
   private async readLayers(): Promise<SettingLayers> {
-    return { device: await this.readDeviceSettings(), obsidian: await this.readObsidianSettings() };
+    // Queued together, so that no sync or index transaction runs between the two reads.
+    const [device, obsidian] = await Promise.all([
+      this.readDeviceSettings(),
+      this.readObsidianSettings(),
+    ]);
+    return { device, obsidian };
   }
 
   private async readDeviceSettings(): Promise<Partial<VaultSettings>> {
