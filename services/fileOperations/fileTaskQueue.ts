@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 
 import type { SqlExecutor } from '@/platform/sqlite';
+import { TimeSlice } from '@/services/common/timeSlice';
 import { waitForTimeout } from '@/services/common/waitForTimeout';
 import { selectNumber } from '@/services/database/queries';
 import type { FileStore } from '@/services/files/fileStore';
@@ -33,6 +34,17 @@ interface FileTaskProgress {
   totalCount: number;
 }
 
+/** The link updates for a large directory are megabytes of JSON. */
+async function serializeTasks(tasks: readonly FileTask[]): Promise<string> {
+  const slice = new TimeSlice();
+  const taskJsons: string[] = [];
+  for (const task of tasks) {
+    await slice.yieldIfExpired();
+    taskJsons.push(JSON.stringify(task));
+  }
+  return `[${taskJsons.join()}]`;
+}
+
 /**
  * Runs file tasks in batches. A task leaves the queue in the transaction that applies it, so after
  * a restart `resumeTasks` runs each remaining task exactly once. `updateLinks` tasks change notes
@@ -52,7 +64,7 @@ export class FileTaskQueue {
       await this.dependencies.database.runStatement(
         `INSERT INTO file_tasks (json, is_confirmed)
          SELECT value, value ->> 'type' != 'updateLinks' FROM json_each(?)`,
-        [JSON.stringify(await planTasks())],
+        [await serializeTasks(await planTasks())],
       );
     });
   }

@@ -1,5 +1,6 @@
 import type { SqlExecutor } from '@/platform/sqlite';
-import { sortEntries } from '@/services/browsing/sortEntries';
+import { sortEntriesInSlices } from '@/services/browsing/sortEntries';
+import { TimeSlice } from '@/services/common/timeSlice';
 import { getDisplayName } from '@/services/fileOperations/entryNames';
 import type { FileTaskQueue } from '@/services/fileOperations/fileTaskQueue';
 import { omitOwnedAssets } from '@/services/fileOperations/noteAssets';
@@ -42,7 +43,7 @@ export class Trash {
 
   /** Most recently deleted first, then the items without a sidecar. */
   async listItems(): Promise<TrashItem[]> {
-    const entries = sortEntries(await this.listItemEntries(), 'name');
+    const entries = await sortEntriesInSlices(await this.listItemEntries(), 'name');
     const sidecars = await this.readSidecars();
     return entries
       .map((entry) => createItem(entry, sidecars.get(getTrashSidecarPath(entry.path)) ?? null))
@@ -91,6 +92,12 @@ export class Trash {
        WHERE parent_path = ? AND path LIKE '%' || ?`,
       [TRASH_DIRECTORY_PATH, TRASH_SIDECAR_SUFFIX],
     );
-    return new Map(rows.map(({ path, bytes }) => [path, decodeTrashSidecar(bytes)]));
+    const slice = new TimeSlice();
+    const sidecars = new Map<string, TrashSidecar | null>();
+    for (const { path, bytes } of rows) {
+      await slice.yieldIfExpired();
+      sidecars.set(path, decodeTrashSidecar(bytes));
+    }
+    return sidecars;
   }
 }
