@@ -1,11 +1,10 @@
 import type { SqlExecutor } from '@/platform/sqlite';
 import { areBytesEqual } from '@/services/files/bytes';
-import { BLOB_PARAMETER, readContent } from '@/services/files/entryTable';
+import { BLOB_PARAMETER } from '@/services/files/entryTable';
 import { SourceError } from '@/services/sources/sourceError';
 
 import { advanceBase, markClean, setSourceVersion } from '../recordUpdates';
 import type { SyncContext } from '../syncContext';
-import { getRecord, readSnapshots } from '../syncRecords';
 import { type PushResult, reserveSourcePath } from './targetPaths';
 
 interface Write {
@@ -27,10 +26,14 @@ export async function pushContent(context: SyncContext, recordId: number): Promi
   await files.runSyncTransaction(async (tree, transaction) => {
     if (sourceEntry) await setSourceVersion(transaction, recordId, sourceEntry);
     // The user may have edited or deleted the file during the request.
-    const entryId = (await getRecord(transaction, recordId))?.entryId;
-    if (entryId && areBytesEqual(await readContent(transaction, entryId), write.bytes)) {
+    const [unchangedFile] = await transaction.selectRows<{ entryId: number }>(
+      `SELECT entry_id AS entryId FROM sync_records JOIN contents USING (entry_id)
+       WHERE id = ? AND bytes = ${BLOB_PARAMETER}`,
+      [recordId, write.bytes],
+    );
+    if (unchangedFile) {
       await markClean(transaction, recordId);
-      tree.reportChanges([entryId]);
+      tree.reportChanges([unchangedFile.entryId]);
     } else {
       await advanceBase(transaction, recordId, write.bytes);
     }
@@ -40,22 +43,22 @@ export async function pushContent(context: SyncContext, recordId: number): Promi
 
 /** The record stays stale unless a response arrives, so the next cycle reads the outcome. */
 async function journalWrite(transaction: SqlExecutor, recordId: number): Promise<Write | null> {
-  const record = await getRecord(transaction, recordId);
-  const bytes = record?.entryId && (await readContent(transaction, record.entryId));
-  if (!bytes) return null;
-  const sourcePath = record.sourcePath ?? (await reserveSourcePath(transaction, recordId));
+  const sourcePath = await reserveSourcePath(transaction, recordId);
   if (sourcePath === null) return null;
 
-  const { baseBytes } = await readSnapshots(transaction, recordId);
-  await transaction.runStatement(
-    `INSERT INTO sync_snapshots (record_id, sent_bytes) VALUES (?, ${BLOB_PARAMETER})
-     ON CONFLICT (record_id) DO UPDATE SET sent_bytes = excluded.sent_bytes`,
-    [recordId, bytes],
+  const [contents] = await transaction.selectRows<Pick<Write, 'bytes' | 'baseBytes'>>(
+    `INSERT INTO sync_snapshots (record_id, sent_bytes)
+     SELECT id, bytes FROM sync_records JOIN contents USING (entry_id) WHERE id = ?
+     ON CONFLICT (record_id) DO UPDATE SET sent_bytes = excluded.sent_bytes
+     RETURNING sent_bytes AS bytes, base_bytes AS baseBytes`,
+    [recordId],
   );
+  // The user has deleted the file.
+  if (!contents) return null;
   await transaction.runStatement('UPDATE sync_records SET is_stale = TRUE WHERE id = ?', [
     recordId,
   ]);
-  return { recordId, sourcePath, bytes, baseBytes };
+  return { recordId, sourcePath, ...contents };
 }
 
 /** A mismatch throws one of the codes that make the cycle list, download and reconcile again. */

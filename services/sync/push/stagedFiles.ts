@@ -39,6 +39,7 @@ export async function compareStagedFile(
 
 /** The transaction keeps an import from staging a file between the query and the listing. */
 export async function deleteUnusedStagedFiles({ database, files, sandbox }: SyncContext) {
+  if ((await sandbox.listFiles(files.stagingPath)).length === 0) return;
   await database.runTransaction(async (transaction) => {
     const rows = await transaction.selectRows<{ path: string }>(
       'SELECT staged_path AS path FROM sync_records WHERE is_pending AND staged_path IS NOT NULL',
