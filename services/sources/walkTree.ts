@@ -1,5 +1,6 @@
 import pLimit from 'p-limit';
 
+import { visitInSlices } from '@/services/common/visitInSlices';
 import {
   getBaseName,
   isDescendantPath,
@@ -30,8 +31,12 @@ export function normalizeHiddenPath(path: string): string {
   return SYNCED_HIDDEN_PATHS.includes(lowerCasePath) ? lowerCasePath : path;
 }
 
-export function countNotes(entries: SourceEntry[]): number {
-  return entries.filter(({ path, isDirectory }) => !isDirectory && isVisibleNotePath(path)).length;
+export async function countNotes(entries: readonly SourceEntry[]): Promise<number> {
+  let noteCount = 0;
+  await visitInSlices(entries, ({ path, isDirectory }) => {
+    if (!isDirectory && isVisibleNotePath(path)) noteCount++;
+  });
+  return noteCount;
 }
 
 /** Implements `VaultSource.listTree` for a source that lists one directory at a time. */
@@ -47,7 +52,8 @@ export async function walkTree(options: WalkOptions): Promise<SourceListing> {
       ({ path }) => path === normalizeHiddenPath(path),
     );
     for (const child of children) listing.entries.push(child);
-    noteCount += countNotes(children);
+    const childNoteCount = await countNotes(children);
+    noteCount += childNoteCount;
     options.onProgress?.(noteCount);
     return children
       .filter(({ path, isDirectory }) => isDirectory && shouldEnterDirectory(path))

@@ -1,8 +1,11 @@
 import type { SandboxPath } from '@/platform/sandbox';
 import type { SqlExecutor, SqlValue } from '@/platform/sqlite';
+import { splitIntoChunks } from '@/services/common/splitIntoChunks';
+import { isHiddenPath } from '@/services/files/paths';
 import type { SourceEntry } from '@/services/sources/vaultSource';
 
-const PAGE_SIZE = 1000;
+/** Converting the rows of one statement blocks the JS thread, so large sets take several. */
+export const ROWS_PER_STATEMENT = 1000;
 
 /** How one local entry relates to the source. */
 export interface SyncRecord {
@@ -42,25 +45,24 @@ export interface ContentSnapshots {
   sentBytes: Uint8Array | null;
 }
 
+const RECORDS_QUERY = `SELECT records.id, entry_id AS entryId, path, is_directory AS isDirectory,
+    source_path AS sourcePath, source_size_bytes AS sourceSizeBytes,
+    source_modified_at AS sourceModifiedAt, validator, item_id AS itemId, is_stale AS isStale,
+    is_dirty AS isDirty, is_moved AS isMoved, sent_path AS sentPath, staged_path AS stagedPath,
+    copied_record_id AS copiedRecordId,
+    EXISTS (SELECT 1 FROM contents WHERE entry_id = records.entry_id) AS hasContent,
+    EXISTS (SELECT 1 FROM sync_snapshots WHERE record_id = records.id AND base_bytes NOT NULL)
+      AS hasBase
+  FROM sync_records AS records LEFT JOIN entries ON entries.id = entry_id`;
+
 /** `condition` is SQL over `sync_records AS records`, and may end with ORDER BY and LIMIT. */
 export async function selectRecords(
   executor: SqlExecutor,
   condition: string,
   parameters: readonly SqlValue[] = [],
 ): Promise<SyncRecord[]> {
-  const rows = await executor.selectRows<RecordRow>(
-    `SELECT records.id, entry_id AS entryId, path, is_directory AS isDirectory,
-       source_path AS sourcePath, source_size_bytes AS sourceSizeBytes,
-       source_modified_at AS sourceModifiedAt, validator, item_id AS itemId, is_stale AS isStale,
-       is_dirty AS isDirty, is_moved AS isMoved, sent_path AS sentPath, staged_path AS stagedPath,
-       copied_record_id AS copiedRecordId,
-       EXISTS (SELECT 1 FROM contents WHERE entry_id = records.entry_id) AS hasContent,
-       EXISTS (SELECT 1 FROM sync_snapshots WHERE record_id = records.id AND base_bytes NOT NULL)
-         AS hasBase
-     FROM sync_records AS records LEFT JOIN entries ON entries.id = entry_id
-     WHERE ${condition}`,
-    parameters,
-  );
+  const sql = `${RECORDS_QUERY} WHERE ${condition}`;
+  const rows = await executor.selectRows<RecordRow>(sql, parameters);
   return rows.map((row) => ({
     ...row,
     isDirectory: row.isDirectory === 1,
@@ -72,21 +74,43 @@ export async function selectRecords(
   }));
 }
 
-/** Reads in pages, in id order, so that a large vault does not block the JS thread for long. */
-export async function selectAllRecords(
+/** Like `selectRecords`, for a `condition` that can match the whole vault. */
+export async function selectRecordIds(
   executor: SqlExecutor,
-  visitRecord?: (record: SyncRecord) => void,
-): Promise<SyncRecord[]> {
+  condition: string,
+  parameters: readonly SqlValue[] = [],
+): Promise<number[]> {
+  const sql = `SELECT json_group_array(id) AS ids FROM (${RECORDS_QUERY} WHERE ${condition})`;
+  const [row] = await executor.selectRows<{ ids: string }>(sql, parameters);
+  return JSON.parse(row?.ids ?? '[]') as number[];
+}
+
+/** In the order of `recordIds`. Omits a record that does not exist. */
+export async function getRecords(executor: SqlExecutor, recordIds: readonly number[]) {
   const records: SyncRecord[] = [];
-  for (;;) {
-    const page = await selectRecords(executor, 'records.id > ? ORDER BY records.id LIMIT ?', [
-      records.at(-1)?.id ?? 0,
-      PAGE_SIZE,
+  for (const chunk of splitIntoChunks(recordIds, ROWS_PER_STATEMENT)) {
+    const page = await selectRecords(executor, 'records.id IN (SELECT value FROM json_each(?))', [
+      JSON.stringify(chunk),
     ]);
-    records.push(...page);
-    if (visitRecord) page.forEach(visitRecord);
-    if (page.length < PAGE_SIZE) return records;
+    const recordsById = new Map(page.map((record) => [record.id, record]));
+    records.push(...chunk.flatMap((id) => recordsById.get(id) ?? []));
   }
+  return records;
+}
+
+/** In id order. */
+export async function visitAllRecords(
+  executor: SqlExecutor,
+  visitRecord: (record: SyncRecord) => void,
+) {
+  let page: SyncRecord[] = [];
+  do {
+    page = await selectRecords(executor, 'records.id > ? ORDER BY records.id LIMIT ?', [
+      page.at(-1)?.id ?? 0,
+      ROWS_PER_STATEMENT,
+    ]);
+    page.forEach(visitRecord);
+  } while (page.length === ROWS_PER_STATEMENT);
 }
 
 export async function getRecord(executor: SqlExecutor, recordId: number | null) {
@@ -113,6 +137,12 @@ export function requireSourcePath({ id, sourcePath }: SyncRecord): string {
 /** The creation may have been sent, but the entry has never been seen at the source. */
 export function isUnconfirmedCreation(record: SyncRecord): boolean {
   return record.isDirty && !record.hasBase;
+}
+
+/** A file that the user sees, and that the source has had. */
+export function isVisibleSyncedFile(record: SyncRecord): boolean {
+  const { path, isDirectory } = record;
+  return path !== null && !isHiddenPath(path) && !isDirectory && !isUnconfirmedCreation(record);
 }
 
 /** A new file whose content is outside the database, and so is uploaded from disk. */

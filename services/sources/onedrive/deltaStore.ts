@@ -25,13 +25,7 @@ export class DeltaStore {
       'SELECT delta_link AS deltaLink FROM onedrive_delta WHERE root_item_id = ?',
       [this.rootItemId],
     );
-    const rows = await this.database.selectRows<DriveNode>(
-      `SELECT id, parent_id AS parentId, name, kind, size_bytes AS sizeBytes,
-         modified_at AS modifiedAt, validator
-       FROM onedrive_items`,
-    );
-    const nodes = new Map(rows.map((node) => [node.id, node]));
-    this.state = { deltaLink: delta?.deltaLink ?? null, nodes };
+    this.state = { deltaLink: delta?.deltaLink ?? null, nodes: await this.loadNodes() };
     return this.state;
   }
 
@@ -61,5 +55,20 @@ export class DeltaStore {
       );
     });
     this.state = { deltaLink, nodes };
+  }
+
+  private async loadNodes(): Promise<NodesById> {
+    const nodes: NodesById = new Map();
+    let page: DriveNode[] = [];
+    do {
+      page = await this.database.selectRows<DriveNode>(
+        `SELECT id, parent_id AS parentId, name, kind, size_bytes AS sizeBytes,
+           modified_at AS modifiedAt, validator
+         FROM onedrive_items WHERE id > ? ORDER BY id LIMIT ?`,
+        [page.at(-1)?.id ?? '', ROWS_PER_STATEMENT],
+      );
+      for (const node of page) nodes.set(node.id, node);
+    } while (page.length === ROWS_PER_STATEMENT);
+    return nodes;
   }
 }

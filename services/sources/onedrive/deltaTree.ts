@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 
+import { visitInSlices } from '@/services/common/visitInSlices';
 import type { Database } from '@/services/database/database';
 import { hasErrorCode, SourceError } from '@/services/sources/sourceError';
 import type { ListingOptions, SourceEntry } from '@/services/sources/vaultSource';
@@ -36,11 +37,11 @@ export class DeltaTree {
       const delta = await fetchDelta(graph, request).catch(rethrowRootError);
       if (!delta) return null;
 
-      const nodes = applyDelta(storedNodes, delta, rootItemId);
+      const nodes = await applyDelta(storedNodes, delta, rootItemId);
       if (!delta.isEnumeration) await this.addMovedInItems(nodes, storedNodes, options.signal);
-      const { reachableNodes, entries } = resolveTree(nodes, rootItemId);
+      const { reachableNodes, entries } = await resolveTree(nodes, rootItemId);
       await this.store.saveState(delta.deltaLink, reachableNodes);
-      options.onProgress?.(countNotes(entries));
+      options.onProgress?.(await countNotes(entries));
       return entries;
     });
   }
@@ -51,7 +52,7 @@ export class DeltaTree {
       kind === 'directory' && !storedNodes.has(id);
     if (![...nodes.values()].some(isNewDirectory)) return;
 
-    const { reachableNodes } = resolveTree(nodes, this.dependencies.rootItemId);
+    const { reachableNodes } = await resolveTree(nodes, this.dependencies.rootItemId);
     const addChildren = async (directory: DriveNode): Promise<void> => {
       const children = await this.listChildNodes(directory.id, signal);
       const missingNodes = children.filter(({ id }) => !reachableNodes.has(id));
@@ -73,15 +74,15 @@ export class DeltaTree {
   }
 }
 
-function applyDelta(storedNodes: NodesById, delta: Delta, rootItemId: string): NodesById {
+async function applyDelta(storedNodes: NodesById, delta: Delta, rootItemId: string) {
   const nodes: NodesById = new Map(delta.isEnumeration ? [] : storedNodes);
-  for (const item of delta.items) {
+  await visitInSlices(delta.items, (item) => {
     if (item.id === rootItemId && item.deleted) {
       throw new SourceError('rootMissing', `Delta reports the root item ${rootItemId} as deleted`);
     }
     // Deleting first moves a changed node to the end, where it wins over a stale one of its name.
     nodes.delete(item.id);
     if (item.id !== rootItemId && isFileOrDirectory(item)) nodes.set(item.id, toDriveNode(item));
-  }
+  });
   return nodes;
 }

@@ -1,3 +1,4 @@
+import { visitInSlices } from '@/services/common/visitInSlices';
 import { isNotePath, joinPath } from '@/services/files/paths';
 import type { SourceEntry } from '@/services/sources/vaultSource';
 import { normalizeHiddenPath, shouldEnterDirectory } from '@/services/sources/walkTree';
@@ -46,32 +47,36 @@ export function toSourceEntry(directoryPath: string, node: DriveNode): SourceEnt
 }
 
 /** Returns the nodes whose ancestors reach `rootItemId`, and the entries of those that sync. */
-export function resolveTree(nodes: NodesById, rootItemId: string) {
-  const childrenByParentId = groupByParent(nodes);
+export async function resolveTree(nodes: NodesById, rootItemId: string) {
+  const childrenByParentId = await groupByParent(nodes);
   const reachableNodes: NodesById = new Map();
   const entries: SourceEntry[] = [];
+  const queue: { node: DriveNode; directoryPath: string; isListed: boolean }[] = [];
 
-  function visitDirectory(directoryId: string, directoryPath: string, isListed: boolean) {
+  function enqueueChildren(directoryId: string, directoryPath: string, isListed: boolean) {
     for (const node of childrenByParentId.get(directoryId)?.values() ?? []) {
-      const entry = toSourceEntry(directoryPath, node);
-      reachableNodes.set(node.id, node);
-      if (isListed) entries.push(entry);
-      if (entry.isDirectory) {
-        visitDirectory(node.id, entry.path, isListed && shouldEnterDirectory(entry.path));
-      }
+      queue.push({ node, directoryPath, isListed });
     }
   }
 
-  visitDirectory(rootItemId, '', true);
+  enqueueChildren(rootItemId, '', true);
+  await visitInSlices(queue, ({ node, directoryPath, isListed }) => {
+    const entry = toSourceEntry(directoryPath, node);
+    reachableNodes.set(node.id, node);
+    if (isListed) entries.push(entry);
+    if (entry.isDirectory) {
+      enqueueChildren(node.id, entry.path, isListed && shouldEnterDirectory(entry.path));
+    }
+  });
   return { reachableNodes, entries };
 }
 
 /** A replaced item's deletion can be missing from a delta, so the later node of a name wins. */
-function groupByParent(nodes: NodesById) {
+async function groupByParent(nodes: NodesById) {
   const childrenByParentId = new Map<string, Map<string, DriveNode>>();
-  for (const node of nodes.values()) {
+  await visitInSlices(nodes.values(), (node) => {
     const childrenByName = childrenByParentId.get(node.parentId) ?? new Map<string, DriveNode>();
     childrenByParentId.set(node.parentId, childrenByName.set(node.name, node));
-  }
+  });
   return childrenByParentId;
 }

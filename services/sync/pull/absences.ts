@@ -1,12 +1,13 @@
-import { getParentPath, getPathKey, isHiddenPath } from '@/services/files/paths';
-import type { SourceListing } from '@/services/sources/vaultSource';
+import { getParentPath, getPathKey } from '@/services/files/paths';
 
 import { runConcurrentTasks } from '../cycleTasks';
 import { isFatalError } from '../failureLog';
 import type { SyncContext } from '../syncContext';
-import { isUnconfirmedCreation, type SyncRecord } from '../syncRecords';
+import { isUnconfirmedCreation, isVisibleSyncedFile, type SyncRecord } from '../syncRecords';
 import type { MassDeletion, MassDeletionChoice } from '../syncStatus';
+import type { ListingComparison } from './compareListing';
 import { matchListing } from './matchListing';
+import { selectMergeScope } from './mergeScope';
 
 const MASS_DELETION_FILE_COUNT = 50;
 /** From this many files on, losing half of the vault is also a mass deletion. */
@@ -25,29 +26,31 @@ export class MassDeletionError extends Error {
 
 /**
  * Some servers cut long listings short, so each absence is confirmed with a request of its own.
- * An absent directory proves the absence of its descendants. Returns the completed listing.
+ * An absent directory proves the absence of its descendants. Returns the completed comparison.
  */
 export async function confirmAbsences(
   context: SyncContext,
-  records: readonly SyncRecord[],
-  listing: SourceListing,
-  checkedRecords = new Set<SyncRecord>(),
-): Promise<SourceListing> {
-  const { absentRecords } = matchListing(records, listing);
-  if (absentRecords.size === 0) return listing;
+  comparison: ListingComparison,
+  checkedRecordIds = new Set<number>(),
+): Promise<ListingComparison> {
+  if (comparison.unlistedRecordIds.length === 0) return comparison;
+  const { records, listing } = await context.database.runTransaction((transaction) =>
+    selectMergeScope(transaction, comparison),
+  );
+  const { absentRecords } = await matchListing(records, listing);
 
-  const entries = [...listing.entries];
-  const unreadablePaths = [...listing.unreadablePaths];
-  const listedKeys = new Set(['', ...entries.map(({ path }) => getPathKey(path))]);
+  const unknownEntries = [...comparison.unknownEntries];
+  const unreadablePaths = [...comparison.unreadablePaths];
+  const listedKeys = new Set(['', ...listing.entries.map(({ path }) => getPathKey(path))]);
   await runConcurrentTasks(context, [...absentRecords], async (record) => {
     const path = record.sourcePath ?? '';
     const pathKey = getPathKey(path);
     const isTopmostAbsence = !listedKeys.has(pathKey) && listedKeys.has(getParentPath(pathKey));
-    if (!isTopmostAbsence || checkedRecords.has(record)) return;
-    checkedRecords.add(record);
+    if (!isTopmostAbsence || checkedRecordIds.has(record.id)) return;
+    checkedRecordIds.add(record.id);
     try {
       const entry = await context.source.getEntry(path);
-      if (entry) entries.push(entry);
+      if (entry) unknownEntries.push(entry);
     } catch (error) {
       if (isFatalError(error)) throw error;
       // A source that refused to create a name can also refuse to look it up.
@@ -55,31 +58,22 @@ export async function confirmAbsences(
     }
   });
 
-  const completedListing = { entries, unreadablePaths };
-  return entries.length === listing.entries.length
-    ? completedListing
-    : confirmAbsences(context, records, completedListing, checkedRecords);
+  const completedComparison = { ...comparison, unknownEntries, unreadablePaths };
+  return unknownEntries.length === comparison.unknownEntries.length
+    ? completedComparison
+    : confirmAbsences(context, completedComparison, checkedRecordIds);
 }
 
 /** Throws `MassDeletionError` unless `decision` covers all but a few of the absent files. */
 export function assertNoMassDeletion(
-  records: readonly SyncRecord[],
   absentRecords: ReadonlySet<SyncRecord>,
+  syncedFileCount: number,
   decision: MassDeletionDecision | null,
 ) {
-  const syncedFiles = records.filter(
-    (record) =>
-      record.path !== null &&
-      !isHiddenPath(record.path) &&
-      !record.isDirectory &&
-      !isUnconfirmedCreation(record),
-  );
-  const paths = syncedFiles
-    .filter((record) => absentRecords.has(record))
-    .flatMap(({ path }) => path ?? []);
+  const paths = [...absentRecords].filter(isVisibleSyncedFile).flatMap(({ path }) => path ?? []);
   const decidedPaths = new Set(decision?.paths);
   const absentCount = paths.filter((path) => !decidedPaths.has(path)).length;
   const isHalfOfVault =
-    absentCount >= MIN_MASS_DELETION_FILE_COUNT && absentCount * 2 >= syncedFiles.length;
+    absentCount >= MIN_MASS_DELETION_FILE_COUNT && absentCount * 2 >= syncedFileCount;
   if (absentCount >= MASS_DELETION_FILE_COUNT || isHalfOfVault) throw new MassDeletionError(paths);
 }

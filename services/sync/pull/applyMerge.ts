@@ -1,4 +1,5 @@
 import type { SqlExecutor } from '@/platform/sqlite';
+import { splitIntoChunks } from '@/services/common/splitIntoChunks';
 import {
   type EntryLocation,
   getNextEntryId,
@@ -11,12 +12,12 @@ import type { TransactionFileTree } from '@/services/files/transactionFileTree';
 import type { SourceEntry } from '@/services/sources/vaultSource';
 
 import { deleteRecords, detachRecords } from '../recordUpdates';
-import { isSameVersion, type SyncRecord } from '../syncRecords';
+import { isSameVersion, ROWS_PER_STATEMENT, type SyncRecord } from '../syncRecords';
 import type { MergedNode } from './mergeTrees';
 import { isTrashPending, moveOutOfTrash } from './pendingTrash';
 import { getSourceState, isRecordCurrent } from './sourceState';
 
-/** Writes the result of `mergeTrees` to the database, in a fixed number of statements. */
+/** Writes the result of `mergeTrees` to the database. */
 export async function applyMerge(
   files: TransactionFileTree,
   transaction: SqlExecutor,
@@ -24,14 +25,19 @@ export async function applyMerge(
   absentRecords: ReadonlySet<SyncRecord>,
 ) {
   const absentNodes = nodes.filter(({ record }) => record && absentRecords.has(record));
-  await applyAbsences(files, transaction, absentNodes);
-  files.reportChanges(await applyMoves(transaction, nodes));
-  files.reportChanges(await applyMetadataChanges(transaction, nodes));
-  const newEntries = await applyInsertions(transaction, nodes);
-  files.reportChanges([...newEntries.values()].map(({ id }) => id));
-  await applySourceStates(transaction, nodes, newEntries);
+  if (absentNodes.length > 0) await applyAbsences(files, transaction, absentNodes);
 
-  for (const [{ sourceEntry }, entry] of newEntries) {
+  const insertions: [MergedNode, NewEntry][] = [];
+  for (const chunk of splitIntoChunks(nodes, ROWS_PER_STATEMENT)) {
+    files.reportChanges(await applyMoves(transaction, chunk));
+    files.reportChanges(await applyMetadataChanges(transaction, chunk));
+    const newEntries = await applyInsertions(transaction, chunk);
+    files.reportChanges([...newEntries.values()].map(({ id }) => id));
+    await applySourceStates(transaction, chunk, newEntries);
+    insertions.push(...newEntries);
+  }
+
+  for (const [{ sourceEntry }, entry] of insertions) {
     if (sourceEntry && !entry.isDirectory && isTrashPending(entry.path, sourceEntry.path)) {
       await moveOutOfTrash(files, entry.id, sourceEntry.path);
     }

@@ -1,41 +1,57 @@
 import type { SqlExecutor } from '@/platform/sqlite';
-import type { SourceEntry } from '@/services/sources/vaultSource';
+import { visitInSlices } from '@/services/common/visitInSlices';
+import type { SourceEntry, SourceListing } from '@/services/sources/vaultSource';
 
-import { selectAllRecords, type SyncRecord } from '../syncRecords';
+import { isVisibleSyncedFile, visitAllRecords } from '../syncRecords';
 import { isRecordCurrent } from './sourceState';
 
-interface ListingComparison {
-  records: SyncRecord[];
-  /** The entries that are where their records say, but in another version, by record id. */
-  changedEntries: Map<number, SourceEntry>;
-  hasUnlistedRecords: boolean;
-  hasUnknownEntries: boolean;
+export interface ListingComparison {
+  /** The entries that are where their records say, by record id. */
+  knownEntries: Map<number, SourceEntry>;
+  /** The other entries: they are new or have moved. */
+  unknownEntries: SourceEntry[];
+  unreadablePaths: string[];
+  /** Records whose known entry is another version. */
+  changedRecordIds: number[];
+  /** Records that have a source path, but no known entry. */
+  unlistedRecordIds: number[];
+  /** Records with a known entry whose local path is not their source path. */
+  relocatedRecordIds: number[];
+  syncedFileCount: number;
 }
 
-/** Compares by exact path, which is all that most syncs need. */
+/** Compares by exact path, which is all that most entries need. */
 export async function compareListing(
   executor: SqlExecutor,
-  entries: readonly SourceEntry[],
+  { entries, unreadablePaths }: SourceListing,
 ): Promise<ListingComparison> {
-  const unclaimedEntries = new Map(entries.map((entry) => [entry.path, entry]));
-  const changedEntries = new Map<number, SourceEntry>();
-  let hasUnlistedRecords = false;
+  const unclaimedEntries = new Map<string, SourceEntry>();
+  await visitInSlices(entries, (entry) => unclaimedEntries.set(entry.path, entry));
+  const comparison: Omit<ListingComparison, 'unknownEntries'> = {
+    knownEntries: new Map(),
+    unreadablePaths,
+    changedRecordIds: [],
+    unlistedRecordIds: [],
+    relocatedRecordIds: [],
+    syncedFileCount: 0,
+  };
 
-  const records = await selectAllRecords(executor, (record) => {
-    if (record.sourcePath === null) return;
-    const entry = unclaimedEntries.get(record.sourcePath);
+  await visitAllRecords(executor, (record) => {
+    const { id, path, sourcePath } = record;
+    if (isVisibleSyncedFile(record)) comparison.syncedFileCount++;
+    if (sourcePath === null) return;
+    const entry = unclaimedEntries.get(sourcePath);
     if (entry?.isDirectory === record.isDirectory && (entry.itemId ?? null) === record.itemId) {
-      unclaimedEntries.delete(entry.path);
-      if (!isRecordCurrent(record, entry)) changedEntries.set(record.id, entry);
+      unclaimedEntries.delete(sourcePath);
+      comparison.knownEntries.set(id, entry);
+      if (!isRecordCurrent(record, entry)) comparison.changedRecordIds.push(id);
+      if (path !== sourcePath && path !== sourcePath.normalize('NFC')) {
+        comparison.relocatedRecordIds.push(id);
+      }
     } else {
-      hasUnlistedRecords = true;
+      comparison.unlistedRecordIds.push(id);
     }
   });
 
-  return {
-    records,
-    changedEntries,
-    hasUnlistedRecords,
-    hasUnknownEntries: unclaimedEntries.size > 0,
-  };
+  return { ...comparison, unknownEntries: [...unclaimedEntries.values()] };
 }

@@ -6,7 +6,7 @@ import { SourceError } from '@/services/sources/sourceError';
 import { isolateFailure, runConcurrentTasks } from '../cycleTasks';
 import { createAbsenceError } from '../failureLog';
 import type { SyncContext } from '../syncContext';
-import { requireSourcePath, selectRecords, type SyncRecord } from '../syncRecords';
+import { getRecords, requireSourcePath, selectRecordIds, type SyncRecord } from '../syncRecords';
 import { type Download, DownloadBuffer } from './downloadBuffer';
 import { reconcileContent } from './reconcileContent';
 
@@ -53,11 +53,12 @@ export async function downloadNewFiles(context: SyncContext) {
   }
 }
 
-function selectStaleRecords({ database }: SyncContext, condition: string) {
-  return selectRecords(
+async function selectStaleRecords({ database }: SyncContext, condition: string) {
+  const recordIds = await selectRecordIds(
     database,
     `is_stale AND path IS NOT NULL AND ${condition} ORDER BY source_modified_at DESC`,
   );
+  return getRecords(database, recordIds);
 }
 
 /** Reports the phase, and returns the records that have not already failed. */

@@ -1,3 +1,4 @@
+import { visitInSlices } from '@/services/common/visitInSlices';
 import { getEntryKind } from '@/services/files/entryTable';
 import { getBaseName, getParentPath, getPathKey, isTrashedPath } from '@/services/files/paths';
 import type { SourceEntry, SourceListing } from '@/services/sources/vaultSource';
@@ -37,12 +38,12 @@ const KEY_GETTERS: readonly GetKey[] = [
 ];
 
 /** A key that several items share maps to null. */
-function indexByKey<Item extends Identity>(items: Iterable<Item>, getKey: GetKey) {
+async function indexByKey<Item extends Identity>(items: Iterable<Item>, getKey: GetKey) {
   const itemsByKey = new Map<string, Item | null>();
-  for (const item of items) {
+  await visitInSlices(items, (item) => {
     const key = getKey(item);
     if (key) itemsByKey.set(key, itemsByKey.has(key) ? null : item);
-  }
+  });
   return itemsByKey;
 }
 
@@ -53,7 +54,10 @@ function isAtOrBelow(path: string, ancestorPaths: ReadonlySet<string>): boolean 
 }
 
 /** Pairs each listed entry with the record that already describes it, even if it has moved. */
-export function matchListing(records: readonly SyncRecord[], listing: SourceListing): ListingMatch {
+export async function matchListing(
+  records: readonly SyncRecord[],
+  listing: SourceListing,
+): Promise<ListingMatch> {
   const unmatchedEntries = new Set(listing.entries);
   const unmatchedRecords = new Set<Identity & { record: SyncRecord }>();
   for (const record of records) {
@@ -64,14 +68,14 @@ export function matchListing(records: readonly SyncRecord[], listing: SourceList
   const recordsByEntry = new Map<SourceEntry, SyncRecord>();
   for (const getKey of KEY_GETTERS) {
     if (unmatchedRecords.size === 0) break;
-    const entriesByKey = indexByKey(unmatchedEntries, getKey);
-    for (const [key, identity] of indexByKey(unmatchedRecords, getKey)) {
+    const entriesByKey = await indexByKey(unmatchedEntries, getKey);
+    await visitInSlices(await indexByKey(unmatchedRecords, getKey), ([key, identity]) => {
       const entry = entriesByKey.get(key);
-      if (!identity || !entry) continue;
+      if (!identity || !entry) return;
       recordsByEntry.set(entry, identity.record);
       unmatchedEntries.delete(entry);
       unmatchedRecords.delete(identity);
-    }
+    });
   }
 
   const unreadablePaths = new Set(listing.unreadablePaths);

@@ -1,4 +1,5 @@
 import { appendToGroup } from '@/services/common/appendToGroup';
+import { visitInSlices } from '@/services/common/visitInSlices';
 import { getBaseName, getParentPath, getPathKey, joinPath } from '@/services/files/paths';
 import { getNumberedPath } from '@/services/files/uniquePaths';
 import type { SourceEntry } from '@/services/sources/vaultSource';
@@ -36,11 +37,11 @@ interface MergeInput {
  * Merges the source's tree into the local one, without I/O. Each entry takes its parent and name
  * from the source, unless a local creation or move is pending.
  */
-export function mergeTrees(input: MergeInput): MergedNode[] {
-  const localNodes = createLocalNodes(input);
-  const nodes = [...localNodes, ...attachSourceEntries(localNodes, input)];
+export async function mergeTrees(input: MergeInput): Promise<MergedNode[]> {
+  const localNodes = await createLocalNodes(input);
+  const nodes = [...localNodes, ...(await attachSourceEntries(localNodes, input))];
   breakCycles(nodes);
-  assignPaths(selectRetainedNodes(nodes, input));
+  await assignPaths(selectRetainedNodes(nodes, input));
   return nodes;
 }
 
@@ -55,17 +56,17 @@ function createNode(record: SyncRecord | null): TreeNode {
   };
 }
 
-function createLocalNodes({ records, match }: MergeInput): TreeNode[] {
+async function createLocalNodes({ records, match }: MergeInput): Promise<TreeNode[]> {
   const nodes = records.map(createNode);
   const nodesByPath = new Map(nodes.map((node) => [node.record?.path, node]));
-  for (const node of nodes) {
+  await visitInSlices(nodes, (node) => {
     const { record } = node;
-    if (!record?.path) continue;
+    if (!record?.path) return;
     node.parent = nodesByPath.get(getParentPath(record.path)) ?? null;
     node.name = getBaseName(record.path);
     node.hasPendingLocation =
       record.sourcePath === null || record.isMoved || match.absentRecords.has(record);
-  }
+  });
   return nodes;
 }
 
@@ -83,7 +84,7 @@ function takeSourceLocation(node: TreeNode, parent: TreeNode | undefined, entry:
  * Gives each listed entry a node, and returns the nodes that it had to create. An entry that both
  * sides created at one location is one node: directories merge, and the content of files decides.
  */
-function attachSourceEntries(localNodes: TreeNode[], { entries, match }: MergeInput): TreeNode[] {
+async function attachSourceEntries(localNodes: TreeNode[], { entries, match }: MergeInput) {
   const nodesByRecord = new Map(localNodes.map((node) => [node.record, node]));
   const unsentNodes = new Map<string, TreeNode>();
   for (const node of localNodes) {
@@ -100,7 +101,7 @@ function attachSourceEntries(localNodes: TreeNode[], { entries, match }: MergeIn
   }
 
   const nodesBySourcePath = new Map<string, TreeNode>();
-  for (const entry of entries) {
+  await visitInSlices(entries, (entry) => {
     const parent = nodesBySourcePath.get(getParentPath(entry.path));
     const record = match.recordsByEntry.get(entry);
     const node =
@@ -108,7 +109,7 @@ function attachSourceEntries(localNodes: TreeNode[], { entries, match }: MergeIn
     node.sourceEntry = entry;
     if (!record || !node.hasPendingLocation) takeSourceLocation(node, parent, entry);
     nodesBySourcePath.set(entry.path, node);
-  }
+  });
   return [...nodesBySourcePath.values()].filter((node) => node.record === null);
 }
 
@@ -175,19 +176,15 @@ function makeNamesUnique(siblings: readonly TreeNode[]) {
   }
 }
 
-function assignPaths(nodes: Iterable<TreeNode>) {
+async function assignPaths(nodes: Iterable<TreeNode>) {
   const childrenByParent = new Map<TreeNode | null, TreeNode[]>();
-  for (const node of nodes) appendToGroup(childrenByParent, node.parent, node);
+  await visitInSlices(nodes, (node) => appendToGroup(childrenByParent, node.parent, node));
+  await visitInSlices(childrenByParent.values(), makeNamesUnique);
 
-  function assignChildPaths(parent: TreeNode | null, parentPath: string) {
-    const children = childrenByParent.get(parent);
-    if (!children) return;
-    makeNamesUnique(children);
-    for (const child of children) {
-      child.path = joinPath(parentPath, child.name);
-      assignChildPaths(child, child.path);
-    }
-  }
-
-  assignChildPaths(null, '');
+  const queue = [...(childrenByParent.get(null) ?? [])];
+  // Iteration also visits the children that it adds.
+  await visitInSlices(queue, (node) => {
+    node.path = joinPath(node.parent?.path ?? '', node.name);
+    for (const child of childrenByParent.get(node) ?? []) queue.push(child);
+  });
 }

@@ -1,15 +1,18 @@
 import type { SqlExecutor } from '@/platform/sqlite';
+import { visitInSlices } from '@/services/common/visitInSlices';
+import type { Database } from '@/services/database/database';
 import { getParentPath } from '@/services/files/paths';
 import type { SourceEntry, SourceListing } from '@/services/sources/vaultSource';
 import { countNotes } from '@/services/sources/walkTree';
 
 import { setSourcePath } from '../recordUpdates';
 import type { SyncContext } from '../syncContext';
-import { selectAllRecords, selectRecords } from '../syncRecords';
+import { getRecords, selectRecords } from '../syncRecords';
 import { assertNoMassDeletion, confirmAbsences, type MassDeletionDecision } from './absences';
 import { applyMerge } from './applyMerge';
-import { compareListing } from './compareListing';
+import { compareListing, type ListingComparison } from './compareListing';
 import { matchListing } from './matchListing';
+import { selectMergeScope } from './mergeScope';
 import { mergeTrees } from './mergeTrees';
 import { numberCollidingMoves } from './nameCollisions';
 
@@ -18,16 +21,13 @@ export async function pullListing(context: SyncContext, decision: MassDeletionDe
   const { database, failures } = context;
   const listing = await fetchListing(context);
   failures.setUnreadablePaths(listing.unreadablePaths);
-  await database.runTransaction((transaction) => recoverMoves(transaction, listing.entries));
+  await recoverMoves(database, listing.entries);
 
-  const comparison = await compareListing(database, listing.entries);
-  if (comparison.hasUnlistedRecords) {
-    const completedListing = await confirmAbsences(context, comparison.records, listing);
-    await mergeListing(context, normalizeListing(completedListing), decision);
-  } else if (comparison.hasUnknownEntries) {
-    await mergeListing(context, normalizeListing(listing), decision);
-  } else if (comparison.changedEntries.size > 0) {
-    await applyChangedEntries(context, comparison.changedEntries);
+  const comparison = await compareListing(database, listing);
+  if (comparison.unlistedRecordIds.length > 0 || comparison.unknownEntries.length > 0) {
+    await mergeListing(context, await confirmAbsences(context, comparison), decision);
+  } else if (comparison.changedRecordIds.length > 0) {
+    await applyChangedEntries(context, comparison);
   }
 }
 
@@ -36,39 +36,39 @@ export async function pullListing(context: SyncContext, decision: MassDeletionDe
 
 function mergeListing(
   { files }: SyncContext,
-  listing: SourceListing,
+  comparison: ListingComparison,
   decision: MassDeletionDecision | null,
 ) {
   return files.runSyncTransaction(async (tree, transaction) => {
-    let records = await selectAllRecords(transaction);
-    let match = matchListing(records, listing);
-    assertNoMassDeletion(records, match.absentRecords, decision);
-    if (await numberCollidingMoves(tree, records, listing.entries, match)) {
-      records = await selectAllRecords(transaction);
-      match = matchListing(records, listing);
+    let { records, entries, match } = await matchScope(transaction, comparison);
+    assertNoMassDeletion(match.absentRecords, comparison.syncedFileCount, decision);
+    if (await numberCollidingMoves(tree, records, entries, match)) {
+      ({ records, entries, match } = await matchScope(transaction, comparison));
     }
     const keepsAbsentFiles = decision?.choice === 'keep';
-    const nodes = mergeTrees({ records, entries: listing.entries, match, keepsAbsentFiles });
+    const nodes = await mergeTrees({ records, entries, match, keepsAbsentFiles });
     await applyMerge(tree, transaction, nodes, match.absentRecords);
   });
 }
 
 /** For a source whose tree is unchanged: every entry keeps its location. */
-function applyChangedEntries({ files }: SyncContext, changedEntries: Map<number, SourceEntry>) {
+function applyChangedEntries({ files }: SyncContext, comparison: ListingComparison) {
   return files.runSyncTransaction(async (tree, transaction) => {
-    const records = await selectRecords(
-      transaction,
-      'records.id IN (SELECT value FROM json_each(?))',
-      [JSON.stringify([...changedEntries.keys()])],
-    );
+    const records = await getRecords(transaction, comparison.changedRecordIds);
     const nodes = records.map((record) => ({
       record,
-      sourceEntry: changedEntries.get(record.id) ?? null,
+      sourceEntry: comparison.knownEntries.get(record.id) ?? null,
       path: record.path,
       hasPendingLocation: record.isMoved,
     }));
     await applyMerge(tree, transaction, nodes, new Set());
   });
+}
+
+async function matchScope(transaction: SqlExecutor, comparison: ListingComparison) {
+  const { records, listing: rawListing } = await selectMergeScope(transaction, comparison);
+  const listing = await normalizeListing(rawListing);
+  return { records, entries: listing.entries, match: await matchListing(records, listing) };
 }
 
 async function fetchListing({ source, signal, status }: SyncContext): Promise<SourceListing> {
@@ -79,7 +79,7 @@ async function fetchListing({ source, signal, status }: SyncContext): Promise<So
     onProgress: (count) =>
       status.updateCounters({ foundNoteCount: Math.max(count, previousCount) }),
   });
-  status.updateCounters({ foundNoteCount: countNotes(listing.entries) });
+  status.updateCounters({ foundNoteCount: await countNotes(listing.entries) });
   return listing;
 }
 
@@ -87,15 +87,16 @@ async function fetchListing({ source, signal, status }: SyncContext): Promise<So
  * Puts each directory before its descendants. A listing is not atomic, so this also drops repeated
  * paths and entries whose directory is not listed.
  */
-function normalizeListing({ entries, unreadablePaths }: SourceListing): SourceListing {
+async function normalizeListing({ entries, unreadablePaths }: SourceListing) {
   const entriesByPath = new Map<string, SourceEntry>();
   const orphanPaths: string[] = [];
-  for (const entry of [...entries].sort((left, right) => left.path.length - right.path.length)) {
+  const sortedEntries = [...entries].sort((left, right) => left.path.length - right.path.length);
+  await visitInSlices(sortedEntries, (entry) => {
     const parentPath = getParentPath(entry.path);
     const hasParent = parentPath === '' || entriesByPath.get(parentPath)?.isDirectory;
     if (hasParent) entriesByPath.set(entry.path, entry);
     else orphanPaths.push(entry.path);
-  }
+  });
   return {
     entries: [...entriesByPath.values()],
     unreadablePaths: [...unreadablePaths, ...orphanPaths],
@@ -103,18 +104,21 @@ function normalizeListing({ entries, unreadablePaths }: SourceListing): SourceLi
 }
 
 /** A move with a lost response took effect if only its destination exists. */
-async function recoverMoves(transaction: SqlExecutor, entries: readonly SourceEntry[]) {
+async function recoverMoves(database: Database, entries: readonly SourceEntry[]) {
+  // Only the running cycle writes `source_path` and `sent_path`, so both stay as they are read.
   const records = await selectRecords(
-    transaction,
+    database,
     'is_pending AND sent_path IS NOT NULL ORDER BY length(source_path) DESC',
   );
   if (records.length === 0) return;
 
   const listedPaths = new Set(entries.map(({ path }) => path));
-  for (const record of records) {
-    const { sourcePath, sentPath } = record;
-    if (sourcePath === null || sentPath === null) continue;
-    const hasMoved = listedPaths.has(sentPath) && !listedPaths.has(sourcePath);
-    await setSourcePath(transaction, record, hasMoved ? sentPath : sourcePath);
-  }
+  await database.runTransaction(async (transaction) => {
+    for (const record of records) {
+      const { sourcePath, sentPath } = record;
+      if (sourcePath === null || sentPath === null) continue;
+      const hasMoved = listedPaths.has(sentPath) && !listedPaths.has(sourcePath);
+      await setSourcePath(transaction, record, hasMoved ? sentPath : sourcePath);
+    }
+  });
 }
