@@ -3,6 +3,7 @@ import { selectNumber } from '@/services/database/queries';
 
 import type { IndexChange, NoteRecord, NoteTokens } from './noteRecords';
 
+const FTS_TABLES = ['text_search', 'name_search'];
 const NOTE_TABLES = ['indexed_notes', 'note_names', 'note_links', 'note_tags', 'replaced_contents'];
 
 interface TokenRow {
@@ -20,12 +21,14 @@ export async function writeIndexChanges(transaction: SqlExecutor, changes: reado
   if (records.length > 0) await insertNotes(transaction, records);
 }
 
-/** Merges about 200 pages of FTS segments. Returns false when nothing was left to merge. */
+/** Merges about 200 pages of each FTS table. Returns false when nothing was left to merge. */
 export async function mergeSegments(transaction: SqlExecutor): Promise<boolean> {
   const previousChangeCount = await getTotalChangeCount(transaction);
-  await transaction.runScript(`INSERT INTO text_search (text_search) VALUES ('merge=200,2')`);
-  // The command itself counts as one change.
-  return (await getTotalChangeCount(transaction)) - previousChangeCount > 1;
+  await transaction.runScript(
+    FTS_TABLES.map((table) => `INSERT INTO ${table} (${table}) VALUES ('merge=200,2');`).join(''),
+  );
+  // Each command itself counts as one change.
+  return (await getTotalChangeCount(transaction)) - previousChangeCount > FTS_TABLES.length;
 }
 
 function getTotalChangeCount(transaction: SqlExecutor): Promise<number> {
@@ -36,8 +39,7 @@ async function deleteNotes(transaction: SqlExecutor, rows: readonly TokenRow[]) 
   await insertTokens(transaction, 'deleted_tokens', ['body', 'title', 'aliases', 'names'], rows);
   const deletedIds = '(SELECT docid FROM deleted_tokens)';
   await transaction.runScript(`
-    DELETE FROM text_search WHERE docid IN ${deletedIds};
-    DELETE FROM name_search WHERE docid IN ${deletedIds};
+    ${FTS_TABLES.map((table) => `DELETE FROM ${table} WHERE docid IN ${deletedIds};`).join('')}
     ${NOTE_TABLES.map((table) => `DELETE FROM ${table} WHERE entry_id IN ${deletedIds};`).join('')}
     DELETE FROM deleted_tokens;`);
 }
