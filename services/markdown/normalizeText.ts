@@ -21,9 +21,14 @@ function splitMarkRuns(text: string): string {
   return text;
 }
 
+/** Converts to NFC in linear time. */
+export function composeText(text: string): string {
+  return splitMarkRuns(text).normalize();
+}
+
 /** The form in which text is compared: NFC and lowercase. */
 export function normalizeText(text: string): string {
   // `toLowerCase` maps Σ by its position in a word, which would make a substring differ from its
   // occurrence in the full text.
-  return splitMarkRuns(text).normalize('NFC').toLowerCase().replaceAll('ς', 'σ');
+  return composeText(text).toLowerCase().replaceAll('ς', 'σ');
 }

@@ -5,7 +5,9 @@ import type { TextRange } from '@/services/markdown/textRange';
 import type { VaultConfig } from '@/services/vaultConfig/vaultConfig';
 import { getExcludedKeyPrefixes } from '@/services/vaultConfig/vaultSettings';
 
-import { createRankingStatement } from './rankingStatement';
+import { selectMatches } from './indexMatches';
+import { type NoteDates, selectNoteDates } from './noteDates';
+import { sortByRelevance } from './relevance';
 import { selectResultRows } from './resultRows';
 import { parseSearchQuery, type SearchOptions } from './searchQuery';
 import { createSnippet, type Snippet } from './snippets';
@@ -35,6 +37,8 @@ export interface SearchResult {
 
 /** Exact substring search over the titles, aliases and bodies of the indexed notes. */
 export class NoteSearch {
+  private cache: { changeCount: number; dates: NoteDates } | null = null;
+
   constructor(private readonly dependencies: NoteSearchDependencies) {}
 
   /** Rejects with a `RangeError` when `queryText` is longer than `MAX_QUERY_LENGTH`. */
@@ -49,14 +53,23 @@ export class NoteSearch {
     if (terms.length + tagKeys.length + pathFragments.length === 0) return { entryIds: [], terms };
 
     const excludedKeyPrefixes = getExcludedKeyPrefixes(await config.getSettings());
-    const { sql, parameters } = createRankingStatement({
-      query,
-      options,
-      excludedKeyPrefixes,
-      now,
-    });
-    const [row] = await database.selectRows<{ entryIdsJson: string }>(sql, parameters);
-    return { entryIds: row ? (JSON.parse(row.entryIdsJson) as number[]) : [], terms };
+    const matches = await selectMatches(database, { query, options, excludedKeyPrefixes });
+    if (options.sort !== 'relevance' || matches.entryIds.length === 0) {
+      return { entryIds: matches.entryIds, terms };
+    }
+    const dates = await this.getNoteDates(matches.changeCount);
+    return {
+      entryIds: sortByRelevance(matches, dates, { titleOnly: options.titleOnly, now }),
+      terms,
+    };
+  }
+
+  /** Joining every match with its date in SQL costs as much as finding it, so dates are cached. */
+  private async getNoteDates(changeCount: number): Promise<NoteDates> {
+    if (this.cache?.changeCount !== changeCount) {
+      this.cache = { changeCount, dates: await selectNoteDates(this.dependencies.database) };
+    }
+    return this.cache.dates;
   }
 
   /** The rows to show for `entryIds`, in their order. Omits notes that are no longer indexed. */

@@ -1,4 +1,4 @@
-import { normalizeText } from '@/services/markdown/normalizeText';
+import { composeText, normalizeText } from '@/services/markdown/normalizeText';
 import {
   collapseWhiteSpace,
   isTitleHeading,
@@ -57,7 +57,7 @@ function findBestLine(excerpt: string, terms: readonly string[], title: string) 
     const normalizedText = normalizeText(text);
     const termCount = terms.filter((term) => normalizedText.includes(term)).length;
     if (termCount <= bestTermCount || isTitleHeading(text, title)) continue;
-    bestLine = { text: text.normalize('NFC'), normalizedText };
+    bestLine = { text: composeText(text), normalizedText };
     bestTermCount = termCount;
   }
   return bestLine;

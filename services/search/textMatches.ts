@@ -1,4 +1,4 @@
-import { normalizeText } from '@/services/markdown/normalizeText';
+import { composeText, normalizeText } from '@/services/markdown/normalizeText';
 import { mergeRanges, type TextRange } from '@/services/markdown/textRange';
 
 /** The earliest occurrence of any of the normalised `terms`, in offsets of `text`. */
@@ -32,7 +32,10 @@ export function findMatches(text: string, terms: readonly string[]): TextRange[]
 }
 
 function mapToOriginalRanges(text: string, normalizedText: string, ranges: TextRange[]) {
-  if (normalizedText.length === text.length && text.normalize('NFC') === text) return ranges;
+  const hasSameOffsets =
+    normalizedText === text ||
+    (normalizedText.length === text.length && composeText(text) === text);
+  if (hasSameOffsets) return ranges;
   return ranges.map(({ from, to }) => ({
     from: mapToOriginalOffset(text, normalizedText, from, 'down'),
     to: mapToOriginalOffset(text, normalizedText, to, 'up'),

@@ -9,6 +9,8 @@ import { saveText } from '@/test/support/vaultEntries';
 import { findPaths } from './findPaths';
 
 const SEEDS = [1, 2, 3, 4];
+// Within this age, recency can outweigh a hit.
+const MAX_AGE_MS = 120 * 24 * 60 * 60 * 1000;
 // Few characters, so that near misses are frequent, but one of each kind that the tokenizer knows.
 const NAME_CHARACTERS = [...'aabbA가가나é😀-1'];
 const TEXT_CHARACTERS = [
@@ -26,12 +28,19 @@ function createNoteText(random: Random): string {
   return `---\naliases: ["${alias}"]\n---\n${createText(random, TEXT_CHARACTERS, 1500)}`;
 }
 
-function createRandomVault(random: Random) {
+async function createRandomVault(random: Random) {
   const notes = Array.from({ length: 40 }, (_, index) => [
     `${index % 7}/${index}${createText(random, NAME_CHARACTERS, 6)}.md`,
     createNoteText(random),
   ]);
-  return createTestVault(Object.fromEntries(notes));
+  const vault = await createTestVault(Object.fromEntries(notes));
+  for (const { id } of await vault.files.listDescendants('')) {
+    await vault.database.runStatement('UPDATE entries SET modified_at = ? WHERE id = ?', [
+      Date.now() - random.nextInteger(0, MAX_AGE_MS),
+      id,
+    ]);
+  }
+  return vault;
 }
 
 async function listMismatches(vault: VaultServices, random: Random) {

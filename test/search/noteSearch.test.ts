@@ -1,8 +1,11 @@
 import { encodeText } from '@/services/files/bytes';
 import { MAX_QUERY_LENGTH } from '@/services/search/searchQuery';
 import { createTestVault } from '@/test/support/createTestVault';
+import { saveText } from '@/test/support/vaultEntries';
 
 import { findPaths } from './findPaths';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
 
 describe('matching', () => {
   test.each([
@@ -53,6 +56,16 @@ describe('matching', () => {
     const vault = await createTestVault({ '예배.md': '찬송가' });
 
     expect(await findPaths(vault, '예배 찬송가')).toEqual(['예배.md']);
+  });
+
+  test('finds a note that was created after the previous search', async () => {
+    const vault = await createTestVault({ '1.md': '예배' });
+    await findPaths(vault, '예배');
+
+    await vault.files.createFile('2.md', encodeText('예배'));
+    await vault.index.waitUntilIdle();
+
+    expect(await findPaths(vault, '예배')).toEqual(['2.md', '1.md']);
   });
 
   test('an exact phrase must be contiguous', async () => {
@@ -106,6 +119,31 @@ describe('order', () => {
     await vault.index.waitUntilIdle();
 
     expect(await findPaths(vault, '예배')).toEqual(['new.md', 'old.md']);
+  });
+
+  test('relevance follows a date that changed since the previous search', async () => {
+    const vault = await createTestVault({ 'a.md': '예배', 'b.md': '예배' });
+    expect(await findPaths(vault, '예배')).toEqual(['b.md', 'a.md']);
+
+    await saveText(vault, 'a.md', '예배!');
+
+    expect(await findPaths(vault, '예배')).toEqual(['a.md', 'b.md']);
+  });
+
+  test('a date in the future counts no more than today', async () => {
+    const vault = await createTestVault({ 'future.md': '예배', 'often.md': '예배 '.repeat(4) });
+    await vault.database.runStatement(
+      `UPDATE entries SET modified_at = ? WHERE path = 'future.md'`,
+      [Date.now() + 29 * DAY_MS],
+    );
+
+    expect(await findPaths(vault, '예배')).toEqual(['often.md', 'future.md']);
+  });
+
+  test('a query of filters alone lists the newest note first', async () => {
+    const vault = await createTestVault({ 'a.md': '#inbox', 'b.md': '', 'c.md': '#inbox' });
+
+    expect(await findPaths(vault, 'tag:inbox')).toEqual(['c.md', 'a.md']);
   });
 
   test.each([
