@@ -6,8 +6,8 @@ import { writeContent } from '@/services/files/entryTable';
 import type { FileSnapshot, VaultEntry } from '@/services/files/fileStore';
 import { isTrashedPath } from '@/services/files/paths';
 import type { TransactionFileTree } from '@/services/files/transactionFileTree';
+import { queueEdits } from '@/services/files/uploadRecords';
 import { recordVersions, transferVersions } from '@/services/history/versionTable';
-import { queueEdit } from '@/services/sync/uploadQueue';
 
 import { compareLines, type DiffBlock, mergeLines } from './lineDiff';
 
@@ -92,7 +92,9 @@ async function keepOneNote(
 
   await files.swapLocations(mine.entry, theirs.entry);
   await writeContent(transaction, retainedId, bytes, Date.now());
-  if (!areBytesEqual(bytes, theirs.bytes)) await queueEdit(transaction, retainedId, theirs.bytes);
+  if (!areBytesEqual(bytes, theirs.bytes)) {
+    await queueEdits(transaction, [{ entryId: retainedId, previousBytes: theirs.bytes }]);
+  }
 
   // The deletion is conditional on the content of the copy at the source.
   await writeContent(transaction, deletedId, mine.bytes, Date.now());

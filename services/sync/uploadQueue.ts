@@ -1,24 +1,10 @@
-import type { SandboxPath } from '@/platform/sandbox';
 import type { SqlExecutor } from '@/platform/sqlite';
-import { BLOB_PARAMETER } from '@/services/files/entryTable';
 
 // The file store calls these in the transaction of the change itself, so no change goes unqueued.
 
 export interface EntryCopy {
   id: number;
   originalId: number;
-}
-
-export async function queueCreation(
-  transaction: SqlExecutor,
-  entryId: number,
-  stagedPath: SandboxPath | null = null,
-) {
-  await transaction.runStatement(
-    `INSERT INTO sync_records (entry_id, is_directory, is_dirty, staged_path)
-     SELECT id, kind = 'directory', TRUE, ? FROM entries WHERE id = ?`,
-    [stagedPath, entryId],
-  );
 }
 
 /** A copy shares its original's staged file, or else refers to the original at the source. */
@@ -31,30 +17,6 @@ export async function queueCopies(transaction: SqlExecutor, copies: readonly Ent
        THEN coalesce(copied_record_id, original.id) END
      FROM json_each(?) JOIN sync_records AS original ON entry_id = value ->> 'originalId'`,
     [JSON.stringify(copies)],
-  );
-}
-
-/** `previousBytes` become the base unless the file already has a pending edit. */
-export async function queueEdit(
-  transaction: SqlExecutor,
-  entryId: number,
-  previousBytes: Uint8Array,
-) {
-  const [record] = await transaction.selectRows<{ id: number }>(
-    'UPDATE sync_records SET is_dirty = TRUE WHERE entry_id = ? AND NOT is_dirty RETURNING id',
-    [entryId],
-  );
-  if (!record) return;
-  await transaction.runStatement(
-    `INSERT INTO sync_snapshots (record_id, base_bytes) VALUES (?, ${BLOB_PARAMETER})`,
-    [record.id, previousBytes],
-  );
-}
-
-export async function queueMove(transaction: SqlExecutor, entryId: number) {
-  await transaction.runStatement(
-    'UPDATE sync_records SET is_moved = source_path IS NOT NULL WHERE entry_id = ?',
-    [entryId],
   );
 }
 
