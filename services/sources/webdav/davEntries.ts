@@ -1,3 +1,4 @@
+import { visitInSlices } from '@/services/common/visitInSlices';
 import { getPathKey, joinPath } from '@/services/files/paths';
 import type { SourceEntry } from '@/services/sources/vaultSource';
 
@@ -48,21 +49,25 @@ interface DirectoryResponse {
 }
 
 /** Returns the children in a depth 1 response. A name that is not UTF-8 is left out. */
-export function toChildEntries(response: DirectoryResponse): SourceEntry[] {
-  const members = response.resources.flatMap((resource) => {
+export async function toChildEntries(response: DirectoryResponse): Promise<SourceEntry[]> {
+  const { directoryPath, url, resources, serverTime } = response;
+  const members: { resource: DavResource; segments: string[] }[] = [];
+  await visitInSlices(resources, (resource) => {
     const segments = getHrefSegments(resource.href);
-    return segments ? [{ resource, segments }] : [];
+    if (segments) members.push({ resource, segments });
   });
   const directoryDepth = getDirectoryDepth(
-    getHrefSegments(response.url) ?? [],
+    getHrefSegments(url) ?? [],
     members.map(({ segments }) => segments),
   );
 
-  return members.flatMap(({ resource, segments }) => {
+  const entries: SourceEntry[] = [];
+  await visitInSlices(members, ({ resource, segments }) => {
     const name = segments.length === directoryDepth + 1 ? segments.at(-1) : undefined;
-    if (!name || !isEntryName(name) || !isExistingResource(resource)) return [];
-    return [toSourceEntry(joinPath(response.directoryPath, name), resource, response.serverTime)];
+    if (!name || !isEntryName(name) || !isExistingResource(resource)) return;
+    entries.push(toSourceEntry(joinPath(directoryPath, name), resource, serverTime));
   });
+  return entries;
 }
 
 /** A proxy can rewrite the path prefix. The shortest href is then the directory's own. */

@@ -36,6 +36,8 @@ const parser = new XMLParser({
   parseTagValue: false,
   // Decodes numeric character references, such as `&#34;`.
   htmlEntities: true,
+  // Otherwise the parser formats the path of every element for callbacks that are not used.
+  jPath: false,
 });
 
 /** Returns null unless `body` is a complete multistatus: a truncated one would hide files. */

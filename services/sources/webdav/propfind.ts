@@ -47,7 +47,7 @@ export async function listChildren(
   for (const url of pageUrls) {
     const page = await sendPropfind(client, directoryPath, { url, depth: '1', signal });
     if (!page) throw createStatusError(`PROPFIND "${directoryPath}"`, 404);
-    for (const entry of toChildEntries({ ...page, directoryPath, url: directoryUrl })) {
+    for (const entry of await toChildEntries({ ...page, directoryPath, url: directoryUrl })) {
       entriesByPath.set(entry.path, entry);
     }
     if (page.nextUrl) pageUrls.add(page.nextUrl);
