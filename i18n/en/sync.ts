@@ -66,6 +66,7 @@ export const sync = {
     locked: 'It’s locked by another app or person.',
     quotaExceeded: 'The vault’s storage is full. Free up some space.',
     tooLarge: 'It’s too large for the server.',
+    noteTooLarge: 'It has grown too large for Galpi. This device keeps its own copy.',
     invalidName: 'The service doesn’t allow this name. Rename it.',
     notDownloaded: 'It hasn’t been downloaded from iCloud yet.',
     invalidResponse: 'The server’s reply was incomplete.',

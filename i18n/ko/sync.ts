@@ -63,6 +63,7 @@ export const sync: Translation<typeof english> = {
     locked: '다른 앱이나 사용자가 잠갔어요.',
     quotaExceeded: '보관함의 저장 공간이 가득 찼어요. 공간을 비워 주세요.',
     tooLarge: '서버가 받을 수 있는 크기를 넘었어요.',
+    noteTooLarge: '갈피가 다룰 수 있는 크기를 넘었어요. 이 기기의 사본은 그대로 있어요.',
     invalidName: '서비스에서 쓸 수 없는 이름이에요. 이름을 바꿔 주세요.',
     notDownloaded: '아직 iCloud에서 내려받지 못했어요.',
     invalidResponse: '서버 응답이 온전하지 않아요.',

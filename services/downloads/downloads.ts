@@ -7,6 +7,7 @@ import {
   MAX_NOTE_BYTES,
   type VaultEntry,
 } from '@/services/files/fileStore';
+import { requireSandboxFile } from '@/services/files/sandboxFiles';
 import { SourceError } from '@/services/sources/sourceError';
 import type { TransferDependencies } from '@/services/sync/syncContext';
 import { getRecord, selectRecords } from '@/services/sync/syncRecords';
@@ -18,7 +19,7 @@ const EVICTABLE_CONTENT_CONDITION = `entry_id IN (
     AND NOT EXISTS (SELECT 1 FROM conflicts WHERE entries.id IN (copy_entry_id, original_entry_id)))`;
 
 export class NoteTooLargeError extends Error {
-  constructor({ path, sizeBytes }: VaultEntry) {
+  constructor({ path, sizeBytes }: Pick<VaultEntry, 'path' | 'sizeBytes'>) {
     super(`Note "${path}" has ${sizeBytes} bytes, expected at most ${MAX_NOTE_BYTES}`);
     this.name = 'NoteTooLargeError';
   }
@@ -47,7 +48,11 @@ export class Downloads {
     const entry = await files.requireEntry(entryId);
     if (entry.sizeBytes > MAX_NOTE_BYTES) throw new NoteTooLargeError(entry);
 
-    const bytes = await sandbox.readFile(await this.fetchFile(entryId));
+    // The listed size can be outdated, or that of an iCloud placeholder.
+    const { path, sizeBytes } = await requireSandboxFile(sandbox, await this.fetchFile(entryId));
+    if (sizeBytes > MAX_NOTE_BYTES) throw new NoteTooLargeError({ ...entry, sizeBytes });
+
+    const bytes = await sandbox.readFile(path);
     await files.runSyncTransaction(async (tree, transaction) => {
       const insertedIds = await insertContents(transaction, [{ entryId, bytes }]);
       if (insertedIds.length === 0) return;

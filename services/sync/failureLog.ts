@@ -1,3 +1,4 @@
+import { NoteTooLargeError } from '@/services/downloads/downloads';
 import { isPathError, SourceError } from '@/services/sources/sourceError';
 
 import type { SyncRecord } from './syncRecords';
@@ -10,6 +11,7 @@ export function createAbsenceError(sourcePath: string): SourceError {
 }
 
 export function getErrorCode(error: unknown): SyncErrorCode {
+  if (error instanceof NoteTooLargeError) return 'noteTooLarge';
   return error instanceof SourceError ? error.code : 'deviceError';
 }
 

@@ -3,8 +3,11 @@ import type { SourceErrorCode } from '@/services/sources/sourceError';
 /** A vault is `new` or `indexing` until its first sync completes, then `ready` or `syncing`. */
 type SyncState = 'new' | 'indexing' | 'ready' | 'syncing' | 'offline' | 'authError';
 
-/** `deviceError` is a failure on this device, such as full storage. */
-export type SyncErrorCode = SourceErrorCode | 'deviceError';
+/**
+ * `deviceError` is a failure on this device, such as full storage. `noteTooLarge` is the app's own
+ * size limit, while `tooLarge` is the server's.
+ */
+export type SyncErrorCode = SourceErrorCode | 'deviceError' | 'noteTooLarge';
 
 export interface SyncProgress {
   phase: 'listing' | 'downloading' | 'uploading';

@@ -89,6 +89,13 @@ describe('a note over 5 MB', () => {
     await expect(device.openNote('a.md')).rejects.toThrow(NoteTooLargeError);
     expect(device.calls).toEqual([]);
   });
+
+  test('is refused when it has grown beyond the limit since the last sync', async () => {
+    const device = await createSyncedDevice({ 'a.md': LARGE_TEXT });
+    device.remote.setText('a.md', 'x'.repeat(MAX_NOTE_BYTES + 1));
+
+    await expect(device.openNote('a.md')).rejects.toThrow(NoteTooLargeError);
+  });
 });
 
 describe('clearing the cache', () => {

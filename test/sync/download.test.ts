@@ -1,4 +1,4 @@
-import { MAX_INDEXED_NOTE_BYTES } from '@/services/files/fileStore';
+import { MAX_INDEXED_NOTE_BYTES, MAX_NOTE_BYTES } from '@/services/files/fileStore';
 import { createNoteTexts } from '@/test/support/noteTexts';
 
 import {
@@ -137,6 +137,18 @@ describe('a later sync', () => {
     await device.sync.syncNow();
 
     expect(await device.getTexts()).toEqual({ 'a.md': 'v2' });
+  });
+
+  test('reports a note that has grown beyond the size limit, without downloading it', async () => {
+    const device = await createSyncedDevice({ 'a.md': 'A' });
+    device.remote.setText('a.md', 'x'.repeat(MAX_NOTE_BYTES + 1));
+
+    await device.sync.syncNow();
+
+    expect(device.sync.getStatus().failures).toMatchObject([
+      { path: 'a.md', code: 'noteTooLarge' },
+    ]);
+    expect(device.getCalledPaths('readFile')).toEqual([]);
   });
 
   test('keeps the revision of a note that it reads again for lack of a validator', async () => {

@@ -1,7 +1,7 @@
+import { NoteTooLargeError } from '@/services/downloads/downloads';
 import { insertContents } from '@/services/files/entryTable';
 import { MAX_NOTE_BYTES } from '@/services/files/fileStore';
 import { isVisibleNotePath } from '@/services/files/paths';
-import { SourceError } from '@/services/sources/sourceError';
 
 import { isolateFailure, runConcurrentTasks } from '../cycleTasks';
 import { createAbsenceError } from '../failureLog';
@@ -76,10 +76,7 @@ async function readSourceFile({ database, source, signal }: SyncContext, record:
   const { id, sourceSizeBytes, itemId } = record;
   const sourcePath = requireSourcePath(record);
   if (sourceSizeBytes > MAX_NOTE_BYTES) {
-    throw new SourceError(
-      'tooLarge',
-      `"${sourcePath}" has ${sourceSizeBytes} bytes, expected at most ${MAX_NOTE_BYTES}`,
-    );
+    throw new NoteTooLargeError({ path: sourcePath, sizeBytes: sourceSizeBytes });
   }
   const bytes = await source.readFile(sourcePath, signal, itemId);
   if (!bytes) throw createAbsenceError(sourcePath);
