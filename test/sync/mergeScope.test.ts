@@ -1,15 +1,11 @@
 import { compareListing } from '@/services/sync/pull/compareListing';
 import { selectMergeScope } from '@/services/sync/pull/mergeScope';
 import { ROWS_PER_STATEMENT } from '@/services/sync/syncRecords';
+import { createNoteTexts } from '@/test/support/noteTexts';
 
 import { createSyncedDevice, runBeforeResponse } from './scenarios';
 
 const NFD_NAME = '회의'.normalize('NFD');
-
-function createTexts(directoryPath: string, noteCount: number) {
-  const paths = Array.from({ length: noteCount }, (_, index) => `${directoryPath}/${index}.md`);
-  return Object.fromEntries(paths.map((path) => [path, path]));
-}
 
 test('the scope of a merge omits the contents of unchanged directories', async () => {
   const device = await createSyncedDevice({ 'd/a.md': 'A', 'd/e/b.md': 'B', 'f/c.md': 'C' });
@@ -41,19 +37,20 @@ describe('a merge of part of the vault', () => {
   });
 
   test('includes a directory that the user moves while an absence is confirmed', async () => {
-    const device = await createSyncedDevice({ 'd/e/f/a.md': 'A', 'deleted.md': 'B' });
+    const texts = { 'd/e/f/a.md': 'A', 'g/b.md': 'B', 'deleted.md': 'C' };
+    const device = await createSyncedDevice(texts, { hasItemIds: true });
     await device.remote.deleteEntry('deleted.md');
-    device.remote.setText('g/new.md', 'New');
-    runBeforeResponse(device, 'getEntry', () => device.moveEntry('d/e', 'g'));
+    await device.remote.moveEntry('g', 'h');
+    runBeforeResponse(device, 'getEntry', () => device.moveEntry('d/e', 'g/e'));
 
     await device.sync.syncNow();
 
-    expect(await device.getTexts()).toEqual({ 'g/new.md': 'New', 'g 2/f/a.md': 'A' });
+    expect(await device.getTexts()).toEqual({ 'h/b.md': 'B', 'h/e/f/a.md': 'A' });
   });
 
   test('compares a deletion with the size of the whole vault', async () => {
-    const expectedTexts = createTexts('kept', 20);
-    const device = await createSyncedDevice({ ...expectedTexts, ...createTexts('deleted', 6) });
+    const expectedTexts = createNoteTexts(20, 'kept');
+    const device = await createSyncedDevice({ ...expectedTexts, ...createNoteTexts(6, 'deleted') });
     await device.remote.deleteEntry('deleted');
 
     await device.sync.syncNow();
@@ -63,7 +60,7 @@ describe('a merge of part of the vault', () => {
 });
 
 test('a merge follows the move of more entries than one statement holds', async () => {
-  const device = await createSyncedDevice(createTexts('d', ROWS_PER_STATEMENT + 1));
+  const device = await createSyncedDevice(createNoteTexts(ROWS_PER_STATEMENT + 1, 'd'));
   await device.remote.moveEntry('d', 'e');
 
   await device.sync.syncNow();
