@@ -1,17 +1,20 @@
 import type { SqlExecutor } from '@/platform/sqlite';
+import { splitIntoChunks } from '@/services/common/splitIntoChunks';
 import { selectNumber } from '@/services/database/queries';
 
 import type { IndexChange, NoteRecord, NoteTokens } from './noteRecords';
 
 const FTS_TABLES = ['text_search', 'name_search'];
 const NOTE_TABLES = ['indexed_notes', 'note_names', 'note_links', 'note_tags', 'replaced_contents'];
+/** Serialising more at once would block the JS thread. */
+const MAX_LINKS_PER_STATEMENT = 5000;
 
 interface TokenRow {
   entryId: number;
   tokens: NoteTokens;
 }
 
-/** Uses a fixed number of statements, however many notes have changed. */
+/** The number of statements does not depend on how many notes have changed. */
 export async function writeIndexChanges(transaction: SqlExecutor, changes: readonly IndexChange[]) {
   const deletedRows = changes.flatMap(({ entryId, deletedTokens }) =>
     deletedTokens ? { entryId, tokens: deletedTokens } : [],
@@ -68,23 +71,22 @@ async function insertNotes(transaction: SqlExecutor, records: readonly NoteRecor
 }
 
 async function insertLinks(transaction: SqlExecutor, records: readonly NoteRecord[]) {
-  const links = records.flatMap(({ entryId, links }) =>
-    links.map((link) => ({ entryId, ...link })),
-  );
-  if (links.length === 0) return;
-  const linksJson = JSON.stringify(links);
-  await transaction.runStatement(
-    `INSERT OR IGNORE INTO link_paths (link_name, link_path)
-     SELECT value ->> 'linkName', value ->> 'linkPath' FROM json_each(?)`,
-    [linksJson],
-  );
-  await transaction.runStatement(
-    `INSERT INTO note_links (entry_id, path_id, byte_offset, link_count)
-     SELECT value ->> 'entryId', path_id, value ->> 'byteOffset', value ->> 'linkCount'
-     FROM json_each(?) CROSS JOIN link_paths
-       ON link_name = value ->> 'linkName' AND link_path = value ->> 'linkPath'`,
-    [linksJson],
-  );
+  const links = records.flatMap(({ entryId, links }) => links.map((link) => ({ entryId, link })));
+  for (const chunk of splitIntoChunks(links, MAX_LINKS_PER_STATEMENT)) {
+    const linksJson = JSON.stringify(chunk.map(({ entryId, link }) => ({ entryId, ...link })));
+    await transaction.runStatement(
+      `INSERT OR IGNORE INTO link_paths (link_name, link_path)
+       SELECT value ->> 'linkName', value ->> 'linkPath' FROM json_each(?)`,
+      [linksJson],
+    );
+    await transaction.runStatement(
+      `INSERT INTO note_links (entry_id, path_id, byte_offset, link_count)
+       SELECT value ->> 'entryId', path_id, value ->> 'byteOffset', value ->> 'linkCount'
+       FROM json_each(?) CROSS JOIN link_paths
+         ON link_name = value ->> 'linkName' AND link_path = value ->> 'linkPath'`,
+      [linksJson],
+    );
+  }
 }
 
 async function insertTokens(

@@ -1,26 +1,18 @@
 import { getNaturalSortKey } from '@/services/browsing/sortEntries';
 import type { TimeSlice } from '@/services/common/timeSlice';
-import { decodeText, encodeText } from '@/services/files/bytes';
+import { decodeText } from '@/services/files/bytes';
 import { getNoteTitle } from '@/services/files/paths';
-import { getLinkKey, getLinkName } from '@/services/links/linkKeys';
+import { getLinkKey } from '@/services/links/linkKeys';
 import { createNameMatchKey } from '@/services/links/nameMatching';
-import { findLinksAndTags } from '@/services/markdown/linksAndTags';
-import type { NoteLink } from '@/services/markdown/linkSyntax';
 import { normalizeText } from '@/services/markdown/normalizeText';
 import { createPreview } from '@/services/markdown/plainText';
 import { type NoteProperties, parseProperties } from '@/services/markdown/properties';
 
 import type { QueuedNote } from './indexQueue';
+import { collectLinksAndTags, type LinkRecord } from './linkRecords';
 import { createTokens } from './tokenizer';
 
 export type NoteTokens = Record<'body' | 'title' | 'aliases' | 'names', Uint8Array>;
-
-interface LinkRecord {
-  byteOffset: number;
-  linkCount: number;
-  linkName: string;
-  linkPath: string;
-}
 
 /** Everything that the index stores about one note. */
 export interface NoteRecord {
@@ -72,7 +64,7 @@ async function createRecord(
 ): Promise<NoteRecord> {
   const source = parseSource(getNoteTitle(path), bytes);
   const { title, text, aliases } = source;
-  const { links, tags } = findLinksAndTags(text);
+  const { links, tags } = await collectLinksAndTags(text);
   return {
     entryId,
     sizeBytes: text === '' ? 0 : (bytes?.length ?? 0),
@@ -85,7 +77,7 @@ async function createRecord(
       alias,
       aliasKey: alias && getLinkKey(alias),
     })),
-    links: createLinkRecords(text, links),
+    links,
     tags: createTagRecords([...source.tags, ...tags]),
   };
 }
@@ -98,30 +90,6 @@ async function createNoteTokens(source: NoteSource, slice: TimeSlice): Promise<N
     aliases: await createTokens(normalizeText(aliases.join('\n')), slice),
     names: await createTokens([title, ...aliases].map(createNameMatchKey).join('\n'), slice),
   };
-}
-
-/** One record for each distinct path, located at its first occurrence. */
-function createLinkRecords(text: string, links: readonly NoteLink[]): LinkRecord[] {
-  const recordByPath = new Map<string, LinkRecord>();
-  let offset = 0;
-  let byteOffset = 0;
-
-  for (const { path, pathRange } of links) {
-    const record = recordByPath.get(path);
-    if (record) {
-      record.linkCount++;
-    } else if (path !== '') {
-      byteOffset += encodeText(text.slice(offset, pathRange.from)).length;
-      offset = pathRange.from;
-      recordByPath.set(path, {
-        byteOffset,
-        linkCount: 1,
-        linkName: getLinkName(path),
-        linkPath: path,
-      });
-    }
-  }
-  return [...recordByPath.values()];
 }
 
 function createTagRecords(tags: readonly string[]): NoteRecord['tags'] {

@@ -137,3 +137,10 @@ test('a rebuild keeps and indexes an edit that is not yet uploaded', async () =>
   expect(await findPaths(vault, 'after')).toEqual(['1.md']);
   expect(await vault.files.findEntry('1.md')).toMatchObject({ isUploadPending: true });
 });
+
+test('indexes the last link of a note with more links than one statement holds', async () => {
+  const text = Array.from({ length: 5001 }, (_, index) => `- [[Note ${index}]]`).join('\n');
+  const vault = await createTestVault({ 'Links.md': text, 'Note 5000.md': '' });
+
+  expect(await vault.links.countBacklinks(await getEntryId(vault, 'Note 5000.md'))).toBe(1);
+});
