@@ -1,4 +1,5 @@
 import { encodeText } from '@/services/files/bytes';
+import { createNoteTexts } from '@/test/support/noteTexts';
 
 import { createResponse, dropResponse, matchUrl } from './support/InterceptedHttp';
 import { createOneDriveFixture } from './support/oneDriveFixture';
@@ -37,6 +38,12 @@ test('needs one request for an unchanged vault after a relaunch', async () => {
 
   expect(listing.entries).toEqual(entries);
   expect(network.requests.filter(matchUrl('graph.microsoft.com'))).toHaveLength(1);
+});
+
+test('lists every item of a large vault after a relaunch', async () => {
+  const { reopenSource } = await createListedFixture(createNoteTexts(2500));
+
+  expect((await reopenSource().listTree()).entries).toHaveLength(2500);
 });
 
 test('keeps the id and validator of a file whose directory was renamed', async () => {

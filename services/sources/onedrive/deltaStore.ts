@@ -1,3 +1,5 @@
+import { splitIntoChunks } from '@/services/common/splitIntoChunks';
+import { visitInSlices } from '@/services/common/visitInSlices';
 import type { Database } from '@/services/database/database';
 
 import type { DriveNode, NodesById } from './driveNodes';
@@ -32,21 +34,27 @@ export class DeltaStore {
   /** Writes only the nodes that are not the loaded state's own objects. */
   async saveState(deltaLink: string, nodes: NodesById): Promise<void> {
     const { nodes: storedNodes } = await this.loadState();
-    const removedIds = [...storedNodes.keys()].filter((id) => !nodes.has(id));
-    const changedNodes = [...nodes.values()].filter((node) => node !== storedNodes.get(node.id));
+    const removedIds: string[] = [];
+    await visitInSlices(storedNodes.keys(), (id) => {
+      if (!nodes.has(id)) removedIds.push(id);
+    });
+    const changedNodes: DriveNode[] = [];
+    await visitInSlices(nodes.values(), (node) => {
+      if (node !== storedNodes.get(node.id)) changedNodes.push(node);
+    });
 
     await this.database.runTransaction(async (transaction) => {
       await transaction.runStatement(
         'DELETE FROM onedrive_items WHERE id IN (SELECT value FROM json_each(?))',
         [JSON.stringify(removedIds)],
       );
-      for (let index = 0; index < changedNodes.length; index += ROWS_PER_STATEMENT) {
+      for (const chunk of splitIntoChunks(changedNodes, ROWS_PER_STATEMENT)) {
         await transaction.runStatement(
           `REPLACE INTO onedrive_items (id, parent_id, name, kind, size_bytes, modified_at, validator)
            SELECT value ->> 'id', value ->> 'parentId', value ->> 'name', value ->> 'kind',
              value ->> 'sizeBytes', value ->> 'modifiedAt', value ->> 'validator'
            FROM json_each(?)`,
-          [JSON.stringify(changedNodes.slice(index, index + ROWS_PER_STATEMENT))],
+          [JSON.stringify(chunk)],
         );
       }
       await transaction.runStatement(
