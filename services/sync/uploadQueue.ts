@@ -23,9 +23,10 @@ export async function queueCopies(transaction: SqlExecutor, copies: readonly Ent
 /** Call before deleting the entries, which turns the remaining records into tombstones. */
 export async function queueDeletions(transaction: SqlExecutor, entryIds: readonly number[]) {
   const parameters = [JSON.stringify(entryIds)];
+  // The unary plus keeps SQLite from scanning every unsent record through the source path index.
   await transaction.runStatement(
     `DELETE FROM sync_records
-     WHERE entry_id IN (SELECT value FROM json_each(?)) AND source_path IS NULL`,
+     WHERE entry_id IN (SELECT value FROM json_each(?)) AND +source_path IS NULL`,
     parameters,
   );
   await transaction.runStatement(
