@@ -6,7 +6,7 @@ import { VISIBLE_NOTE_CONDITION } from '@/services/files/pathConditions';
 import { HIGHEST_PRIORITY } from './derivedSchema';
 
 const MAX_BATCH_NOTE_COUNT = 100;
-const MAX_BATCH_BYTES = 256 * 1024;
+const MAX_BATCH_BYTES = 512 * 1024;
 const MAX_IMMEDIATE_EDIT_BYTES = 128 * 1024;
 
 const CONDITION_BY_SCOPE = {
