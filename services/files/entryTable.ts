@@ -161,6 +161,13 @@ export async function updateDescendantPaths(
   return rows.map(({ id }) => id);
 }
 
+export async function deleteEntryRows(transaction: SqlExecutor, entryIds: readonly number[]) {
+  await transaction.runStatement(
+    'DELETE FROM entries WHERE id IN (SELECT value FROM json_each(?))',
+    [JSON.stringify(entryIds)],
+  );
+}
+
 export async function readContent(
   executor: SqlExecutor,
   entryId: number,
@@ -198,6 +205,18 @@ export function writeContent(
   modifiedAt: number,
 ) {
   return writeContents(transaction, [{ entryId, bytes }], modifiedAt);
+}
+
+/** Skips the originals whose content is not in the database. */
+export async function copyContents(
+  transaction: SqlExecutor,
+  copies: readonly { id: number; originalId: number }[],
+) {
+  await transaction.runStatement(
+    `INSERT INTO contents (entry_id, bytes) SELECT value ->> 'id', bytes
+     FROM json_each(?) JOIN contents ON entry_id = value ->> 'originalId'`,
+    [JSON.stringify(copies)],
+  );
 }
 
 /** Skips entries that are deleted or already have content, and returns the ids of the others. */

@@ -12,6 +12,8 @@ import { queueCopies, queueDeletions, swapRecords } from '@/services/sync/upload
 
 import { areBytesEqual } from './bytes';
 import {
+  copyContents,
+  deleteEntryRows,
   getNextEntryId,
   insertEntries,
   readContent,
@@ -21,48 +23,20 @@ import {
   writeContents,
 } from './entryTable';
 import { FileReader } from './fileReader';
-import {
-  type EntryMove,
-  type FileEdit,
-  type FileSnapshot,
-  type LockedFileTree,
-  type NewFile,
-  PathCollisionError,
-  type VaultEntry,
+import type {
+  EntryMove,
+  FileEdit,
+  FileSnapshot,
+  LockedFileTree,
+  NewFile,
+  VaultEntry,
 } from './fileStore';
-import {
-  getBaseName,
-  getParentPath,
-  getPathKey,
-  isNotePath,
-  isTrashedPath,
-  joinPath,
-  listAncestorPaths,
-  OBSIDIAN_DIRECTORY_PATH,
-  rebasePath,
-} from './paths';
+import { getBaseName, isNotePath, isTrashedPath, rebasePath } from './paths';
 import { requireSandboxFile } from './sandboxFiles';
 import { isStoredInDatabase } from './storagePolicy';
 import { findAvailablePath, findRecoveryPath, getConflictPath } from './uniquePaths';
 import { queueCreations, queueEdits, queueMoves } from './uploadRecords';
-
-function assertWritablePath(path: string) {
-  const segments = getPathKey(path).split('/');
-  if (path.includes('\0') || segments.some((segment) => ['', '.', '..'].includes(segment))) {
-    throw new Error(`Path "${path}" has a NUL, or an empty or relative segment`);
-  }
-  if (segments[0] === OBSIDIAN_DIRECTORY_PATH) {
-    throw new Error(`Path "${path}" is in the read-only directory ${OBSIDIAN_DIRECTORY_PATH}`);
-  }
-}
-
-function assertPathsOutside(paths: readonly string[], rootPaths: readonly string[]) {
-  const rootPathSet = new Set(rootPaths);
-  for (const path of paths) {
-    const rootPath = listAncestorPaths(path).find((ancestorPath) => rootPathSet.has(ancestorPath));
-    if (rootPath) throw new Error(`Path "${path}" is inside "${rootPath}"`);
-  }
-}
+import { assertPathsOutside, assertWritablePath, prepareDestinations } from './writablePaths';
 
 /** The file tree as one open transaction sees it. `LockedFileTree` documents the methods. */
 export class TransactionFileTree extends FileReader implements LockedFileTree {
@@ -177,7 +151,7 @@ export class TransactionFileTree extends FileReader implements LockedFileTree {
     if (requests.length === 0) return;
     const sourcePaths = requests.map(({ sourcePath }) => sourcePath);
     sourcePaths.forEach(assertWritablePath);
-    const roots = await this.prepareDestinations(requests);
+    const roots = await prepareDestinations(this, requests);
     assertPathsOutside([...sourcePaths, ...roots.map(({ path }) => path)], sourcePaths);
 
     const rootIds = roots.map(({ id }) => id);
@@ -192,7 +166,7 @@ export class TransactionFileTree extends FileReader implements LockedFileTree {
 
   async copyEntry(entryId: number, destinationPath: string): Promise<VaultEntry> {
     const root = await this.requireEntry(entryId);
-    const rootPath = getOnlyItem(await this.prepareDestinations([{ path: destinationPath }])).path;
+    const rootPath = getOnlyItem(await prepareDestinations(this, [{ path: destinationPath }])).path;
     assertPathsOutside([rootPath], [root.path]);
 
     const descendants = root.kind === 'directory' ? await this.listDescendants(root.path) : [];
@@ -208,11 +182,7 @@ export class TransactionFileTree extends FileReader implements LockedFileTree {
     }));
 
     await insertEntries(this.executor, copies);
-    await this.executor.runStatement(
-      `INSERT INTO contents (entry_id, bytes) SELECT value ->> 'id', bytes
-       FROM json_each(?) JOIN contents ON entry_id = value ->> 'originalId'`,
-      [JSON.stringify(copies)],
-    );
+    await copyContents(this.executor, copies);
     await queueCopies(this.executor, copies);
     this.reportChanges(copies.map(({ id }) => id));
     return this.requireEntry(firstId);
@@ -238,10 +208,7 @@ export class TransactionFileTree extends FileReader implements LockedFileTree {
   /** Removes the rows, and keeps the text of notes in version history. */
   async removeEntries(entryIds: readonly number[]) {
     await recordVersions(this.executor, entryIds, 'deleted');
-    await this.executor.runStatement(
-      'DELETE FROM entries WHERE id IN (SELECT value FROM json_each(?))',
-      [JSON.stringify(entryIds)],
-    );
+    await deleteEntryRows(this.executor, entryIds);
     this.reportChanges(entryIds);
   }
 
@@ -278,7 +245,7 @@ export class TransactionFileTree extends FileReader implements LockedFileTree {
   private async createEntries(
     requests: readonly { path: string; isDirectory: boolean; sizeBytes: number }[],
   ): Promise<number> {
-    const destinations = await this.prepareDestinations(requests);
+    const destinations = await prepareDestinations(this, requests);
     const firstId = await getNextEntryId(this.executor);
     const modifiedAt = Date.now();
     const entries = destinations.map((entry, index) => ({
@@ -289,43 +256,5 @@ export class TransactionFileTree extends FileReader implements LockedFileTree {
     await insertEntries(this.executor, entries);
     this.reportChanges(entries.map(({ id }) => id));
     return firstId;
-  }
-
-  /**
-   * Returns `requests` with each path in NFC, and in the letter case of the directories that exist.
-   * A request with an `id` moves that entry, and so does not collide with it.
-   */
-  private async prepareDestinations<Request extends { id?: number; path: string }>(
-    requests: readonly Request[],
-  ): Promise<Request[]> {
-    const directoryPaths = new Map<string, string>();
-    const destinations: Request[] = [];
-    for (const request of requests) {
-      assertWritablePath(request.path);
-      const parentPath = getParentPath(request.path);
-      const directoryPath =
-        directoryPaths.get(parentPath) ?? (await this.ensureDirectory(parentPath));
-      directoryPaths.set(parentPath, directoryPath);
-      const name = getBaseName(request.path).normalize('NFC');
-      destinations.push({ ...request, path: joinPath(directoryPath, name) });
-    }
-
-    const existingEntries = await this.findEntries(destinations.map(({ path }) => path));
-    const usedKeys = new Set<string>();
-    for (const { id, path } of destinations) {
-      const existingEntry = existingEntries.get(path);
-      if (usedKeys.has(getPathKey(path)) || (existingEntry && existingEntry.id !== id)) {
-        throw new PathCollisionError(path);
-      }
-      usedKeys.add(getPathKey(path));
-    }
-    return destinations;
-  }
-
-  private async ensureDirectory(path: string): Promise<string> {
-    if (path === '') return path;
-    const directory = (await this.findEntry(path)) ?? (await this.createDirectory(path));
-    if (directory.kind !== 'directory') throw new PathCollisionError(directory.path);
-    return directory.path;
   }
 }
