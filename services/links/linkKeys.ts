@@ -1,4 +1,4 @@
-import { getNoteTitle, getPathKey } from '@/services/files/paths';
+import { getNoteTitle, getPathKey, isNotePath } from '@/services/files/paths';
 
 // Every spelling of a name writes these the same way, apart from ASCII case, Unicode form and
 // percent-encoding.
@@ -11,9 +11,15 @@ export function getLinkKey(text: string): string {
   return getPathKey(text).replaceAll('\u00a0', ' ').replaceAll('\u202f', ' ');
 }
 
-/** The last segment of a key, without `.md`. A link can only resolve to a file with its name. */
+/** The last segment of a key, without `.md`. Links are indexed by this name. */
 export function getLinkName(path: string): string {
   return getLinkKey(getNoteTitle(path));
+}
+
+/** The names of the links that can target `path`. `[[README.md]]` can target `README.md.md`. */
+export function listLinkNames(path: string): string[] {
+  const name = getLinkName(path);
+  return isNotePath(name) ? [name, getLinkName(name)] : [name];
 }
 
 /**

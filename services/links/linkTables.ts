@@ -1,7 +1,7 @@
 import type { SqlExecutor } from '@/platform/sqlite';
 import { isHiddenPath } from '@/services/files/paths';
 
-import { getLinkKey, getLinkName } from './linkKeys';
+import { getLinkKey, getLinkName, listLinkNames } from './linkKeys';
 import type { LinkCandidate } from './linkResolver';
 import { ENTRY_LINK_NAME_SQL } from './schema';
 
@@ -25,6 +25,9 @@ const LINKS_BY_NAME_SQL = `
   SELECT * FROM note_links WHERE path_id IN (
     SELECT path_id FROM link_paths WHERE link_name IN (SELECT value FROM json_each(?1))
   )`;
+/** Selects the entries that a link with `link_name` can target. The inverse of `listLinkNames`. */
+const FILE_NAME_CONDITION = `
+  ${ENTRY_LINK_NAME_SQL} IN (link_name, link_name || '.md', link_name || '.md.md')`;
 
 /**
  * Every visible file that one of `linkPaths` could resolve to, from any note. It omits the files
@@ -36,12 +39,12 @@ export async function selectCandidates(
   excludedNames: ReadonlySet<string> = new Set(),
 ): Promise<LinkCandidate[]> {
   const distinctPaths = [...new Set(linkPaths)];
-  const names = distinctPaths.map(getLinkName).filter((name) => !excludedNames.has(name));
+  const distinctNames = [...new Set(distinctPaths.map(getLinkName))];
+  const names = distinctNames.filter((name) => !excludedNames.has(name));
   const rows = await database.selectRows<LinkCandidate>(
-    `SELECT id AS entryId, path, kind, NULL AS aliasKey FROM entries
-     WHERE kind <> 'directory' AND ${ENTRY_LINK_NAME_SQL} IN (
-       SELECT value FROM json_each(?1) UNION ALL SELECT value || '.md' FROM json_each(?1)
-     )
+    `SELECT id AS entryId, path, kind, NULL AS aliasKey
+     FROM (SELECT value AS link_name FROM json_each(?1)) CROSS JOIN entries
+     WHERE kind <> 'directory' AND ${FILE_NAME_CONDITION}
      UNION ALL
      SELECT id, path, kind, alias_key FROM note_names CROSS JOIN entries ON id = entry_id
      WHERE alias_key IN (SELECT value FROM json_each(?2))`,
@@ -63,7 +66,7 @@ export async function selectLinks(
        byte_offset AS byteOffset
      FROM (${LINKS_BY_NAME_SQL})
      CROSS JOIN link_paths USING (path_id) CROSS JOIN entries ON id = entry_id ${LINK_ORDER_SQL}`,
-    [JSON.stringify(targetNames.map(getLinkName))],
+    [JSON.stringify(targetNames.flatMap(listLinkNames))],
   );
   return rows.filter((row) => !isHiddenPath(row.sourcePath));
 }
@@ -90,7 +93,7 @@ export async function visitAffectedLinks(
          UNION SELECT * FROM note_links WHERE entry_id IN (SELECT value FROM json_each(?2))
        ) CROSS JOIN link_paths USING (path_id) CROSS JOIN entries ON id = entry_id
        WHERE instr(link_path, '/') OR link_name IN (SELECT value FROM json_each(?3)) OR (
-         SELECT TRUE FROM entries WHERE ${ENTRY_LINK_NAME_SQL} IN (link_name, link_name || '.md')
+         SELECT TRUE FROM entries WHERE ${FILE_NAME_CONDITION}
          UNION ALL SELECT TRUE FROM note_names WHERE alias_key IN (link_name, link_name || '.md')
          LIMIT 1 OFFSET 1
        )

@@ -1,5 +1,6 @@
 import type { SqlExecutor } from '@/platform/sqlite';
 import { TimeSlice } from '@/services/common/timeSlice';
+import { visitInSlices } from '@/services/common/visitInSlices';
 import type { PathMove } from '@/services/files/entryTable';
 import { getDescendantCondition } from '@/services/files/pathConditions';
 import {
@@ -12,7 +13,7 @@ import {
 import type { NoteIndex } from '@/services/indexing/noteIndex';
 
 import { createLinkPath, type LinkPathStyle } from './linkFormat';
-import { getLinkKey, getLinkName, listLinkFragments } from './linkKeys';
+import { getLinkKey, getLinkName, listLinkFragments, listLinkNames } from './linkKeys';
 import { LinkResolver, type ResolvedLink } from './linkResolver';
 import { type AffectedLink, selectCandidates, visitAffectedLinks } from './linkTables';
 import { isExplicitlyRelative } from './relativePaths';
@@ -34,23 +35,22 @@ export async function findLinkUpdates(
   moves: readonly PathMove[],
 ): Promise<LinkUpdate[]> {
   const movedFiles = await selectMovedFiles(database, moves);
-  const slice = new TimeSlice();
   const newPathById = new Map<number, string>();
   const linkNames = new Set<string>();
   const renamedPaths: string[] = [];
-  for (const { entryId, path, newPath } of movedFiles) {
-    await slice.yieldIfExpired();
+  await visitInSlices(movedFiles, ({ entryId, path, newPath }) => {
     newPathById.set(entryId, newPath);
-    linkNames.add(getLinkName(path)).add(getLinkName(newPath));
+    for (const name of [path, newPath].flatMap(listLinkNames)) linkNames.add(name);
     if (getBaseName(path) !== getBaseName(newPath)) renamedPaths.push(path, newPath);
-  }
+  });
 
   const movedIds = [...newPathById.keys()];
   const movedNames = [...linkNames];
-  const changedNames = renamedPaths.map(getLinkName);
+  const changedNames = renamedPaths.flatMap(listLinkNames);
   // Waiting for the whole queue would block a rename until the first indexing has finished.
   await index.waitForNotes(movedIds, listLinkFragments(movedNames));
 
+  const slice = new TimeSlice();
   const mapper = new LinkPathMapper(database, newPathById);
   const updateById = new Map<number, LinkUpdate>();
   await mapper.loadCandidates(renamedPaths);
@@ -68,6 +68,7 @@ export async function findLinkUpdates(
   return [...updateById.values()];
 }
 
+/** A file has one row for each move that contains it. The innermost move, which applies, is last. */
 function selectMovedFiles(database: SqlExecutor, moves: readonly PathMove[]) {
   return database.selectRows<{ entryId: number; path: string; newPath: string }>(
     `WITH moves AS MATERIALIZED (
@@ -76,7 +77,7 @@ function selectMovedFiles(database: SqlExecutor, moves: readonly PathMove[]) {
      SELECT id AS entryId, path, destination || substr(path, length(source) + 1) AS newPath
      FROM moves CROSS JOIN entries
        ON path = source OR ${getDescendantCondition('path', 'source')}
-     WHERE kind <> 'directory'`,
+     WHERE kind <> 'directory' ORDER BY length(source)`,
     [JSON.stringify(moves.map((move) => [move.sourcePath, move.destinationPath]))],
   );
 }

@@ -1,3 +1,4 @@
+import { getBaseName } from '@/services/files/paths';
 import { createTestVault, openTestVault } from '@/test/support/createTestVault';
 import { createNoteTexts } from '@/test/support/noteTexts';
 
@@ -144,5 +145,32 @@ test('plans one update for a note whose links fill several pages', async () => {
 
   expect(updates.map(({ replacements }) => replacements.map(({ newPath }) => newPath))).toEqual([
     Object.keys(createNoteTexts(600, 'b')),
+  ]);
+});
+
+test.each([
+  ['d', 'd/n.md'],
+  ['d/n.md', 'd'],
+])('follows the move of the note itself when %s and %s move together', async (...paths) => {
+  const { links } = await createTestVault({ 'd/n.md': '', '1.md': '[[d/n]]' });
+
+  const updates = await links.planLinkUpdates(
+    paths.map((path) => ({ sourcePath: path, destinationPath: `b/${getBaseName(path)}` })),
+  );
+
+  expect(updates).toMatchObject([{ replacements: [{ newPath: 'b/n' }] }]);
+});
+
+test('updates a link in a moved note to a moved note whose title ends in .md', async () => {
+  const texts = { 'a/README.md.md': '', 'a/1.md': '[[a/README.md]]' };
+
+  expect(await planReplacements(texts, 'a', 'b')).toMatchObject([{ newPath: 'b/README.md.md' }]);
+});
+
+test('updates a link to a renamed note whose title ends in .md', async () => {
+  const texts = { 'README.md.md': '', '1.md': '[[README.md]]' };
+
+  expect(await planReplacements(texts, 'README.md.md', 'New.md')).toMatchObject([
+    { newPath: 'New.md' },
   ]);
 });

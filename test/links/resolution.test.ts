@@ -19,6 +19,7 @@ test.each([
   ['a name with its extension', 'todo.md', 'a/todo.MD', []],
   ['an NFD link', '회의'.normalize('NFD'), '회의.md', []],
   ['a title with a period', 'v1.2', 'a/v1.2.md', []],
+  ['a title that ends in .md', 'README.md', 'a/README.md.md', []],
   ['a name with a no-break space', '9.41 AM.png', '9.41\u202fAM.png', []],
   ['a path suffix', 'y//todo', 'x/y/todo.md', ['xy/todo.md']],
   ['a relative path', '../todo', 'b/todo.md', ['todo.md']],
