@@ -9,10 +9,12 @@ import { findAssetsDirectories, listEntryMoves, type PlannedMove } from './noteA
 /** Bounds the work that the JS thread does between two statements. */
 const REQUESTS_PER_CHUNK = 200;
 
-interface MoveRequest {
+export interface MoveRequest {
   entry: VaultEntry;
   preferredPath: string;
 }
+
+type CandidateMove = MoveRequest & PlannedMove;
 
 interface DestinationRules {
   isReserved?(path: string): boolean;
@@ -28,32 +30,28 @@ interface PathClaim {
 
 /**
  * Chooses each `preferredPath`, or its first numbered variant, at which both the entry and its
- * assets directory collide with nothing, the other moves included.
+ * assets directory collide with nothing, the other moves included. Every move tries one ordinal
+ * before any tries the next, so a numbered variant never takes another move's `preferredPath`.
  */
 export async function planMoves(
   files: FileTree,
   requests: readonly MoveRequest[],
   rules: DestinationRules = {},
 ): Promise<PlannedMove[]> {
+  const moves = await createCandidateMoves(files, requests);
   const claimedKeys = new Set<string>();
-  const moves: PlannedMove[] = [];
-  for (const chunk of splitIntoChunks(requests, REQUESTS_PER_CHUNK)) {
-    const entries = chunk.map(({ entry }) => entry);
-    const assetsByNoteId = await findAssetsDirectories(files, entries);
-    let pendingMoves = chunk.map((request) => ({
-      ...request,
-      assets: assetsByNoteId.get(request.entry.id) ?? null,
-      destinationPath: request.preferredPath,
-    }));
-    moves.push(...pendingMoves);
-
-    for (let nextOrdinal = 2; pendingMoves.length > 0; nextOrdinal++) {
-      pendingMoves = await claimDestinations(files, pendingMoves, claimedKeys, rules);
-      for (const move of pendingMoves) {
+  let pendingMoves = moves;
+  for (let nextOrdinal = 2; pendingMoves.length > 0; nextOrdinal++) {
+    const renumberedMoves: CandidateMove[] = [];
+    for (const chunk of splitIntoChunks(pendingMoves, REQUESTS_PER_CHUNK)) {
+      const collidingMoves = await claimDestinations(files, chunk, claimedKeys, rules);
+      for (const move of collidingMoves) {
         const isDirectory = move.entry.kind === 'directory';
         move.destinationPath = getNumberedPath(move.preferredPath, nextOrdinal, isDirectory);
+        renumberedMoves.push(move);
       }
     }
+    pendingMoves = renumberedMoves;
   }
   return moves;
 }
@@ -67,13 +65,26 @@ export async function planMove(
   return getOnlyItem(await planMoves(files, [{ entry, preferredPath }], { isReserved }));
 }
 
+async function createCandidateMoves(files: FileTree, requests: readonly MoveRequest[]) {
+  const moves: CandidateMove[] = [];
+  for (const chunk of splitIntoChunks(requests, REQUESTS_PER_CHUNK)) {
+    const entries = chunk.map(({ entry }) => entry);
+    const assetsByNoteId = await findAssetsDirectories(files, entries);
+    for (const { entry, preferredPath } of chunk) {
+      const assets = assetsByNoteId.get(entry.id) ?? null;
+      moves.push({ entry, assets, preferredPath, destinationPath: preferredPath });
+    }
+  }
+  return moves;
+}
+
 /** Adds the paths of each move that collides with nothing to `claimedKeys`. Returns the others. */
-async function claimDestinations<Move extends PlannedMove>(
+async function claimDestinations(
   files: FileTree,
-  moves: readonly Move[],
+  moves: readonly CandidateMove[],
   claimedKeys: Set<string>,
   rules: DestinationRules,
-): Promise<Move[]> {
+): Promise<CandidateMove[]> {
   const candidates = moves.map((move) => ({ move, claims: listClaims(move, rules) }));
   const existingEntries = await files.findEntries(
     candidates.flatMap(({ claims }) => claims.map(({ path }) => path)),
@@ -82,7 +93,7 @@ async function claimDestinations<Move extends PlannedMove>(
     claimedKeys.has(getPathKey(path)) ||
     (existingEntries.has(path) && existingEntries.get(path)?.id !== entryId);
 
-  const collidingMoves: Move[] = [];
+  const collidingMoves: CandidateMove[] = [];
   for (const { move, claims } of candidates) {
     if (rules.isReserved?.(move.destinationPath) || claims.some(hasCollision)) {
       collidingMoves.push(move);

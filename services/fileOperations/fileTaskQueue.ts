@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 
 import type { SqlExecutor } from '@/platform/sqlite';
-import { TimeSlice } from '@/services/common/timeSlice';
+import { visitInSlices } from '@/services/common/visitInSlices';
 import { waitForTimeout } from '@/services/common/waitForTimeout';
 import { selectNumber } from '@/services/database/queries';
 import type { FileStore } from '@/services/files/fileStore';
@@ -36,12 +36,8 @@ interface FileTaskProgress {
 
 /** The link updates for a large directory are megabytes of JSON. */
 async function serializeTasks(tasks: readonly FileTask[]): Promise<string> {
-  const slice = new TimeSlice();
   const taskJsons: string[] = [];
-  for (const task of tasks) {
-    await slice.yieldIfExpired();
-    taskJsons.push(JSON.stringify(task));
-  }
+  await visitInSlices(tasks, (task) => taskJsons.push(JSON.stringify(task)));
   return `[${taskJsons.join()}]`;
 }
 

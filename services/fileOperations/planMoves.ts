@@ -1,4 +1,4 @@
-import { TimeSlice } from '@/services/common/timeSlice';
+import { visitInSlices } from '@/services/common/visitInSlices';
 import type { FileTree, VaultEntry } from '@/services/files/fileStore';
 import {
   getBaseName,
@@ -9,7 +9,7 @@ import {
 } from '@/services/files/paths';
 import type { Links } from '@/services/links/links';
 
-import { planMoves } from './destinations';
+import { type MoveRequest, planMoves } from './destinations';
 import type { FileTask } from './fileTasks';
 import {
   getMovedDirectoryKey,
@@ -32,16 +32,14 @@ export async function chooseDestinations(
   entries: readonly VaultEntry[],
   directoryPath: string,
 ): Promise<PlannedMove[]> {
-  const slice = new TimeSlice();
-  const requests = [];
-  for (const entry of omitOwnedAssets(entries)) {
-    await slice.yieldIfExpired();
+  const requests: MoveRequest[] = [];
+  await visitInSlices(omitOwnedAssets(entries), (entry) => {
     if (!canMoveInto(entry, directoryPath)) {
       throw new Error(`directoryPath "${directoryPath}" would move with entry "${entry.path}"`);
     }
-    if (getParentPath(entry.path) === directoryPath) continue;
+    if (getParentPath(entry.path) === directoryPath) return;
     requests.push({ entry, preferredPath: joinPath(directoryPath, getBaseName(entry.path)) });
-  }
+  });
   return planMoves(files, requests);
 }
 

@@ -1,6 +1,6 @@
 import type { SqlExecutor } from '@/platform/sqlite';
 import { sortEntriesInSlices } from '@/services/browsing/sortEntries';
-import { TimeSlice } from '@/services/common/timeSlice';
+import { visitInSlices } from '@/services/common/visitInSlices';
 import { getDisplayName } from '@/services/fileOperations/entryNames';
 import type { FileTaskQueue } from '@/services/fileOperations/fileTaskQueue';
 import { omitOwnedAssets } from '@/services/fileOperations/noteAssets';
@@ -92,12 +92,8 @@ export class Trash {
        WHERE parent_path = ? AND path LIKE '%' || ?`,
       [TRASH_DIRECTORY_PATH, TRASH_SIDECAR_SUFFIX],
     );
-    const slice = new TimeSlice();
     const sidecars = new Map<string, TrashSidecar | null>();
-    for (const { path, bytes } of rows) {
-      await slice.yieldIfExpired();
-      sidecars.set(path, decodeTrashSidecar(bytes));
-    }
+    await visitInSlices(rows, ({ path, bytes }) => sidecars.set(path, decodeTrashSidecar(bytes)));
     return sidecars;
   }
 }

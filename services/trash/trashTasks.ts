@@ -2,6 +2,7 @@ import { planMoves } from '@/services/fileOperations/destinations';
 import { splitEntryName } from '@/services/fileOperations/entryNames';
 import {
   findAssetsDirectories,
+  listEntryMoves,
   moveWithAssets,
   type PlannedMove,
   updateAssetsLinks,
@@ -45,15 +46,24 @@ function listSidecarAndAssetsPaths({ entry, destinationPath }: PlannedMove): str
  * copy. Other devices know a conflict copy only by its name.
  */
 async function omitSharedAssets(files: FileTree, moves: readonly PlannedMove[]) {
-  let remainingCopies = await files.listEntriesByPrefix(
+  const conflictEntries = await files.listEntriesByPrefix(
     moves.filter(({ assets }) => assets).map(({ entry }) => getConflictPathPrefix(entry.path)),
   );
-  return moves.map((move): PlannedMove => {
-    remainingCopies = remainingCopies.filter(({ id }) => id !== move.entry.id);
+  const trashedIds = new Set<number>();
+  const finalMoves: PlannedMove[] = [];
+  for (const move of moves) {
     const copyPrefix = getConflictPathPrefix(move.entry.path);
-    const isShared = remainingCopies.some(({ path }) => path.startsWith(copyPrefix));
-    return isShared ? { ...move, assets: null } : move;
-  });
+    const isShared = conflictEntries.some(
+      ({ id, path }) =>
+        path.startsWith(copyPrefix) &&
+        getParentPath(path) === getParentPath(move.entry.path) &&
+        !trashedIds.has(id),
+    );
+    const finalMove = isShared ? { ...move, assets: null } : move;
+    for (const { entry } of listEntryMoves(finalMove)) trashedIds.add(entry.id);
+    finalMoves.push(finalMove);
+  }
+  return finalMoves;
 }
 
 function findSidecars(files: FileTree, items: readonly VaultEntry[]) {
@@ -98,22 +108,23 @@ export async function moveToTrash(files: LockedFileTree, entries: readonly Vault
 export async function restoreFromTrash(files: LockedFileTree, entries: readonly VaultEntry[]) {
   const items = entries.filter(({ path }) => isTrashedPath(path));
   const origins = await removeSidecars(files, items);
-
-  // An item whose directory is missing waits, because another item may restore that directory.
-  let remainingOrigins = origins;
-  while (remainingOrigins.length > 0) {
-    const requests = await createRestoreRequests(files, remainingOrigins);
-    const readyRequests = requests.some(({ hasDirectory }) => hasDirectory)
-      ? requests.filter(({ hasDirectory }) => hasDirectory)
-      : requests;
-    await moveWithAssets(files, await planMoves(files, readyRequests));
-    remainingOrigins = requests.filter((request) => !readyRequests.includes(request));
-  }
+  await moveToOrigins(files, origins);
   const oldLocations = origins.map(({ entry, originalPath }) => ({
     id: entry.id,
     path: originalPath,
   }));
   await updateAssetsLinks(files, oldLocations);
+}
+
+/** An item whose directory is missing moves last, because another may restore that directory. */
+async function moveToOrigins(files: LockedFileTree, origins: readonly ItemOrigin[]): Promise<void> {
+  const requests = await createRestoreRequests(files, origins);
+  const readyRequests = requests.filter(({ hasDirectory }) => hasDirectory);
+  if (readyRequests.length === 0) return moveWithAssets(files, await planMoves(files, requests));
+
+  await moveWithAssets(files, await planMoves(files, readyRequests));
+  const deferredRequests = requests.filter(({ hasDirectory }) => !hasDirectory);
+  await moveToOrigins(files, deferredRequests);
 }
 
 /** `preferredPath` is in the root when the original directory is missing. */

@@ -52,6 +52,15 @@ describe('moving', () => {
     });
   });
 
+  test('keeps the free name of a note that is 250 entries after a colliding one', async () => {
+    const texts = { 'a/n.md': 'A', ...createNoteTexts(250, 'a'), 'a/n 2.md': 'A2' };
+    const vault = await createVaultDriver({ ...texts, 'b/n.md': 'B' });
+
+    await vault.movePaths(Object.keys(texts), 'b');
+
+    expect(await vault.syncAndReadSource()).toMatchObject({ 'b/n 2.md': 'A2', 'b/n 3.md': 'A' });
+  });
+
   test('gives each of 250 notes with the same name its own path', async () => {
     const paths = Array.from({ length: 250 }, (_, index) => `${index}/n.md`);
     const vault = await createVaultDriver(Object.fromEntries(paths.map((path) => [path, path])));
@@ -212,6 +221,28 @@ describe('trash', () => {
     await vault.trashPaths([copyPath, 'n.md']);
 
     expect(await vault.syncAndListSource()).toContain('.trash/n.assets/r.m4a');
+  });
+
+  test('trashes the assets of a note after a conflict copy that has its own assets', async () => {
+    const copyTitle = 'n (conflict 2027-01-09)';
+    const vault = await createVaultDriver({
+      'n.md': '',
+      'n.assets/r.m4a': '',
+      [`${copyTitle}.md`]: '',
+      [`${copyTitle}.assets/r.m4a`]: '',
+    });
+
+    await vault.trashPaths([`${copyTitle}.md`, 'n.md']);
+
+    expect(await vault.syncAndListSource()).toContain('.trash/n.assets/r.m4a');
+  });
+
+  test('lists a note and a directory that is named like its assets as two items', async () => {
+    const vault = await createVaultDriver({ 'a/n.md': '', 'b/n.assets/r.m4a': '' });
+
+    await vault.trashPaths(['a/n.md', 'b/n.assets']);
+
+    expect(await vault.trash.countItems()).toBe(2);
   });
 
   test('keeps a file that is named like the sidecar of another trashed file', async () => {
