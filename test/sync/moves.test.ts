@@ -1,6 +1,13 @@
 import { SourceError } from '@/services/sources/sourceError';
 
 import { crashAfterCall, createSyncedDevice, runBeforeResponse } from './scenarios';
+import type { TestDevice } from './TestDevice';
+
+async function swapNames(device: TestDevice, firstPath: string, secondPath: string) {
+  await device.moveEntry(firstPath, 'temporary.md');
+  await device.moveEntry(secondPath, firstPath);
+  await device.moveEntry('temporary.md', secondPath);
+}
 
 describe('a local move', () => {
   test('of a directory is one request', async () => {
@@ -39,13 +46,22 @@ describe('a local move', () => {
 
   test('can swap two names', async () => {
     const device = await createSyncedDevice({ 'a.md': 'A', 'b.md': 'B' });
-    await device.moveEntry('a.md', 'c.md');
-    await device.moveEntry('b.md', 'a.md');
-    await device.moveEntry('c.md', 'b.md');
+    await swapNames(device, 'a.md', 'b.md');
 
     await device.sync.requestUpload();
 
     expect(device.remote.getTexts()).toEqual({ 'a.md': 'B', 'b.md': 'A' });
+  });
+
+  test('can swap two names when the intermediate names exist at the source', async () => {
+    const device = await createSyncedDevice({ 'a.md': 'A', 'b.md': 'B' });
+    const otherTexts = { 'a (moving 1).md': 'C', 'b (moving 2).md': 'D' };
+    for (const [path, text] of Object.entries(otherTexts)) device.remote.setText(path, text);
+    await swapNames(device, 'a.md', 'b.md');
+
+    await device.sync.requestUpload();
+
+    expect(device.remote.getTexts()).toEqual({ 'a.md': 'B', 'b.md': 'A', ...otherTexts });
   });
 
   test('can invert two nested directories', async () => {

@@ -1,10 +1,10 @@
-import { getIntermediatePath } from '@/services/files/uniquePaths';
 import { SourceError } from '@/services/sources/sourceError';
 
 import { markClean } from '../recordUpdates';
 import type { SyncContext } from '../syncContext';
 import { getRecord, requireSourcePath, type SyncRecord } from '../syncRecords';
 import {
+  findIntermediatePath,
   findReadyTargetPath,
   type PushResult,
   recordLocation,
@@ -40,8 +40,8 @@ export async function pushMove(context: SyncContext, recordId: number): Promise<
 }
 
 /** Frees the source path of `record`, which breaks a cycle such as two swapped names. */
-export function moveToIntermediatePath(context: SyncContext, record: SyncRecord) {
-  return sendMove(context, record, getIntermediatePath(requireSourcePath(record), record.id));
+export async function moveToIntermediatePath(context: SyncContext, record: SyncRecord) {
+  await sendMove(context, record, await findIntermediatePath(context.database, record));
 }
 
 async function sendMove(context: SyncContext, record: SyncRecord, destinationPath: string) {

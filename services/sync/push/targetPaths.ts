@@ -6,9 +6,10 @@ import {
   isDescendantPath,
   joinPath,
 } from '@/services/files/paths';
+import { getIntermediatePath } from '@/services/files/uniquePaths';
 
 import { setSourcePath } from '../recordUpdates';
-import { getRecord, selectRecords, type SyncRecord } from '../syncRecords';
+import { getRecord, requireSourcePath, selectRecords, type SyncRecord } from '../syncRecords';
 
 /** `blocked`: another pending change must be sent first. */
 export type PushResult = 'done' | 'blocked';
@@ -50,6 +51,15 @@ export async function findReadyTargetPath(executor: SqlExecutor, record: SyncRec
   if (targetPath === null || targetPath === record.sourcePath) return targetPath;
   if (record.sourcePath !== null && isDescendantPath(targetPath, record.sourcePath)) return null;
   return (await findBlockingRecordAt(executor, record, targetPath)) ? null : targetPath;
+}
+
+/** An intermediate path that the source does not have. An interrupted move can leave one behind. */
+export async function findIntermediatePath(executor: SqlExecutor, record: SyncRecord) {
+  for (let uniqueNumber = record.id; ; uniqueNumber++) {
+    const path = getIntermediatePath(requireSourcePath(record), uniqueNumber);
+    const records = await selectRecords(executor, 'source_path_key = ?', [getPathKey(path)]);
+    if (records.length === 0) return path;
+  }
 }
 
 /** Stores where the source has the entry. A move stays pending if the user has moved it again. */
