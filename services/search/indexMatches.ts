@@ -4,8 +4,7 @@ import { createMatchExpression } from '@/services/indexing/tokenizer';
 import { NEWEST_FIRST_SQL } from './noteDates';
 import type { SearchOptions, SearchQuery } from './searchQuery';
 
-/** Each term has a hit count for the body, the title and the aliases, in that order. */
-export const HIT_COUNTS_PER_TERM = 3;
+const HIT_COUNTS_PER_TERM = 3;
 const HIT_COUNT_BYTES = Uint32Array.BYTES_PER_ELEMENT;
 
 const TITLE_KEY_SQL = '(SELECT sort_key FROM indexed_notes WHERE entry_id = id)';
@@ -27,7 +26,7 @@ interface MatchRequest {
 export interface IndexMatches {
   /** In the requested order, unless that is relevance. */
   entryIds: number[];
-  /** The counts of every term for the first of `entryIds`, then for the second, and so on. */
+  /** For each of `entryIds`, and then for each term: the hits in the body, title and aliases. */
   hitCounts: Uint32Array;
   /** Differs between two calls when anything was written to the database between them. */
   changeCount: number;

@@ -7,8 +7,8 @@ export const NEWEST_FIRST_SQL = 'modified_at DESC, id DESC';
 export interface NoteDates {
   entryIds: number[];
   modifiedTimes: number[];
-  /** A note's index in the other two arrays. */
-  indexByEntryId: (number | undefined)[];
+  /** A note's index in the other two arrays, or -1 for an id that is not in them. */
+  indexByEntryId: Int32Array;
 }
 
 export async function selectNoteDates(database: SqlExecutor): Promise<NoteDates> {
@@ -22,7 +22,8 @@ export async function selectNoteDates(database: SqlExecutor): Promise<NoteDates>
   );
   const entryIds = JSON.parse(row?.idsJson ?? '[]') as number[];
   const modifiedTimes = JSON.parse(row?.timesJson ?? '[]') as number[];
-  const indexByEntryId = new Array<number>((row?.maxId ?? 0) + 1);
+  // In Hermes, filling a plain array in descending index order takes quadratic time.
+  const indexByEntryId = new Int32Array((row?.maxId ?? 0) + 1).fill(-1);
   entryIds.forEach((entryId, index) => (indexByEntryId[entryId] = index));
   return { entryIds, modifiedTimes, indexByEntryId };
 }

@@ -31,6 +31,7 @@ export function sortByRelevance(
   const { indexByEntryId, modifiedTimes } = dates;
   const hitCountsPerNote = hitCounts.length / entryIds.length;
   const maxBodyScore = titleOnly ? 0 : MAX_COUNTED_HITS;
+  // A key must stay within the 53 bits that a double holds exactly, whatever its score.
   const scoreLimit = hitCountsPerNote * TITLE_HIT_SCORE + MAX_RECENCY_SCORE;
   const indexLimit = 2 ** Math.ceil(Math.log2(modifiedTimes.length + 1));
   const scoreScale = 2 ** 53 / scoreLimit / indexLimit;
@@ -46,8 +47,9 @@ export function sortByRelevance(
       if (hitCounts[offset++]) score += ALIAS_HIT_SCORE;
     }
 
-    const dateIndex = indexByEntryId[entryIds[matchIndex] ?? 0];
-    if (dateIndex === undefined) continue;
+    const dateIndex = indexByEntryId[entryIds[matchIndex] ?? 0] ?? -1;
+    // A deleted or trashed note matches until the index has processed that change.
+    if (dateIndex < 0) continue;
     const ageMs = now - (modifiedTimes[dateIndex] ?? 0);
     score += ageMs > 0 ? RECENCY_NUMERATOR / (RECENCY_HALF_AGE_MS + ageMs) : MAX_RECENCY_SCORE;
     sortKeys[keyCount++] = dateIndex - Math.floor(score * scoreScale) * indexLimit;

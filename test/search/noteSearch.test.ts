@@ -1,9 +1,9 @@
 import { encodeText } from '@/services/files/bytes';
 import { MAX_QUERY_LENGTH } from '@/services/search/searchQuery';
 import { createTestVault } from '@/test/support/createTestVault';
-import { saveText } from '@/test/support/vaultEntries';
+import { getEntryId, saveText } from '@/test/support/vaultEntries';
 
-import { findPaths } from './findPaths';
+import { DEFAULT_SEARCH_OPTIONS, findPaths } from './findPaths';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
@@ -66,6 +66,19 @@ describe('matching', () => {
     await vault.index.waitUntilIdle();
 
     expect(await findPaths(vault, '예배')).toEqual(['2.md', '1.md']);
+  });
+
+  test.each([
+    ['1.md', '2.md'],
+    ['2.md', '1.md'],
+  ])('omits deleted %s before the index is updated', async (deletedPath, expectedPath) => {
+    const vault = await createTestVault({ '1.md': '예배', '2.md': '예배' });
+    await vault.index.stop();
+    await vault.files.deleteEntry(await getEntryId(vault, deletedPath));
+
+    const { entryIds } = await vault.search.findNotes('예배', DEFAULT_SEARCH_OPTIONS);
+
+    expect(entryIds).toEqual([await getEntryId(vault, expectedPath)]);
   });
 
   test('an exact phrase must be contiguous', async () => {
