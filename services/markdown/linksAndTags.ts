@@ -28,9 +28,11 @@ export function* iterateLinksAndTags(text: string): Generator<LinkOrTag> {
     if (!blockText.includes('[') && !blockText.includes('#')) continue;
 
     for (const element of listInlineElements(blockText)) {
-      if (element.kind === 'link')
+      if (element.kind === 'link') {
         yield { kind: 'link', link: shiftLink(element.link, block.from) };
-      if (element.kind === 'tag') yield { kind: 'tag', name: element.name };
+      } else if (element.kind === 'tag') {
+        yield { kind: 'tag', name: element.name };
+      }
     }
   }
 }
