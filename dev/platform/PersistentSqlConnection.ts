@@ -27,7 +27,7 @@ export function createDatabaseStore(databaseName: string): UseStore {
  */
 export class PersistentSqlConnection implements SqlConnection {
   private readonly connection: SqlConnection;
-  /** Exporting reopens the database, which resets these. */
+  /** A snapshot does not hold these. */
   private readonly connectionPragmas = new Set<string>();
   private openTransaction: LoggedStatement[] | null = null;
   private commitCount = 0;
@@ -131,7 +131,6 @@ export class PersistentSqlConnection implements SqlConnection {
   private replaceLogWithSnapshot() {
     const snapshot = new Blob([this.database.export() as Uint8Array<ArrayBuffer>]);
     const pragmas = [...this.connectionPragmas].map((sql) => ({ sql, durationMs: 0 }));
-    for (const { sql } of pragmas) this.database.exec(sql);
     this.commitCount = pragmas.length;
     this.logDurationMs = 0;
     return this.writeRecords((records) => {
