@@ -1,4 +1,4 @@
-import { TimeSlice } from '@/services/common/timeSlice';
+import { visitInSlices } from '@/services/common/visitInSlices';
 import type { VaultEntry } from '@/services/files/fileStore';
 import { getNoteTitle } from '@/services/files/paths';
 
@@ -6,7 +6,11 @@ export type EntrySort = 'name' | 'modified';
 
 type SortableEntry = Pick<VaultEntry, 'path' | 'modifiedAt'>;
 
-const KEY_BATCH_SIZE = 500;
+interface KeyedEntry<Entry> {
+  entry: Entry;
+  sortKey: string;
+}
+
 const COMBINING_MARK_PATTERN = /[\u0300-\u036f]/g;
 const NUMBER_PATTERN = /0*(\d+)/g;
 
@@ -32,7 +36,7 @@ function addSortKey<Entry extends SortableEntry>(entry: Entry) {
 }
 
 function sortKeyedEntries<Entry extends SortableEntry>(
-  keyedEntries: { entry: Entry; sortKey: string }[],
+  keyedEntries: KeyedEntry<Entry>[],
   sort: EntrySort,
 ): Entry[] {
   return keyedEntries
@@ -58,11 +62,7 @@ export async function sortEntriesInSlices<Entry extends SortableEntry>(
   entries: readonly Entry[],
   sort: EntrySort,
 ): Promise<Entry[]> {
-  const timeSlice = new TimeSlice();
-  const keyedEntries = [];
-  for (let offset = 0; offset < entries.length; offset += KEY_BATCH_SIZE) {
-    keyedEntries.push(...entries.slice(offset, offset + KEY_BATCH_SIZE).map(addSortKey));
-    await timeSlice.yieldIfExpired();
-  }
+  const keyedEntries: KeyedEntry<Entry>[] = [];
+  await visitInSlices(entries, (entry) => keyedEntries.push(addSortKey(entry)));
   return sortKeyedEntries(keyedEntries, sort);
 }
