@@ -6,8 +6,8 @@ import { writeContent } from '@/services/files/entryTable';
 import type { FileSnapshot, VaultEntry } from '@/services/files/fileStore';
 import { isTrashedPath } from '@/services/files/paths';
 import type { TransactionFileTree } from '@/services/files/transactionFileTree';
-import { queueEdits } from '@/services/files/uploadRecords';
 import { recordVersions, transferVersions } from '@/services/history/versionTable';
+import { queueEdits } from '@/services/sync/uploadQueue';
 
 import { compareLines, type DiffBlock, mergeLines } from './lineDiff';
 

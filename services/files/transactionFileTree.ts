@@ -8,7 +8,14 @@ import {
   transferVersions,
   type VersionReason,
 } from '@/services/history/versionTable';
-import { queueCopies, queueDeletions, swapRecords } from '@/services/sync/uploadQueue';
+import {
+  queueCopies,
+  queueCreations,
+  queueDeletions,
+  queueEdits,
+  queueMoves,
+  swapRecords,
+} from '@/services/sync/uploadQueue';
 
 import { areBytesEqual } from './bytes';
 import {
@@ -35,7 +42,6 @@ import { getBaseName, isNotePath, isTrashedPath, rebasePath } from './paths';
 import { requireSandboxFile } from './sandboxFiles';
 import { isStoredInDatabase } from './storagePolicy';
 import { findAvailablePath, findRecoveryPath, getConflictPath } from './uniquePaths';
-import { queueCreations, queueEdits, queueMoves } from './uploadRecords';
 import { assertPathsOutside, assertWritablePath, prepareDestinations } from './writablePaths';
 
 /** The file tree as one open transaction sees it. `LockedFileTree` documents the methods. */
