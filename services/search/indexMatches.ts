@@ -1,12 +1,12 @@
 import type { SqlExecutor, SqlValue } from '@/platform/sqlite';
 import { createMatchExpression } from '@/services/indexing/tokenizer';
 
-import { NEWEST_FIRST_SQL } from './noteDates';
 import type { SearchOptions, SearchQuery } from './searchQuery';
 
 const HIT_COUNTS_PER_TERM = 3;
 const HIT_COUNT_BYTES = Uint32Array.BYTES_PER_ELEMENT;
 
+export const NEWEST_FIRST_SQL = 'modified_at DESC, id DESC';
 const TITLE_KEY_SQL = '(SELECT sort_key FROM indexed_notes WHERE entry_id = id)';
 // U+0001 sorts before every character of a name, which keeps subdirectories under their parent.
 const DIRECTORY_KEY_SQL = `replace(substr(path_key, 1, length(path_key) - length(name_key)), '/', char(1))`;
@@ -39,6 +39,7 @@ export async function selectMatches(
 ): Promise<IndexMatches> {
   type Row = { entryIdsJson: string; hits: Uint8Array | null; changeCount: number };
   const { sql, parameters } = createMatchStatement(request);
+  // `group_concat` keeps every byte of a BLOB, zeros included; the exactness test depends on it.
   const [row] = await database.selectRows<Row>(
     `SELECT json_group_array(docid) AS entryIdsJson, CAST(group_concat(hits, '') AS BLOB) AS hits,
        total_changes() AS changeCount

@@ -6,7 +6,7 @@ import type { VaultConfig } from '@/services/vaultConfig/vaultConfig';
 import { getExcludedKeyPrefixes } from '@/services/vaultConfig/vaultSettings';
 
 import { selectMatches } from './indexMatches';
-import { type NoteDates, selectNoteDates } from './noteDates';
+import { NoteDateCache } from './noteDates';
 import { sortByRelevance } from './relevance';
 import { selectResultRows } from './resultRows';
 import { parseSearchQuery, type SearchOptions } from './searchQuery';
@@ -37,9 +37,11 @@ export interface SearchResult {
 
 /** Exact substring search over the titles, aliases and bodies of the indexed notes. */
 export class NoteSearch {
-  private cache: { changeCount: number; dates: NoteDates } | null = null;
+  private readonly dateCache: NoteDateCache;
 
-  constructor(private readonly dependencies: NoteSearchDependencies) {}
+  constructor(private readonly dependencies: NoteSearchDependencies) {
+    this.dateCache = new NoteDateCache(dependencies.database);
+  }
 
   /** Rejects with a `RangeError` when `queryText` is longer than `MAX_QUERY_LENGTH`. */
   async findNotes(
@@ -57,19 +59,11 @@ export class NoteSearch {
     if (options.sort !== 'relevance' || matches.entryIds.length === 0) {
       return { entryIds: matches.entryIds, terms };
     }
-    const dates = await this.getNoteDates(matches.changeCount);
+    const dates = await this.dateCache.getDates(matches);
     return {
       entryIds: sortByRelevance(matches, dates, { titleOnly: options.titleOnly, now }),
       terms,
     };
-  }
-
-  /** Joining every match with its date in SQL costs as much as finding it, so dates are cached. */
-  private async getNoteDates(changeCount: number): Promise<NoteDates> {
-    if (this.cache?.changeCount !== changeCount) {
-      this.cache = { changeCount, dates: await selectNoteDates(this.dependencies.database) };
-    }
-    return this.cache.dates;
   }
 
   /** The rows to show for `entryIds`, in their order. Omits notes that are no longer indexed. */
