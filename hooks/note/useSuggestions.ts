@@ -1,5 +1,5 @@
 import { keepPreviousData } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 
 import type { SuggestionQuery } from '@/editor/messages';
 import { showFileErrorToast } from '@/hooks/files/fileErrors';
@@ -64,7 +64,8 @@ export function useSuggestions(editor: EditorConnection, query: SuggestionQuery)
     if (action === 'accept') acceptSelection().catch(showFileErrorToast);
     else moveSelection(action === 'next' ? 1 : -1);
   });
-  useEffect(
+  // Sent before the rows are painted, because Return starts a line until the page has this.
+  useLayoutEffect(
     () => editor.postMessage({ type: 'setSuggestionList', list: { isVisible, hasSelection } }),
     [editor, query, isVisible, hasSelection],
   );

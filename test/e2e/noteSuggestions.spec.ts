@@ -39,7 +39,7 @@ test('suggestions leave the typed line visible', async ({ app, note, openNote, p
 test('Return accepts the first note', async ({ note, openNote, page, server }) => {
   await openNote({ 'Note.md': '', '회의록.md': '' });
   await note.typeAtEnd('- [[ㅎㅇㄹ');
-  await expect(note.getSuggestions()).toContainText('Create “ㅎㅇㄹ”');
+  await note.waitForSuggestion('Create “ㅎㅇㄹ”');
 
   await page.keyboard.press('Enter');
 
@@ -49,7 +49,7 @@ test('Return accepts the first note', async ({ note, openNote, page, server }) =
 test('an arrow key and Tab choose a heading', async ({ note, openNote, page, server }) => {
   await openNote({ 'Note.md': '', 'Plan.md': '# 개요\n## 예산' });
   await note.typeAtEnd('[[Plan#');
-  await expect(note.getSuggestions()).toContainText('예산');
+  await note.waitForSuggestion('예산');
 
   await page.keyboard.press('ArrowDown');
   await expect(note.getSuggestions().locator('[aria-selected=true]')).toContainText('예산');
@@ -61,7 +61,7 @@ test('an arrow key and Tab choose a heading', async ({ note, openNote, page, ser
 test('Return after a tag starts a line', async ({ note, openNote, page, server }) => {
   await openNote({ 'Note.md': '', 'Other.md': '#project/spring' });
   await note.typeAtEnd('see #pro');
-  await expect(note.getSuggestions()).toContainText('project/spring');
+  await note.waitForSuggestion('project/spring');
 
   await page.keyboard.press('Enter');
 

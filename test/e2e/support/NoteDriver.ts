@@ -20,6 +20,16 @@ export class NoteDriver {
     return this.app.page.getByRole('list', { name: this.app.t('note.suggestions.label') });
   }
 
+  /** Also waits for the editor's queued messages, which Chromium lets a key press overtake. */
+  async waitForSuggestion(expectedText: string) {
+    await expect(this.getSuggestions()).toContainText(expectedText);
+    await this.app.getEditor().evaluate(async () => {
+      const { port1, port2 } = new MessageChannel();
+      port2.postMessage(null);
+      await new Promise((resolve) => (port1.onmessage = resolve));
+    });
+  }
+
   async typeAtEnd(text: string) {
     await this.app.getEditor().press('ControlOrMeta+End');
     await this.app.page.keyboard.type(text);
